@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig, transformWithOxc } from 'vite';
+
+// `.web.js` selects the browser files that React Native libraries ship.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
+// The project and several React Native libraries keep JSX in `.js` files.
+const MODULE_TYPES = { '.js': 'jsx' };
+
+const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
+
+const jsxPlugin = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /\/node_modules\// } },
+    handler: (code, id) =>
+      transformWithOxc(code, id, {
+        lang: 'jsx',
+        jsx: { runtime: 'automatic' },
+      }),
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: resolvePath('.'),
+  plugins: [jsxPlugin],
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      resolve: { extensions: EXTENSIONS },
+    },
+  },
+  build: { minify: false, rolldownOptions: { moduleTypes: MODULE_TYPES } },
+}));
