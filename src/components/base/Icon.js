@@ -1,0 +1,17 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { useTheme } from '../../theme';
+
+/** A Material Design icon in a `color` token; decorative unless it has a `label`. */
+export function Icon({ name, size = 24, color = 'textSecondary', label }) {
+  const { colors } = useTheme();
+  return (
+    <MaterialDesignIcons
+      name={name}
+      size={size}
+      color={colors[color]}
+      role={label ? 'img' : undefined}
+      aria-label={label}
+      aria-hidden={!label}
+    />
+  );
+}

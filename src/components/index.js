@@ -1,0 +1,9 @@
+export { AppProviders } from './AppProviders';
+export { Icon } from './base/Icon';
+export { Text } from './base/Text';
+export { Touchable } from './base/Touchable';
+export { Button } from './controls/Button';
+export { IconButton } from './controls/IconButton';
+export { BottomSheet } from './overlays/BottomSheet';
+export { useConfirm } from './overlays/ConfirmProvider';
+export { showToast } from './overlays/ToastHost';

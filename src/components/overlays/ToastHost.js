@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {
+  createThemedStyles,
+  radius,
+  shadows,
+  spacing,
+  tones,
+} from '../../theme';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+
+const VISIBILITY_MS = {
+  success: 3000,
+  info: 4000,
+  warning: 6000,
+  danger: 6000,
+};
+
+let visibleToast = null;
+
+/** Shows a toast at the top; `tone` is 'success', 'info', 'warning' or 'danger'. */
+export function showToast({ title, message, tone = 'success' }) {
+  visibleToast = {
+    type: 'themed',
+    props: { title, message, tone },
+    visibilityTime: VISIBILITY_MS[tone],
+    onHide: () => {
+      visibleToast = null;
+    },
+  };
+  Toast.show(visibleToast);
+  AccessibilityInfo.announceForAccessibility(
+    [title, message].filter(Boolean).join('. '),
+  );
+}
+
+function ToastCard({ title, message, tone }) {
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.card}>
+      <Icon name={tones[tone].icon} color={tones[tone].color} />
+      <View style={styles.content}>
+        <Text variant="rowTitle">{title}</Text>
+        {message ? <Text variant="caption">{message}</Text> : null}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  themed: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+};
+
+/** Renders toasts; when its sheet closes, the visible toast moves to the host below. */
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  useEffect(
+    () => () => {
+      if (visibleToast) {
+        Toast.show(visibleToast);
+      }
+    },
+    [],
+  );
+  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+    // The toast covers the header, whose buttons must stay usable.
+    pointerEvents: 'none',
+  },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+export * from './createThemedStyles';
+export * from './ThemeProvider';
+export * from './tokens';
+export * from './useNavigationTheme';
