@@ -13,6 +13,9 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  // With an empty cache, Babel transforms React Native's components during their first render.
+  testTimeout: 60_000,
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
