@@ -1,0 +1,79 @@
+"""Session tokens: a signed reference to a row, so that deleting the row revokes the token."""
+
+import datetime as dt
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import func
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from aislemark.auth.models import UserSession
+from aislemark.errors import UnauthorizedError
+from aislemark.scope import OrganizationScope, open_scope
+from aislemark.settings import Settings
+from aislemark.users.models import Role, User
+
+SESSION_LIFETIME = dt.timedelta(days=30)
+RENEWAL_INTERVAL = dt.timedelta(hours=1)
+SIGNING_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "session"
+
+
+@dataclass(frozen=True)
+class Caller:
+    org_id: UUID
+    user_id: UUID
+    session_id: UUID
+    role: Role
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def create_signed_out_error() -> UnauthorizedError:
+    return UnauthorizedError("session_invalid", "Your session has ended. Sign in again.")
+
+
+async def create_session(scope: OrganizationScope, settings: Settings, user_id: UUID) -> str:
+    """Stores a session for user_id and returns its token."""
+    session_id = uuid4()
+    expires_at = dt.datetime.now(dt.UTC) + SESSION_LIFETIME
+    await scope.insert_rows(
+        UserSession, [{"id": session_id, "user_id": user_id, "expires_at": expires_at}]
+    )
+    claims = {"aud": TOKEN_AUDIENCE, "org": str(scope.org_id), "sid": str(session_id)}
+    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
+
+
+async def authenticate_session(engine: AsyncEngine, settings: Settings, token: str) -> Caller:
+    """Returns the caller that token identifies, and renews the session."""
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(settings),
+            [SIGNING_ALGORITHM],
+            audience=TOKEN_AUDIENCE,
+        )
+    except jwt.InvalidTokenError as error:
+        raise create_signed_out_error() from error
+    org_id, session_id = UUID(claims["org"]), UUID(claims["sid"])
+
+    async with open_scope(engine, org_id) as scope:
+        result = await scope.connection.execute(
+            scope.select(UserSession, UserSession.user_id, UserSession.expires_at, User.role)
+            .join(User)
+            .where(UserSession.id == session_id, UserSession.expires_at > func.now(), User.active)
+        )
+        session = result.one_or_none()
+        if session is None:
+            raise create_signed_out_error()
+        renewed_expiry = dt.datetime.now(dt.UTC) + SESSION_LIFETIME
+        if renewed_expiry - session.expires_at > RENEWAL_INTERVAL:
+            await scope.connection.execute(
+                scope.update(UserSession)
+                .where(UserSession.id == session_id)
+                .values(expires_at=renewed_expiry)
+            )
+    return Caller(org_id, session.user_id, session_id, session.role)

@@ -1,0 +1,95 @@
+"""The engine and the base classes of all tables."""
+
+import datetime as dt
+from enum import StrEnum
+from typing import Any, ClassVar
+from uuid import UUID
+
+from pydantic_core import from_json, to_json
+from sqlalchemy import (
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    ForeignKeyConstraint,
+    MetaData,
+    Text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+JsonObject = dict[str, Any]
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the URL itself, because it rejects libpq options such as sslmode
+    # when SQLAlchemy passes them as keyword arguments.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url},
+        pool_size=10,
+        pool_pre_ping=True,
+        json_serializer=lambda value: to_json(value).decode(),
+        json_deserializer=from_json,
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(referred_table_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        float: Double,
+        dt.datetime: DateTime(timezone=True),
+        JsonObject: JSONB(none_as_null=True),
+        list[JsonObject]: JSONB,
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class OrganizationOwned(Base):
+    """A table whose keys start with org_id, because clients choose record ids."""
+
+    __abstract__ = True
+
+    org_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
+
+
+class Entity(OrganizationOwned):
+    """An organization-owned table with its own id."""
+
+    __abstract__ = True
+
+    org_id: Mapped[UUID] = mapped_column(
+        ForeignKey("organization.id"), primary_key=True, sort_order=-2
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+
+
+class SyncedEntity(Entity):
+    """A table that phones pull. Writes stamp updated_at with OrganizationScope.lock_changes()."""
+
+    __abstract__ = True
+
+    version: Mapped[int] = mapped_column(server_default="1", sort_order=1)
+    updated_at: Mapped[dt.datetime] = mapped_column(sort_order=1)
+    deleted_at: Mapped[dt.datetime | None] = mapped_column(sort_order=1)
+
+
+def create_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint:
+    """Returns a foreign key from column_name to an entity of the same organization."""
+    return ForeignKeyConstraint(
+        ["org_id", column_name], [f"{table_name}.org_id", f"{table_name}.id"]
+    )

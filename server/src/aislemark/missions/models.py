@@ -1,0 +1,65 @@
+import datetime as dt
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, Numeric, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aislemark.database import Entity, OrganizationOwned, create_foreign_key
+
+
+class MissionRule(StrEnum):
+    OOS = "oos"
+    LOW_STOCK = "low_stock"
+    SALES_DROP = "sales_drop"
+
+
+class MissionStatus(StrEnum):
+    SUGGESTED = "suggested"
+    ACCEPTED = "accepted"
+    ASSIGNED = "assigned"
+    DONE = "done"
+    DISMISSED = "dismissed"
+
+
+class SalesRow(OrganizationOwned):
+    __tablename__ = "sales_row"
+    __table_args__ = (
+        create_foreign_key("store_id", "store"),
+        create_foreign_key("product_id", "product"),
+    )
+
+    store_id: Mapped[UUID] = mapped_column(primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
+    period_end: Mapped[dt.date] = mapped_column(primary_key=True)
+    units_sold: Mapped[int | None]
+    stock_on_hand: Mapped[int | None]
+    import_id: Mapped[UUID]
+
+
+class Mission(Entity):
+    """Phones receive missions inside their visit's record, so a change must stamp that visit."""
+
+    __tablename__ = "mission"
+    __table_args__ = (
+        create_foreign_key("store_id", "store"),
+        create_foreign_key("product_id", "product"),
+        create_foreign_key("visit_id", "visit"),
+        Index(None, "org_id", "store_id", "product_id"),
+        Index(None, "org_id", "visit_id"),
+    )
+
+    store_id: Mapped[UUID]
+    product_id: Mapped[UUID | None]
+    title: Mapped[str]
+    reason: Mapped[str]
+    required_action: Mapped[str]
+    rule: Mapped[MissionRule]
+    requires_photo: Mapped[bool]
+    status: Mapped[MissionStatus]
+    period_end: Mapped[dt.date]
+    sales_at_risk: Mapped[Decimal | None] = mapped_column(Numeric(20, 2))
+    visit_id: Mapped[UUID | None]
+    note: Mapped[str | None]
+    created_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())

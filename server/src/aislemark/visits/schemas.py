@@ -1,0 +1,67 @@
+import datetime as dt
+from typing import Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from aislemark.schemas import ApiModel, LongText, Ordinal, RequiredLongText, SyncedRecord
+from aislemark.visits.document import ListedMission, VisitDocument
+from aislemark.visits.models import SkipReason, VisitFlag, VisitStatus
+
+
+class VisitScores(ApiModel):
+    """Unrounded percentages. Null means that the score does not apply."""
+
+    share_of_shelf_pct: float | None
+    availability_pct: float | None
+    stock_compliance_pct: float | None
+    planogram_compliance_pct: float | None
+    price_compliance_pct: float | None
+    pop_compliance_pct: float | None
+    overall_score_pct: float | None
+    scorecard_compliance_pct: float | None
+
+
+class VisitPlan(ApiModel):
+    store_id: UUID
+    rep_id: UUID
+    date: dt.date
+
+
+class VisitProgress(ApiModel):
+    """A rep's check-in, check-out or skip. Only a skip may lack a document."""
+
+    status: Literal["in_progress", "completed", "skipped"]
+    submission_revision: Ordinal
+    date: dt.date
+    document: VisitDocument | None
+    skip_reason: SkipReason | None
+    skip_note: LongText | None
+
+
+class LostPhoto(ApiModel):
+    visit_id: UUID
+
+
+class VisitSubmission(ApiModel):
+    sent_at: AwareDatetime = Field(description="The phone's clock when it sent the request.")
+    submission_revision: Ordinal
+    date: dt.date
+    document: VisitDocument
+
+
+class VisitRejection(ApiModel):
+    submission_revision: Ordinal = Field(description="The revision that the supervisor reviewed.")
+    note: RequiredLongText
+
+
+class VisitRecord(VisitPlan, SyncedRecord):
+    status: VisitStatus
+    submission_revision: int
+    rejection_note: str | None = Field(description="Set from a rejection until the next submit.")
+    skip_reason: SkipReason | None
+    skip_note: str | None
+    flags: list[VisitFlag]
+    scores: VisitScores | None = Field(description="Set while the visit is submitted or synced.")
+    missions: list[ListedMission] = Field(description="The missions assigned to or done in it.")
+    document: VisitDocument | None = Field(description="Only the visit's own rep receives it.")

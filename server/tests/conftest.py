@@ -1,0 +1,54 @@
+import httpx
+import pytest
+
+from aislemark.main import create_app
+from aislemark.settings import Settings
+from tests.support.databases import create_temporary_database
+from tests.support.tenant import Tenant
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        secret_key="a-secret-key-that-only-these-tests-use",
+        media_directory=tmp_path_factory.mktemp("media"),
+    )
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    app = create_app(settings)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def anonymous(app):
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
+@pytest.fixture
+async def tenant(app):
+    return await Tenant.create(app)
+
+
+@pytest.fixture
+async def other_tenant(app):
+    return await Tenant.create(app)
+
+
+@pytest.fixture
+async def supervisor(tenant):
+    return await tenant.create_user("supervisor")
+
+
+@pytest.fixture
+async def rep(tenant):
+    return await tenant.create_user("rep")
