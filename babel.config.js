@@ -1,5 +1,10 @@
+const { inlineBuildSettings } = require('./scripts/buildSettings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod 4 uses `export * as name from`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod 4 uses `export * as name from`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    inlineBuildSettings,
+  ],
 };
