@@ -97,7 +97,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radius = { input: 10, button: 12, card: 14, sheet: 20, pill: 999 };
 
-export const sizes = { touchTarget: 44, input: 48, button: 52 };
+export const sizes = {
+  touchTarget: 44,
+  input: 48,
+  button: 52,
+  photoWidth: 104,
+  photoHeight: 88,
+};
 
 export const shadows = {
   card: '0 1px 2px rgba(20, 24, 31, 0.07)',

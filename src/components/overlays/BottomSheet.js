@@ -32,7 +32,7 @@ function useEntryOffset() {
       toValue: 0,
       duration: ENTRY_DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
+      useNativeDriver: false,
     });
     animation.start();
     return () => animation.stop();
@@ -51,7 +51,9 @@ function OpenSheet({ title, onClose, footer, isFullHeight = false, children }) {
 
   useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
   // KeyboardAvoidingView does not account for a keyboard that is open when it mounts.
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Modal

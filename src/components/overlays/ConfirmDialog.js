@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -22,9 +23,14 @@ export function ConfirmDialog({
 }) {
   const styles = useStyles();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  sizes,
+  spacing,
+} from '../../theme';
+import { Text } from '../base/Text';
+import { IconButton } from '../controls/IconButton';
+import { SearchPill } from '../controls/SearchPill';
+
+const TEXT_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
+
+/** A pushed screen's header; `actions` are IconButton props and `search` is SearchPill props. */
+export function Header({ title, subtitle, actions = [], search, onBack }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  const closeSearch = () => {
+    search.onChange('');
+    setIsSearchOpen(false);
+  };
+  const searchAction = {
+    icon: 'magnify',
+    label: 'Search',
+    onPress: () => setIsSearchOpen(true),
+  };
+  const allActions = search ? [searchAction, ...actions] : actions;
+  const sideWidth = {
+    width: Math.max(allActions.length, 1) * sizes.touchTarget,
+  };
+
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      {search && isSearchOpen ? (
+        <View style={styles.bar}>
+          <IconButton
+            icon="arrow-left"
+            label="Close search"
+            color="onHeader"
+            onPress={closeSearch}
+          />
+          <SearchPill {...search} autoFocus style={styles.search} />
+        </View>
+      ) : (
+        <View style={styles.bar}>
+          <View style={sideWidth}>
+            <IconButton
+              icon="chevron-left"
+              label="Back"
+              size={28}
+              color="onHeader"
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          </View>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="header"
+              color="onHeader"
+              {...TEXT_PROPS}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="onHeaderSecondary" {...TEXT_PROPS}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <View style={[styles.actions, sideWidth]}>
+            {allActions.map(action => (
+              <IconButton key={action.label} color="onHeader" {...action} />
+            ))}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: { backgroundColor: colors.header },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 54,
+    paddingHorizontal: spacing.xs,
+  },
+  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  actions: { flexDirection: 'row' },
+  search: { flex: 1, marginRight: spacing.md },
+}));
