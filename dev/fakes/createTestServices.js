@@ -7,6 +7,7 @@ import { createDeviceState } from './deviceState';
 import { createDocumentPicker } from './documentPicker';
 import { createFiles } from './files';
 import { offlineTransport } from './offlineTransport';
+import { openSqlJsConnection } from './sqlJsConnection';
 
 // Local time, so that the calendar date is 2027-01-12 in every time zone.
 const START_TIME_MS = new Date(2027, 0, 12, 9).getTime();
@@ -47,7 +48,9 @@ function createScriptedDocumentPicker() {
 export function createTestServices(overrides = {}) {
   const state = createDeviceState();
   const transport = overrides.transport ?? offlineTransport;
-  const databases = createDatabases(initSqlJs);
+  const databases = createDatabases(async name =>
+    openSqlJsConnection(await initSqlJs(), name),
+  );
   const files = createFiles({
     blobs: new Map(),
     resolveUri: path => `file:///documents/${path}`,

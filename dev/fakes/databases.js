@@ -1,20 +1,5 @@
 import { serializeDatabase } from '../../src/platform/serializeDatabase';
 
-const ENABLE_FOREIGN_KEYS = 'PRAGMA foreign_keys = ON';
-
-function executeStatement(database, sql, params) {
-  const statement = database.prepare(sql, params);
-  try {
-    const rows = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject());
-    }
-    return rows;
-  } finally {
-    statement.free();
-  }
-}
-
 /** Returns a handle on a shared `connection`; closing it leaves other handles open. */
 function createHandle(connection) {
   let isClosed = false;
@@ -38,48 +23,28 @@ function createHandle(connection) {
   };
 }
 
-/**
- * SQLite on sql.js, with one connection per database name.
- *
- * @param {() => Promise<object>} loadSqlJs Returns the initialized sql.js module.
- * @param {{ get: Function, set: Function }} [snapshots] Receives a database's bytes after each
- *   write. Without it, the data lasts as long as the returned object.
- */
-export function createDatabases(loadSqlJs, snapshots) {
+/** Calls `openConnection(name)` once per database name, and shares the result among handles. */
+export function createDatabases(openConnection) {
   const connections = new Map();
   let failurePattern = null;
 
-  async function openConnection(name) {
-    const [{ Database }, bytes] = await Promise.all([
-      loadSqlJs(),
-      snapshots?.get(name),
-    ]);
-    const database = new Database(bytes);
-    database.run(ENABLE_FOREIGN_KEYS);
-
-    async function saveSnapshot() {
-      const snapshot = database.export();
-      // export() reopens the connection, which resets its pragmas.
-      database.run(ENABLE_FOREIGN_KEYS);
-      await snapshots.set(name, snapshot);
-    }
-
+  async function openSerializedConnection(name) {
+    const { execute, afterWrite } = await openConnection(name);
     return serializeDatabase({
       execute(sql, params) {
         if (failurePattern?.test(sql)) {
           throw new Error('database or disk is full');
         }
-        return executeStatement(database, sql, params);
+        return execute(sql, params);
       },
-      close: () => database.close(),
-      afterWrite: snapshots && saveSnapshot,
+      afterWrite,
     });
   }
 
   return {
     async openDatabase(name) {
       if (!connections.has(name)) {
-        connections.set(name, openConnection(name));
+        connections.set(name, openSerializedConnection(name));
       }
       return createHandle(await connections.get(name));
     },

@@ -1,5 +1,12 @@
 import initSqlJs from 'sql.js';
 import { createDatabases } from './databases';
+import { openSqlJsConnection } from './sqlJsConnection';
+
+function createSqlJsDatabases(snapshots) {
+  return createDatabases(async name =>
+    openSqlJsConnection(await initSqlJs(), name, snapshots),
+  );
+}
 
 async function openWithTables(databases) {
   const database = await databases.openDatabase('user');
@@ -9,7 +16,7 @@ async function openWithTables(databases) {
 }
 
 test('keeps data for the next handle after one is closed', async () => {
-  const databases = createDatabases(initSqlJs);
+  const databases = createSqlJsDatabases();
   const first = await openWithTables(databases);
   await first.execute('INSERT INTO store VALUES (?)', ['a']);
   await first.close();
@@ -22,20 +29,18 @@ test('keeps data for the next handle after one is closed', async () => {
 
 test('restores a committed transaction from its snapshot', async () => {
   const snapshots = new Map();
-  const database = await openWithTables(createDatabases(initSqlJs, snapshots));
+  const database = await openWithTables(createSqlJsDatabases(snapshots));
   await database.transaction(tx =>
     tx.execute('INSERT INTO store SELECT value FROM json_each(?)', ['["a"]']),
   );
 
-  const restored = await createDatabases(initSqlJs, snapshots).openDatabase(
-    'user',
-  );
+  const restored = await createSqlJsDatabases(snapshots).openDatabase('user');
 
   expect(await restored.execute('SELECT id FROM store')).toEqual([{ id: 'a' }]);
 });
 
 test('enforces foreign keys after a snapshot', async () => {
-  const database = await openWithTables(createDatabases(initSqlJs, new Map()));
+  const database = await openWithTables(createSqlJsDatabases(new Map()));
 
   await expect(
     database.execute("INSERT INTO visit VALUES ('missing')"),
@@ -43,7 +48,7 @@ test('enforces foreign keys after a snapshot', async () => {
 });
 
 test('rolls back a transaction in which an injected failure occurs', async () => {
-  const databases = createDatabases(initSqlJs);
+  const databases = createSqlJsDatabases();
   const database = await openWithTables(databases);
   databases.failStatements(/INSERT INTO visit/);
 

@@ -7,6 +7,7 @@ const DEFAULT_VALUES = {
   storedItems: {},
   isCameraAvailable: true,
   photoCount: 0,
+  authorization: null,
 };
 
 /**

@@ -28,3 +28,42 @@ body > div[style*='safe-area-inset-top'] {
   padding-top: 47px !important;
   padding-bottom: 34px !important;
 }
+
+#status-bar,
+#home-indicator {
+  position: fixed;
+  z-index: 2147483647;
+  pointer-events: none;
+}
+
+#status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: 47px;
+  padding: 0 26px;
+  color: #fff;
+}
+
+/* Generated content keeps the status bar's text out of test locators. */
+#status-bar::before {
+  content: attr(data-time);
+  font:
+    600 15px -apple-system,
+    Roboto,
+    sans-serif;
+}
+
+#status-bar::after {
+  content: attr(data-icons);
+  font: 16px MaterialDesignIcons;
+  letter-spacing: 3px;
+}
+
+#home-indicator {
+  inset: auto calc(50% - 67px) 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: rgb(128 134 144 / 60%);
+}

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
+import { API_PATH, MAIL_PATH } from './proxyPaths.mjs';
 
 // `.web.js` selects the browser files that React Native libraries ship.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
@@ -7,6 +8,14 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 const MODULE_TYPES = { '.js': 'jsx' };
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
+
+const createProxyRoute = (prefix, target) => ({
+  [`${prefix}/`]: {
+    target,
+    ws: true,
+    rewrite: path => path.slice(prefix.length),
+  },
+});
 
 const jsxPlugin = {
   name: 'jsx-in-js',
@@ -29,11 +38,26 @@ export default defineConfig(({ mode }) => ({
     alias: { 'react-native': 'react-native-web' },
     extensions: EXTENSIONS,
   },
+  server: {
+    // dev/stack/preview.mjs sets both variables.
+    proxy: {
+      ...createProxyRoute(API_PATH, process.env.PREVIEW_API_URL),
+      ...createProxyRoute(MAIL_PATH, process.env.PREVIEW_MAIL_URL),
+    },
+  },
   optimizeDeps: {
+    // The dependency scan does not follow workers.
+    include: ['sql.js'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },
     },
   },
-  build: { minify: false, rolldownOptions: { moduleTypes: MODULE_TYPES } },
+  build: {
+    minify: false,
+    rolldownOptions: {
+      input: [resolvePath('index.html'), resolvePath('phone.html')],
+      moduleTypes: MODULE_TYPES,
+    },
+  },
 }));
