@@ -1,0 +1,36 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { ROOT_DIRECTORY } from '../../dev/stack/processes.mjs';
+
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'build/screenshots');
+const FRAME_INTERVAL_MS = 150;
+const MAXIMUM_FRAME_COUNT = 8;
+
+/** Returns the first frame that equals the one before it, or the last if an animation loops. */
+async function captureStableFrame(page) {
+  let frame = await page.screenshot();
+  for (let count = 1; count < MAXIMUM_FRAME_COUNT; count += 1) {
+    await sleep(FRAME_INTERVAL_MS);
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) {
+      break;
+    }
+  }
+  return frame;
+}
+
+/** Writes `name`-dark.png and `name`-light.png to build/screenshots/. */
+export async function captureScreen(page, name) {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  // A phone has no pointer to hover with.
+  await page.mouse.move(0, 0);
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await writeFile(
+      join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`),
+      await captureStableFrame(page),
+    );
+  }
+}

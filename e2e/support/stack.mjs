@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startMailCatcher } from '../../dev/mail/mailCatcher.mjs';
+import {
+  createDatabase,
+  DATABASE_URL,
+  dropDatabase,
+  migrateDatabase,
+  seedDatabase,
+  startServer,
+} from '../../dev/stack/backend.mjs';
+import { createCleanupStack } from '../../dev/stack/cleanupStack.mjs';
+import { findFreePort, getLocalUrl } from '../../dev/stack/ports.mjs';
+import { buildPreview, startBuiltPreview } from '../../dev/stack/preview.mjs';
+
+// uvicorn writes its access log to stdout and its errors to stderr.
+const SERVER_STDIO = ['ignore', 'ignore', 'inherit'];
+
+function createDatabaseUrl() {
+  const url = new URL(DATABASE_URL);
+  url.pathname = `/aislemark_e2e_${randomBytes(8).toString('hex')}`;
+  return url.href;
+}
+
+async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
+  const mailCatcher = await startMailCatcher({ smtpPort: 0, httpPort: 0 });
+  cleanups.add(mailCatcher.stop);
+
+  const environment = {
+    DATABASE_URL: createDatabaseUrl(),
+    SECRET_KEY: randomBytes(32).toString('hex'),
+    SMTP_URL: mailCatcher.smtpUrl,
+    MEDIA_DIRECTORY: join(directory, 'media'),
+  };
+  await createDatabase(environment);
+  cleanups.add(() => dropDatabase(environment));
+  await migrateDatabase(environment);
+  if (isSeeded) {
+    await seedDatabase(environment);
+  }
+
+  const port = await findFreePort();
+  environment.PUBLIC_URL = getLocalUrl(port);
+  const server = await startServer({
+    port,
+    workerCount,
+    environment,
+    stdio: SERVER_STDIO,
+  });
+  cleanups.add(server.stop);
+
+  return {
+    apiUrl: environment.PUBLIC_URL,
+    mailUrl: mailCatcher.mailUrl,
+    serverPid: server.pid,
+    environment,
+  };
+}
+
+async function startPreview({ cleanups, directory, mode, backend }) {
+  const outputDirectory = join(directory, 'preview');
+  await buildPreview({ outputDirectory, mode });
+  const preview = await startBuiltPreview({
+    outputDirectory,
+    port: await findFreePort(),
+    apiUrl: backend.apiUrl,
+    mailUrl: backend.mailUrl,
+    // Vite logs an error for each proxied socket that a closing page resets.
+    stdio: 'ignore',
+  });
+  cleanups.add(preview.stop);
+  return preview.url;
+}
+
+/**
+ * Starts the server, a mail catcher and a build of the preview on free ports, with a temporary
+ * database and media directory. `stop()` ends and deletes all of them.
+ *
+ * @param {object} [options]
+ * @param {boolean} [options.isSeeded] Whether to load the demo organizations.
+ * @param {'development' | 'production' | null} [options.previewMode] null starts no preview.
+ * @param {number} [options.workerCount] The number of server processes.
+ * @returns {Promise<{ apiUrl, mailUrl, previewUrl, serverPid, environment, stop }>}
+ *   `environment` holds the server's settings, for running `aislemark` commands.
+ */
+export async function startStack({
+  isSeeded = false,
+  previewMode = 'development',
+  workerCount = 1,
+} = {}) {
+  const cleanups = createCleanupStack();
+  try {
+    const directory = await mkdtemp(join(tmpdir(), 'aislemark-'));
+    cleanups.add(() => rm(directory, { recursive: true }));
+    const backend = await startBackend({
+      cleanups,
+      directory,
+      isSeeded,
+      workerCount,
+    });
+    const previewUrl =
+      previewMode &&
+      (await startPreview({ cleanups, directory, mode: previewMode, backend }));
+    return { ...backend, previewUrl, stop: cleanups.runAll };
+  } catch (error) {
+    await cleanups.runAll();
+    throw error;
+  }
+}
