@@ -16,6 +16,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   // With an empty cache, Babel transforms React Native's components during their first render.
   testTimeout: 60_000,
+  // The preset transforms no .mjs file, and d3-scale ships only those.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
