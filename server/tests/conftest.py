@@ -4,6 +4,7 @@ import pytest
 from aislemark.main import create_app
 from aislemark.settings import Settings
 from tests.support.databases import create_temporary_database
+from tests.support.mail import run_mail_server
 from tests.support.tenant import Tenant
 
 
@@ -14,9 +15,16 @@ async def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url, tmp_path_factory):
+async def mail_server():
+    async with run_mail_server() as server:
+        yield server
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, mail_server, tmp_path_factory):
     return Settings(
         database_url=database_url,
+        smtp_url=f"smtp://127.0.0.1:{mail_server.port}",
         secret_key="a-secret-key-that-only-these-tests-use",
         media_directory=tmp_path_factory.mktemp("media"),
     )

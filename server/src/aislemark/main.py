@@ -7,12 +7,18 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from aislemark import health
+from aislemark.auth.router import router as auth_router
 from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
+from aislemark.organizations.router import router as organization_router
 from aislemark.settings import Settings
+from aislemark.users.router import router as users_router
 
 ROUTERS = [
     health.router,
+    auth_router,
+    organization_router,
+    users_router,
 ]
 
 

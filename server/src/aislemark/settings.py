@@ -1,9 +1,12 @@
-"""Settings read from environment variables."""
+"""Settings read from environment variables.
+
+A field's description completes the sentence "Set NAME to", which start-up errors print.
+"""
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic import AnyUrl, Field, HttpUrl, NameEmail, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MINIMUM_SECRET_KEY_LENGTH = 32
 
@@ -11,19 +14,43 @@ MINIMUM_SECRET_KEY_LENGTH = 32
 class DatabaseSettings(BaseSettings):
     """The settings of migrations and of commands that only use the database."""
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(
+        pattern=r"^postgres(ql)?://",
+        description="a URL such as postgresql://user:password@localhost:5432/aislemark",
+    )
 
 
 class Settings(DatabaseSettings):
     """The settings of the HTTP server."""
 
-    secret_key: SecretStr = Field(min_length=MINIMUM_SECRET_KEY_LENGTH)
-    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
-    smtp_url: str = Field(default="smtp://localhost:25", pattern=r"^smtps?://")
-    mail_sender: str | None = None
-    media_directory: Path = Path("media")
+    secret_key: SecretStr = Field(
+        min_length=MINIMUM_SECRET_KEY_LENGTH,
+        description=f"{MINIMUM_SECRET_KEY_LENGTH} or more random characters (openssl rand -hex 32)",
+    )
+    public_url: str = Field(
+        default="http://localhost:8000",
+        description="the address that phones use, such as https://audit.example.com",
+    )
+    smtp_url: str = Field(
+        default="smtp://localhost:25",
+        description="a URL such as smtp://user:password@mail.example.com:587, percent-encoded",
+    )
+    mail_sender: NameEmail | None = Field(
+        default=None, description="an address such as 'Aislemark <audit@example.com>'"
+    )
+    media_directory: Path = Field(default=Path("media"), description="a writable directory")
 
     @field_validator("public_url")
     @classmethod
-    def remove_trailing_slash(cls, public_url: str) -> str:
-        return public_url.rstrip("/")
+    def normalize_public_url(cls, public_url: str) -> str:
+        return str(HttpUrl(public_url)).rstrip("/")
+
+    @field_validator("smtp_url")
+    @classmethod
+    def normalize_smtp_url(cls, smtp_url: str) -> str:
+        url = AnyUrl(smtp_url)
+        if url.scheme not in ("smtp", "smtps") or not url.host:
+            raise ValueError("smtp_url needs the scheme smtp or smtps, and a host")
+        return str(url)

@@ -29,7 +29,7 @@ class Caller:
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
 
 
 def create_signed_out_error() -> UnauthorizedError:
@@ -77,3 +77,10 @@ async def authenticate_session(engine: AsyncEngine, settings: Settings, token: s
                 .values(expires_at=renewed_expiry)
             )
     return Caller(org_id, session.user_id, session_id, session.role)
+
+
+async def revoke_session(engine: AsyncEngine, caller: Caller) -> None:
+    async with open_scope(engine, caller.org_id) as scope:
+        await scope.connection.execute(
+            scope.delete(UserSession).where(UserSession.id == caller.session_id)
+        )

@@ -1,7 +1,7 @@
 import datetime as dt
 from enum import StrEnum
 
-from sqlalchemy import Index, text
+from sqlalchemy import ColumnElement, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aislemark.database import SyncedEntity
@@ -24,3 +24,7 @@ class User(SyncedEntity):
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(server_default="true")
     last_sync_at: Mapped[dt.datetime | None]
+
+
+def match_email(email: str) -> ColumnElement[bool]:
+    return func.lower(User.email) == func.lower(email)
