@@ -24,9 +24,43 @@ function createMessage(id, to, { subject = '', text = '', textAsHtml = '' }) {
   };
 }
 
+function sendJson(response, status, body) {
+  response.writeHead(status, { 'Content-Type': 'application/json' });
+  response.end(JSON.stringify(body));
+}
+
+/** Serves the inbox page and the routes that mailClient.mjs calls. */
+function createInboxServer(messages) {
+  const claimedIds = new Set();
+
+  function claimSignInMail(response, email) {
+    const message = messages.find(
+      ({ id, to, token }) => to === email && token && !claimedIds.has(id),
+    );
+    if (message) {
+      claimedIds.add(message.id);
+      sendJson(response, 200, message);
+    } else {
+      sendJson(response, 404, `No unclaimed sign-in mail to ${email}.`);
+    }
+  }
+
+  return createServer((request, response) => {
+    const [path, query] = request.url.split('?');
+    if (path === '/messages') {
+      sendJson(response, 200, messages);
+    } else if (path === '/claims') {
+      claimSignInMail(response, new URLSearchParams(query).get('to'));
+    } else {
+      response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' });
+      response.end(renderInboxPage(messages));
+    }
+  });
+}
+
 /**
- * Accepts all mail on `smtpPort` and keeps it in memory. `httpPort` serves an inbox page at `/`
- * and the messages as JSON at `/messages`, newest first. A port of 0 selects a free one.
+ * Accepts all mail on `smtpPort`, keeps it in memory, newest first, and serves it on `httpPort`.
+ * A port of 0 selects a free one.
  */
 export async function startMailCatcher({ smtpPort, httpPort, onMessage }) {
   const messages = [];
@@ -47,15 +81,7 @@ export async function startMailCatcher({ smtpPort, httpPort, onMessage }) {
   });
   smtpServer.on('error', error => console.error(`SMTP: ${error.message}`));
 
-  const httpServer = createServer((request, response) => {
-    if (request.url === '/messages') {
-      response.setHeader('Content-Type', 'application/json');
-      response.end(JSON.stringify(messages));
-    } else {
-      response.setHeader('Content-Type', 'text/html; charset=utf-8');
-      response.end(renderInboxPage(messages));
-    }
-  });
+  const httpServer = createInboxServer(messages);
 
   const smtpListener = smtpServer.listen(smtpPort, LOOPBACK_HOST);
   httpServer.listen(httpPort, LOOPBACK_HOST);
