@@ -12,10 +12,14 @@ from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
 from aislemark.organizations.router import router as organization_router
 from aislemark.settings import Settings
+from aislemark.sync.router import router as sync_router
 from aislemark.users.router import router as users_router
+from aislemark.visits.router import router as visits_router
 
 ROUTERS = [
     health.router,
+    sync_router,
+    visits_router,
     auth_router,
     organization_router,
     users_router,

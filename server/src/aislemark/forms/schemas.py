@@ -1,8 +1,8 @@
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from aislemark.schemas import ApiModel, Code, Name, SyncedRecord
 
@@ -42,12 +42,45 @@ class FormContent(ApiModel):
     fields: Annotated[list[FormField], Field(min_length=1, max_length=MAXIMUM_FIELD_COUNT)]
 
 
+def check_field_settings(field: FormField) -> None:
+    if field.type is FormFieldType.SINGLE_CHOICE and not field.options:
+        raise ValueError(f"Add a choice to “{field.label}”.")
+    if len(set(field.options)) < len(field.options):
+        raise ValueError(f"“{field.label}” has the same choice twice.")
+    if field.minimum is not None and field.maximum is not None and field.minimum > field.maximum:
+        raise ValueError(f"The minimum of “{field.label}” is above its maximum.")
+
+
+def check_field_condition(field: FormField, earlier_fields: dict[str, FormField]) -> None:
+    if field.show_if is None:
+        return
+    source = earlier_fields.get(field.show_if.field_id)
+    if source is None or source.type not in (FormFieldType.YES_NO, FormFieldType.SINGLE_CHOICE):
+        raise ValueError(f"“{field.label}” can only depend on an earlier yes/no or choice field.")
+    possible_values = (True, False) if source.type is FormFieldType.YES_NO else source.options
+    if field.show_if.value not in possible_values:
+        raise ValueError(
+            f"“{field.label}” depends on an answer that “{source.label}” does not have."
+        )
+
+
 class FormInput(FormContent):
     """A published form with no group and no store goes to every store."""
 
     published: bool
     group_ids: list[UUID]
     store_ids: list[UUID]
+
+    @model_validator(mode="after")
+    def check_fields(self) -> Self:
+        earlier_fields: dict[str, FormField] = {}
+        for field in self.fields:
+            if field.id in earlier_fields:
+                raise ValueError(f"“{field.label}” has the same id as an earlier field.")
+            check_field_settings(field)
+            check_field_condition(field, earlier_fields)
+            earlier_fields[field.id] = field
+        return self
 
 
 class FormRecord(FormInput, SyncedRecord):

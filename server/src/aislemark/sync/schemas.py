@@ -5,18 +5,24 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from aislemark.catalog.schemas import (
+    AssortmentItemInput,
     AssortmentItemRecord,
+    PlanogramItemInput,
     PlanogramItemRecord,
+    PopMaterialInput,
     PopMaterialRecord,
+    ProductInput,
     ProductRecord,
+    StoreGroupInput,
     StoreGroupRecord,
+    StoreInput,
     StoreRecord,
 )
-from aislemark.forms.schemas import FormRecord
+from aislemark.forms.schemas import FormInput, FormRecord
 from aislemark.organizations.schemas import OrganizationRecord
 from aislemark.schemas import ApiModel, Ordinal
 from aislemark.users.schemas import UserRecord
-from aislemark.visits.schemas import VisitRecord
+from aislemark.visits.schemas import LostPhoto, VisitPlan, VisitProgress, VisitRecord
 
 MAXIMUM_BATCH_SIZE = 200
 
@@ -58,6 +64,20 @@ class PushTable(StrEnum):
     LOST_PHOTOS = "lostPhotos"  # LostPhoto; recordId is the photo's id
 
 
+PushData = (
+    StoreGroupInput
+    | StoreInput
+    | ProductInput
+    | AssortmentItemInput
+    | PlanogramItemInput
+    | PopMaterialInput
+    | FormInput
+    | VisitPlan
+    | VisitProgress
+    | LostPhoto
+)
+
+
 class PushOperation(StrEnum):
     UPSERT = "upsert"
     DELETE = "delete"
@@ -71,7 +91,9 @@ class PushItem(ApiModel):
     base_version: Ordinal | None = Field(
         default=None, description="The version that the edit was made on. Null for a new record."
     )
-    data: dict[str, Any] | None = None
+    # Any object passes here, so that invalid data refuses its own item and not the batch.
+    # The other members only publish each table's schema.
+    data: dict[str, Any] | PushData | None = Field(default=None, union_mode="left_to_right")
 
 
 class PushRequest(ApiModel):

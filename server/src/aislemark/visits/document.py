@@ -1,5 +1,7 @@
 """The visit document: everything that a rep records in one visit."""
 
+import datetime as dt
+from functools import cached_property
 from typing import Annotated
 from uuid import UUID
 
@@ -22,6 +24,12 @@ from aislemark.schemas import (
     ShortText,
 )
 from aislemark.visits.entry_models import PhotoOwnerType, PlacementType
+
+# A phone's clock can be far off, but a conversion to UTC must not overflow.
+PhoneTime = Annotated[
+    AwareDatetime,
+    Field(ge=dt.datetime(1900, 1, 1, tzinfo=dt.UTC), le=dt.datetime(9000, 1, 1, tzinfo=dt.UTC)),
+]
 
 
 class ListedProduct(ProductInput):
@@ -69,9 +77,13 @@ class ConfigSnapshot(ApiModel):
     forms: list[ListedForm]
     missions: list[ListedMission]
 
+    @cached_property
+    def products_by_id(self) -> dict[UUID, ListedProduct]:
+        return {product.id: product for product in self.products}
+
 
 class CheckIn(ApiModel):
-    at: AwareDatetime
+    at: PhoneTime
     lat: Latitude | None
     lng: Longitude | None
     accuracy_m: Annotated[float, Field(ge=0)] | None
@@ -139,7 +151,7 @@ class VisitPhoto(ApiModel):
     owner_type: PhotoOwnerType
     owner_id: UUID | None = Field(description="The POP material, placement, mission or form.")
     owner_key: ShortText | None = Field(description="The shelf category, or the form field's id.")
-    taken_at: AwareDatetime
+    taken_at: PhoneTime
     lat: Latitude | None
     lng: Longitude | None
 
@@ -147,7 +159,7 @@ class VisitPhoto(ApiModel):
 class VisitDocument(ApiModel):
     config_snapshot: ConfigSnapshot
     check_in: CheckIn
-    check_out_at: AwareDatetime | None
+    check_out_at: PhoneTime | None
     shelf_entries: list[ShelfEntry]
     shelf_totals: list[ShelfTotal]
     stock_entries: list[StockEntry]

@@ -1,8 +1,8 @@
 import datetime as dt
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from aislemark.schemas import ApiModel, LongText, Ordinal, RequiredLongText, SyncedRecord
 from aislemark.visits.document import ListedMission, VisitDocument
@@ -37,6 +37,15 @@ class VisitProgress(ApiModel):
     document: VisitDocument | None
     skip_reason: SkipReason | None
     skip_note: LongText | None
+
+    @model_validator(mode="after")
+    def check_status_details(self) -> Self:
+        if self.status == "skipped":
+            if self.skip_reason is None:
+                raise ValueError("Choose why you could not visit this store.")
+        elif self.document is None:
+            raise ValueError("Check in before you start this visit.")
+        return self
 
 
 class LostPhoto(ApiModel):

@@ -1,0 +1,126 @@
+"""Applies a batch of queued edits in order, and answers for each one."""
+
+import datetime as dt
+from collections import defaultdict
+from uuid import UUID
+
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from aislemark.auth.dependencies import check_supervisor_role
+from aislemark.auth.sessions import Caller
+from aislemark.database import SyncedEntity
+from aislemark.errors import ApiError, ConflictError, InvalidInputError, convert_validation_error
+from aislemark.rows import match_ids
+from aislemark.scope import OrganizationScope, open_scope
+from aislemark.sync.edits import VERSIONED_TABLES, apply_plan_edit, apply_versioned_edit
+from aislemark.sync.models import AppliedMutation
+from aislemark.sync.records import fetch_records
+from aislemark.sync.schemas import (
+    PushItem,
+    PushOperation,
+    PushOutcome,
+    PushReply,
+    PushRequest,
+    PushResult,
+    PushTable,
+)
+from aislemark.users.models import Role
+from aislemark.visits.delivery import give_up_photo, mark_synced_if_complete
+from aislemark.visits.models import Visit
+from aislemark.visits.progress import apply_progress
+from aislemark.visits.schemas import LostPhoto, VisitProgress
+
+REP_TABLES = (PushTable.VISIT_PROGRESS, PushTable.LOST_PHOTOS)
+
+
+async def apply_item(
+    scope: OrganizationScope, caller: Caller, item: PushItem, sent_at: dt.datetime
+) -> int | None:
+    """Returns the version that item produced."""
+    if item.table not in REP_TABLES:
+        check_supervisor_role(caller)
+        if item.table is PushTable.VISITS:
+            return await apply_plan_edit(scope, caller.user_id, item)
+        return await apply_versioned_edit(scope, item)
+    if item.op is PushOperation.DELETE:
+        raise InvalidInputError("invalid_operation", "Work on a visit cannot be deleted.")
+    if item.table is PushTable.VISIT_PROGRESS:
+        progress = VisitProgress.model_validate(item.data)
+        return await apply_progress(scope, caller, item.record_id, progress, sent_at)
+    await give_up_photo(scope, caller, LostPhoto.model_validate(item.data).visit_id, item.record_id)
+    return None
+
+
+def describe_failure(item: PushItem, error: ApiError | ValidationError) -> PushResult:
+    if isinstance(error, ValidationError):
+        error = convert_validation_error(error)
+    outcome = PushOutcome.CONFLICT if isinstance(error, ConflictError) else PushOutcome.REFUSED
+    return PushResult(
+        mutation_id=item.mutation_id, outcome=outcome, code=error.code, message=error.message
+    )
+
+
+async def fetch_applied_versions(
+    scope: OrganizationScope, items: list[PushItem]
+) -> dict[UUID, int | None]:
+    rows = await scope.connection.execute(
+        scope.select(AppliedMutation, AppliedMutation.id, AppliedMutation.record_version).where(
+            match_ids(AppliedMutation.id, (item.mutation_id for item in items))
+        )
+    )
+    return {row.id: row.record_version for row in rows}
+
+
+async def apply_items(
+    scope: OrganizationScope, caller: Caller, request: PushRequest
+) -> list[PushResult]:
+    # The lock makes a concurrent resend wait. It precedes the savepoints, because rolling
+    # back to one releases the locks that were taken after it.
+    await scope.lock_changes()
+    applied_versions = await fetch_applied_versions(scope, request.items)
+    # Edits that were queued behind each other name the same baseVersion. Each one builds on the
+    # version that the previous one produced.
+    successor_versions: dict[tuple[PushTable, UUID, int | None], int | None] = {}
+    new_mutations, results = [], []
+    for item in request.items:
+        edit_key = (item.table, item.record_id, item.base_version)
+        if item.mutation_id not in applied_versions:
+            base_version = successor_versions.get(edit_key, item.base_version)
+            rebased_item = item.model_copy(update={"base_version": base_version})
+            try:
+                async with scope.connection.begin_nested():
+                    version = await apply_item(scope, caller, rebased_item, request.sent_at)
+            except (ApiError, ValidationError) as error:
+                results.append(describe_failure(item, error))
+                continue
+            applied_versions[item.mutation_id] = version
+            new_mutations.append({"id": item.mutation_id, "record_version": version})
+        version = successor_versions[edit_key] = applied_versions[item.mutation_id]
+        results.append(
+            PushResult(mutation_id=item.mutation_id, outcome=PushOutcome.APPLIED, version=version)
+        )
+    await scope.insert_rows(AppliedMutation, new_mutations)
+    return results
+
+
+async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest) -> PushReply:
+    async with open_scope(engine, caller.org_id) as scope:
+        results = await apply_items(scope, caller, request)
+
+    record_ids: defaultdict[type[SyncedEntity], set[UUID]] = defaultdict(set)
+    for item, result in zip(request.items, results, strict=True):
+        if item.table in VERSIONED_TABLES:
+            if caller.role is Role.SUPERVISOR:
+                record_ids[VERSIONED_TABLES[item.table].model].add(item.record_id)
+        elif item.table is PushTable.LOST_PHOTOS:
+            if result.outcome is PushOutcome.APPLIED:
+                visit_id = LostPhoto.model_validate(item.data).visit_id
+                await mark_synced_if_complete(engine, caller.org_id, visit_id)
+                record_ids[Visit].add(visit_id)
+        elif item.table is PushTable.VISIT_PROGRESS or caller.role is Role.SUPERVISOR:
+            record_ids[Visit].add(item.record_id)
+
+    async with open_scope(engine, caller.org_id) as scope:
+        conditions = {model: match_ids(model.id, ids) for model, ids in record_ids.items()}
+        return PushReply(results=results, records=await fetch_records(scope, caller, conditions))

@@ -1,0 +1,56 @@
+"""Sends a submitted visit back to its rep."""
+
+from uuid import UUID
+
+from aislemark.errors import ConflictError
+from aislemark.rows import fetch_row
+from aislemark.scope import OrganizationScope
+from aislemark.visits.changes import record_event, update_visit
+from aislemark.visits.document import VisitDocument
+from aislemark.visits.missions import reopen_missions
+from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
+from aislemark.visits.records import create_visit_not_found_error
+from aislemark.visits.schemas import VisitRejection, VisitScores
+
+
+async def store_rejection(
+    scope: OrganizationScope, supervisor_id: UUID, visit_id: UUID, rejection: VisitRejection
+) -> None:
+    """Repeating the rejection that the visit is waiting on changes nothing."""
+    await scope.lock_changes()
+    visit = await fetch_row(scope, Visit, visit_id)
+    if visit is None or visit.deleted_at is not None:
+        raise create_visit_not_found_error()
+    next_revision = rejection.submission_revision + 1
+    if (visit.submission_revision, visit.rejection_note) == (next_revision, rejection.note):
+        return
+    if visit.rejection_note is not None:
+        raise ConflictError("visit_already_rejected", "This visit has already been rejected.")
+    if visit.status not in DONE_STATUSES:
+        raise ConflictError("visit_not_submitted", "Only a submitted visit can be rejected.")
+    if visit.submission_revision != rejection.submission_revision:
+        raise ConflictError(
+            "visit_resubmitted",
+            "This visit was submitted again after you opened it. Review the new answers first.",
+        )
+
+    listed_missions = VisitDocument.model_validate(visit.document).config_snapshot.missions
+    await reopen_missions(scope, visit_id, (mission.id for mission in listed_missions))
+    await update_visit(
+        scope,
+        visit,
+        {
+            **dict.fromkeys(VisitScores.model_fields),
+            "status": VisitStatus.IN_PROGRESS,
+            "submission_revision": next_revision,
+            "rejection_note": rejection.note,
+        },
+    )
+    await record_event(
+        scope,
+        visit_id,
+        VisitStatus.REJECTED,
+        visit.submission_revision,
+        user_id=supervisor_id,
+        note=rejection.note,
+    )

@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from aislemark.auth.dependencies import SignedInCaller, SupervisorCaller
+from aislemark.dependencies import Engine
+from aislemark.scope import open_scope
+from aislemark.visits.delivery import mark_synced_if_complete
+from aislemark.visits.records import fetch_visit_record
+from aislemark.visits.rejection import store_rejection
+from aislemark.visits.schemas import VisitRecord, VisitRejection, VisitSubmission
+from aislemark.visits.submission import store_submission
+
+router = APIRouter(prefix="/visits", tags=["visits"])
+
+
+@router.post("/{visit_id}/submit")
+async def submit_visit(
+    visit_id: UUID, submission: VisitSubmission, caller: SignedInCaller, engine: Engine
+) -> VisitRecord:
+    """Scores and stores the caller's visit, and returns its current record.
+
+    A repeat, an older revision and a second phone's document also succeed, but change no answer.
+    """
+    async with open_scope(engine, caller.org_id) as scope:
+        await store_submission(scope, caller, visit_id, submission)
+    await mark_synced_if_complete(engine, caller.org_id, visit_id)
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_visit_record(scope, caller, visit_id)
+
+
+@router.post("/{visit_id}/reject")
+async def reject_visit(
+    visit_id: UUID, rejection: VisitRejection, caller: SupervisorCaller, engine: Engine
+) -> VisitRecord:
+    """Reopens a submitted or synced visit for its rep, with a note."""
+    async with open_scope(engine, caller.org_id) as scope:
+        await store_rejection(scope, caller.user_id, visit_id, rejection)
+        return await fetch_visit_record(scope, caller, visit_id)

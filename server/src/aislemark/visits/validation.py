@@ -1,0 +1,106 @@
+"""Checks that a submitted document is consistent. The phone checks for missing tasks."""
+
+from collections.abc import Collection, Hashable
+
+from aislemark.errors import InvalidInputError
+from aislemark.visits.document import VisitDocument
+from aislemark.visits.scoring import count_own_facings
+
+MAXIMUM_PRICE_FACTOR = 10
+
+
+def check_unique(task_name: str, keys: Collection[Hashable]) -> None:
+    if len(set(keys)) < len(keys):
+        raise InvalidInputError(
+            "duplicate_entry",
+            f"{task_name} has the same item twice. Check your answers there and submit again.",
+        )
+
+
+def check_listed(
+    task_name: str, keys: Collection[Hashable], listed_keys: Collection[Hashable]
+) -> None:
+    check_unique(task_name, keys)
+    if not set(keys).issubset(listed_keys):
+        raise InvalidInputError(
+            "unlisted_entry",
+            f"{task_name} has an answer for an item that is not part of this visit. "
+            "Check your answers there and submit again.",
+        )
+
+
+def check_entry_keys(document: VisitDocument) -> None:
+    snapshot = document.config_snapshot
+    product_ids = [product.id for product in snapshot.products]
+    item_ids = [item.id for item in snapshot.planogram_items]
+    material_ids = [material.id for material in snapshot.pop_materials]
+    mission_ids = [mission.id for mission in snapshot.missions]
+    for listed_ids in (product_ids, item_ids, material_ids, mission_ids):
+        check_unique("This visit", listed_ids)
+
+    shelf_task_name = "Shelf Share & Availability"
+    categories = {product.category for product in snapshot.products}
+    check_listed(shelf_task_name, [total.category for total in document.shelf_totals], categories)
+    for task_name, entries in (
+        (shelf_task_name, document.shelf_entries),
+        ("Stock", document.stock_entries),
+        ("Price Check", document.price_entries),
+    ):
+        check_listed(task_name, [entry.product_id for entry in entries], product_ids)
+    check_listed("Planogram", [answer.item_id for answer in document.planogram_answers], item_ids)
+    check_listed("POP", [answer.material_id for answer in document.pop_answers], material_ids)
+    check_listed(
+        "A mission", [answer.mission_id for answer in document.mission_answers], mission_ids
+    )
+    check_unique("Activation", [placement.id for placement in document.placements])
+    for placement in document.placements:
+        check_listed("Activation", placement.product_ids, product_ids)
+    check_unique("The list of photos", [photo.id for photo in document.photos])
+
+
+def check_form_responses(document: VisitDocument) -> None:
+    listed_forms = document.config_snapshot.forms
+    check_unique("This visit", [form.id for form in listed_forms])
+    forms = {(form.id, form.form_version): form for form in listed_forms}
+    responses = document.form_responses
+    check_listed("A form", [(item.form_id, item.form_version) for item in responses], forms)
+    for response in responses:
+        form = forms[response.form_id, response.form_version]
+        check_listed(form.title, response.answers, [field.id for field in form.fields])
+
+
+def check_facings(document: VisitDocument) -> None:
+    own_facings = count_own_facings(document)
+    for total in document.shelf_totals:
+        if own_facings[total.category] > total.total_facings:
+            raise InvalidInputError(
+                "facings_above_total",
+                f"{total.category or 'The shelf'} has {own_facings[total.category]} own facings "
+                f"but a total of {total.total_facings}. Correct the facings or the total.",
+            )
+
+
+def check_prices(document: VisitDocument) -> None:
+    for entry in document.price_entries:
+        product = document.config_snapshot.products_by_id[entry.product_id]
+        if product.suggested_price is None:
+            raise InvalidInputError(
+                "unlisted_entry",
+                f"{product.name} is not on this visit's price list. Remove its price.",
+            )
+        if entry.price > MAXIMUM_PRICE_FACTOR * product.suggested_price:
+            raise InvalidInputError(
+                "price_too_high",
+                f"{entry.price:.2f} for {product.name} is more than {MAXIMUM_PRICE_FACTOR} times "
+                f"its suggested price of {product.suggested_price:.2f}. Check it for a typo.",
+            )
+
+
+def check_document(document: VisitDocument) -> None:
+    """Raises InvalidInputError for the first inconsistency."""
+    if document.check_out_at is None:
+        raise InvalidInputError("check_out_required", "Check out before you submit this visit.")
+    check_entry_keys(document)
+    check_form_responses(document)
+    check_facings(document)
+    check_prices(document)
