@@ -30,10 +30,10 @@ export async function runAislemark(args, environment) {
   return JSON.parse(await runProgram(program, args, environment));
 }
 
-export function startServer({ port, workerCount = 1, environment, stdio }) {
+export function startServer({ port, workerCount = 1, ...options }) {
   return startService(
     getPythonProgram('aislemark'),
     ['serve', '--port', `${port}`, '--workers', `${workerCount}`],
-    { environment, stdio, readyUrl: `${getLocalUrl(port)}/health` },
+    { ...options, readyUrl: `${getLocalUrl(port)}/health` },
   );
 }

@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -53,14 +54,15 @@ const isResponding = url =>
   );
 
 /**
- * Starts `program` and waits until `readyUrl` answers. `stdio` is spawn's option.
+ * Starts `program` and waits until `readyUrl` answers. `stdio` is spawn's option; where it pipes
+ * stderr, `onErrorLine` receives each line.
  *
  * @returns {Promise<{ pid: number, exited: Promise, stop: () => Promise }>}
  */
 export async function startService(
   program,
   args,
-  { environment, readyUrl, stdio },
+  { environment, readyUrl, stdio, onErrorLine },
 ) {
   const child = spawn(program, args, {
     ...createSpawnOptions(environment),
@@ -68,6 +70,9 @@ export async function startService(
   });
   await once(child, 'spawn');
   const exited = once(child, 'exit');
+  if (child.stderr) {
+    createInterface(child.stderr).on('line', onErrorLine);
+  }
 
   async function stop() {
     child.kill();

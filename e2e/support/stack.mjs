@@ -15,8 +15,11 @@ import { createCleanupStack } from '../../dev/stack/cleanupStack.mjs';
 import { findFreePort, getLocalUrl } from '../../dev/stack/ports.mjs';
 import { buildPreview, startBuiltPreview } from '../../dev/stack/preview.mjs';
 
-// uvicorn writes its access log to stdout and its errors to stderr.
-const SERVER_STDIO = ['ignore', 'ignore', 'inherit'];
+function printServerProblem(line) {
+  if (!line.startsWith('INFO:')) {
+    console.error(`[server] ${line}`);
+  }
+}
 
 function createDatabaseUrl() {
   const url = new URL(DATABASE_URL);
@@ -47,7 +50,9 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
     port,
     workerCount,
     environment,
-    stdio: SERVER_STDIO,
+    // stdout carries only the access log.
+    stdio: ['ignore', 'ignore', 'pipe'],
+    onErrorLine: printServerProblem,
   });
   cleanups.add(server.stop);
 
