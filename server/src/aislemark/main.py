@@ -5,12 +5,19 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from aislemark import health
 from aislemark.auth.router import router as auth_router
+from aislemark.body_limits import BodyLimitMiddleware
 from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
+from aislemark.jobs import run_scheduler
+from aislemark.live.hub import ChangeHub
+from aislemark.live.listener import run_change_listener
+from aislemark.live.router import router as live_router
 from aislemark.organizations.router import router as organization_router
+from aislemark.photos.router import router as photos_router
 from aislemark.settings import Settings
 from aislemark.sync.router import router as sync_router
 from aislemark.users.router import router as users_router
@@ -21,7 +28,9 @@ ROUTERS = [
     sync_router,
     visits_router,
     auth_router,
+    live_router,
     organization_router,
+    photos_router,
     users_router,
 ]
 
@@ -33,8 +42,11 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         app.state.settings = settings or Settings()
         app.state.engine = create_engine(app.state.settings.database_url)
+        app.state.change_hub = ChangeHub()
         try:
-            yield
+            async with run_change_listener(app.state.settings.database_url, app.state.change_hub):
+                with run_scheduler(app.state.engine) as app.state.scheduler:
+                    yield
         finally:
             await app.state.engine.dispose()
 
@@ -49,6 +61,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
+    # Level 1 takes a fraction of the default's CPU time, and JSON still shrinks several times.
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
     register_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)

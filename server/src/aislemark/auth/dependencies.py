@@ -10,9 +10,9 @@ from aislemark.dependencies import AppSettings, Engine
 from aislemark.errors import ForbiddenError
 from aislemark.users.models import Role
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_caller(

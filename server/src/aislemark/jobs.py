@@ -1,0 +1,39 @@
+"""Scheduled jobs. Every process schedules them, and an advisory lock picks one runner."""
+
+import datetime as dt
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from aislemark.auth.models import SignInToken, UserSession
+from aislemark.auth.tokens import HAS_RECENT_FAILURES
+
+CLEANUP_LOCK_KEY = 0x41_49_53_4C_01
+
+
+async def delete_expired_credentials(engine: AsyncEngine) -> None:
+    """Keeps an expired token while its wrong codes still count toward its user's limit."""
+    async with engine.begin() as connection:
+        if not await connection.scalar(select(func.pg_try_advisory_xact_lock(CLEANUP_LOCK_KEY))):
+            return
+        await connection.execute(delete(UserSession).where(UserSession.expires_at <= func.now()))
+        await connection.execute(
+            delete(SignInToken).where(SignInToken.expires_at <= func.now(), ~HAS_RECENT_FAILURES)
+        )
+
+
+@contextmanager
+def run_scheduler(engine: AsyncEngine) -> Iterator[AsyncIOScheduler]:
+    scheduler = AsyncIOScheduler(timezone=dt.UTC)
+    # APScheduler drops a late run unless misfire_grace_time is None.
+    scheduler.add_job(
+        delete_expired_credentials, "cron", [engine], minute="*/15", misfire_grace_time=None
+    )
+    scheduler.start()
+    try:
+        yield scheduler
+    finally:
+        scheduler.shutdown(wait=False)
