@@ -27,7 +27,7 @@ export function SegmentedControl({
       {options.map(option => {
         const isSelected = option.value === value;
         const tone = tones[option.tone ?? 'info'];
-        const color = isSelected ? tone.color : 'textSecondary';
+        const color = isSelected ? tone.color : 'text';
         return (
           <Touchable
             key={option.label}
@@ -68,7 +68,8 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radius.input,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   segment: {
     flexGrow: 1,

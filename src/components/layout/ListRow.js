@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+
+const MIN_TEXT_WIDTH = 100;
 
 function Trailing({ content, isPressable }) {
   const styles = useStyles();
@@ -10,7 +12,7 @@ function Trailing({ content, isPressable }) {
     return isPressable ? <Icon name="chevron-right" /> : null;
   }
   if (typeof content !== 'string') {
-    return content;
+    return content ? <View style={styles.trailing}>{content}</View> : null;
   }
   return (
     <Text variant="caption" align="right" style={styles.trailingText}>
@@ -33,7 +35,15 @@ export function ListRow({
   children,
 }) {
   const styles = useStyles();
-  const rowStyle = [styles.row, isHighlighted && styles.highlighted, style];
+  // Wide trailing controls move below the texts on a narrow screen or at a large text size.
+  const canWrap = !icon && !leading;
+  const textBasis = { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() };
+  const rowStyle = [
+    styles.row,
+    canWrap && styles.wrapping,
+    isHighlighted && styles.highlighted,
+    style,
+  ];
   const content = (
     <>
       {icon ? (
@@ -47,7 +57,7 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, textBasis]}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color={isHighlighted ? 'danger' : undefined}>
@@ -77,7 +87,7 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: 60,
     paddingHorizontal: 14,
     paddingVertical: 10,
@@ -93,7 +103,15 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.infoBackground,
   },
   highlightedTile: { backgroundColor: colors.card },
-  texts: { flex: 1, gap: 1 },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+    marginLeft: 'auto',
+  },
   details: { marginTop: 5 },
   trailingText: { maxWidth: '50%' },
 }));

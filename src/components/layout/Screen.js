@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { useBottomInset } from './useBottomInset';
 
 /** A screen's frame: `header`, body and `footer`, clear of the home bar and the keyboard. */
@@ -9,6 +9,8 @@ export function Screen({ header, footer, children }) {
   const styles = useStyles();
   const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
   const bottomInset = useBottomInset();
+  // A footer's own bottom padding counts toward the inset.
+  const paddingBottom = Math.max(0, bottomInset - (footer ? spacing.md : 0));
   // The padding is the overlap of this view and the keyboard in window coordinates, so the view
   // must start at the top of the window. Edge-to-edge Android needs it as much as iOS does.
   return (
@@ -16,10 +18,7 @@ export function Screen({ header, footer, children }) {
       {header}
       <View style={styles.body}>{children}</View>
       <View
-        style={[
-          footer ? styles.footer : null,
-          !hasTabBar && { paddingBottom: bottomInset },
-        ]}
+        style={[footer ? styles.footer : null, !hasTabBar && { paddingBottom }]}
       >
         {footer}
       </View>

@@ -52,7 +52,9 @@ function OpenSheet({ title, onClose, footer, isFullHeight = false, children }) {
   useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
   // KeyboardAvoidingView does not account for a keyboard that is open when it mounts.
   useEffect(() => {
-    Keyboard.dismiss();
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
   }, []);
 
   return (
@@ -67,7 +69,7 @@ function OpenSheet({ title, onClose, footer, isFullHeight = false, children }) {
         <Scrim onPress={() => onClose()} />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.frame, { paddingTop: top + spacing.xl }]}
+          style={[styles.frame, { paddingTop: top + spacing.sm }]}
         >
           <Animated.View
             style={[

@@ -23,15 +23,18 @@ let visibleToast = null;
 
 /** Shows a toast at the top; `tone` is 'success', 'info', 'warning' or 'danger'. */
 export function showToast({ title, message, tone = 'success' }) {
-  visibleToast = {
+  const toast = {
     type: 'themed',
     props: { title, message, tone },
     visibilityTime: VISIBILITY_MS[tone],
+    onShow: () => {
+      visibleToast = toast;
+    },
     onHide: () => {
       visibleToast = null;
     },
   };
-  Toast.show(visibleToast);
+  Toast.show(toast);
   AccessibilityInfo.announceForAccessibility(
     [title, message].filter(Boolean).join('. '),
   );
@@ -59,8 +62,10 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   useEffect(
     () => () => {
-      if (visibleToast) {
-        Toast.show(visibleToast);
+      const toast = visibleToast;
+      visibleToast = null;
+      if (toast) {
+        Toast.show(toast);
       }
     },
     [],
