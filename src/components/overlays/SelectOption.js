@@ -15,6 +15,7 @@ export function SelectOption({ role, option, isSelected, onPress }) {
   return (
     <Touchable
       role={role}
+      aria-label={[option.label, option.description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}
