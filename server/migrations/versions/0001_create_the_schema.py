@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "organization",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -16,8 +16,10 @@ from aislemark.jobs import run_scheduler
 from aislemark.live.hub import ChangeHub
 from aislemark.live.listener import run_change_listener
 from aislemark.live.router import router as live_router
+from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
 from aislemark.photos.router import router as photos_router
+from aislemark.reports.router import router as reports_router
 from aislemark.settings import Settings
 from aislemark.sync.router import router as sync_router
 from aislemark.users.router import router as users_router
@@ -29,6 +31,8 @@ ROUTERS = [
     visits_router,
     auth_router,
     live_router,
+    missions_router,
+    reports_router,
     organization_router,
     photos_router,
     users_router,

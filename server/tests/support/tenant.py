@@ -4,7 +4,7 @@ import datetime as dt
 from uuid import uuid4
 
 import httpx
-from sqlalchemy import insert
+from sqlalchemy import insert, update
 
 from aislemark.auth.sessions import create_session
 from aislemark.catalog.models import Product, Store, StoreGroup
@@ -73,6 +73,12 @@ class Tenant:
         async with self.open_scope() as scope:
             session_token = await create_session(scope, self.app.state.settings, user_id)
         return UserClient(self.app, user_id, values["email"], session_token)
+
+    async def set_time_zone(self, time_zone):
+        async with self.open_scope() as scope:
+            await scope.connection.execute(
+                update(Organization).where(Organization.id == self.org_id), {"time_zone": time_zone}
+            )
 
     async def create_group(self, name="Supermarkets"):
         return await self.insert_entity(StoreGroup, name=name)

@@ -1,0 +1,85 @@
+"""Assigning missions to planned visits, and taking them back."""
+
+import datetime as dt
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from aislemark.catalog.models import Store
+from aislemark.errors import ConflictError
+from aislemark.missions.bulk import Decision, SelectedMission, change_missions
+from aislemark.missions.models import MissionStatus
+from aislemark.missions.schemas import (
+    MissionAssignment,
+    MissionBulkReply,
+    MissionSelection,
+    UnchangedReason,
+)
+from aislemark.organizations.service import fetch_organization
+from aislemark.scope import OrganizationScope
+from aislemark.visits.models import Visit, VisitStatus
+from aislemark.visits.records import create_visit_not_found_error
+
+
+async def fetch_chosen_visit(scope: OrganizationScope, visit_id: UUID) -> dict[UUID, UUID]:
+    """Returns visit_id keyed by its store's id. Raises unless the visit is planned."""
+    result = await scope.connection.execute(
+        scope.select(Visit, Visit.store_id, Visit.status, Store.name)
+        .join(Store)
+        .where(Visit.id == visit_id, Visit.deleted_at.is_(None))
+    )
+    visit = result.one_or_none()
+    if visit is None:
+        raise create_visit_not_found_error()
+    if visit.status is not VisitStatus.PLANNED:
+        cause = "was skipped" if visit.status is VisitStatus.SKIPPED else "has already started"
+        raise ConflictError(
+            "visit_not_planned", f"The visit to {visit.name} {cause}. Choose a planned visit."
+        )
+    return {visit.store_id: visit_id}
+
+
+async def fetch_next_visits(scope: OrganizationScope) -> dict[UUID, UUID]:
+    """Returns the id of each store's first planned visit from today on, by store id."""
+    organization = await fetch_organization(scope)
+    today = dt.datetime.now(ZoneInfo(organization.time_zone)).date()
+    result = await scope.connection.execute(
+        scope.select(Visit, Visit.store_id, Visit.id)
+        .where(Visit.status == VisitStatus.PLANNED, Visit.date >= today, Visit.deleted_at.is_(None))
+        .distinct(Visit.store_id)
+        .order_by(Visit.store_id, Visit.date, Visit.id)
+    )
+    return {visit.store_id: visit.id for visit in result}
+
+
+async def assign_selection(
+    scope: OrganizationScope, assignment: MissionAssignment
+) -> MissionBulkReply:
+    # The lock keeps the visits planned until the missions are in them.
+    await scope.lock_changes()
+    if assignment.visit_id:
+        visit_ids_by_store = await fetch_chosen_visit(scope, assignment.visit_id)
+        no_visit_reason = UnchangedReason.OTHER_STORE
+    else:
+        visit_ids_by_store = await fetch_next_visits(scope)
+        no_visit_reason = UnchangedReason.NO_PLANNED_VISIT
+
+    def decide(mission: SelectedMission) -> Decision:
+        visit_id = visit_ids_by_store.get(mission.store_id)
+        if mission.status is MissionStatus.ASSIGNED:
+            # A started visit keeps its missions in its snapshot, so a move would duplicate work.
+            if mission.visit_status is not VisitStatus.PLANNED:
+                return UnchangedReason.VISIT_STARTED
+            if mission.visit_id == visit_id:
+                return UnchangedReason.ALREADY_ASSIGNED
+        return visit_id or no_visit_reason
+
+    return await change_missions(scope, assignment, MissionStatus.ASSIGNED, decide)
+
+
+async def unassign_selection(
+    scope: OrganizationScope, selection: MissionSelection
+) -> MissionBulkReply:
+    def decide(mission: SelectedMission) -> Decision:
+        return None if mission.status is MissionStatus.ASSIGNED else UnchangedReason.NOT_ASSIGNED
+
+    return await change_missions(scope, selection, MissionStatus.ACCEPTED, decide)

@@ -1,0 +1,166 @@
+"""Reads missions with their names, visits and results."""
+
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func
+
+from aislemark.catalog.models import Product, Store
+from aislemark.errors import NotFoundError
+from aislemark.missions.models import Mission, MissionStatus
+from aislemark.missions.schemas import (
+    MissionFilter,
+    MissionListQuery,
+    MissionPage,
+    MissionRecord,
+    MissionResult,
+    MissionStatusCounts,
+    MissionVisit,
+)
+from aislemark.reports.photos import fetch_report_photos
+from aislemark.scope import OrganizationScope
+from aislemark.settings import Settings
+from aislemark.text_search import match_search
+from aislemark.users.models import User
+from aislemark.visits.document import VisitPhoto
+from aislemark.visits.entry_models import MissionAnswerRow, PhotoOwnerType, VisitPhotoRow
+from aislemark.visits.models import Visit
+
+HIGHEST_RISK_FIRST = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
+
+VISIT_COLUMNS = (
+    Visit.id,
+    Visit.date,
+    Visit.status,
+    Visit.rep_id,
+    User.display_name.label("rep_name"),
+)
+
+
+def select_missions(
+    scope: OrganizationScope, mission_filter: MissionFilter, *columns: Any
+) -> Select[*tuple[Any, ...]]:
+    """Selects columns from the missions that match mission_filter."""
+    statement = scope.select(Mission, *columns)
+    for column, value in (
+        (Mission.status, mission_filter.status),
+        (Mission.rule, mission_filter.rule),
+        (Mission.store_id, mission_filter.store_id),
+        (Mission.visit_id, mission_filter.visit_id),
+        (Store.group_id, mission_filter.group_id),
+    ):
+        if value is not None:
+            statement = statement.where(column == value)
+    if mission_filter.group_id or mission_filter.search:
+        statement = statement.join_from(Mission, Store)
+    if mission_filter.search:
+        searched_columns = (Mission.title, Store.name, Store.code, Product.name, Product.sku)
+        statement = statement.outerjoin_from(Mission, Product).where(
+            match_search(mission_filter.search, *searched_columns)
+        )
+    return statement
+
+
+async def fetch_visits(scope: OrganizationScope, visit_ids: set[UUID]) -> dict[UUID, MissionVisit]:
+    result = await scope.connection.execute(
+        scope.select(Visit, *VISIT_COLUMNS).join(User).where(Visit.id.in_(visit_ids))
+    )
+    return {row.id: MissionVisit.model_validate(row) for row in result}
+
+
+async def fetch_results(
+    scope: OrganizationScope, settings: Settings, mission_ids: Sequence[UUID]
+) -> dict[UUID, MissionResult]:
+    """Returns, by mission id, the answer that completed it, or else the newest answer."""
+    answer = MissionAnswerRow
+    answers = await scope.connection.execute(
+        scope.select(answer, answer.mission_id, answer.done, answer.note, *VISIT_COLUMNS)
+        .join_from(answer, Visit)
+        .join_from(Visit, User)
+        .join_from(answer, Mission)
+        .where(answer.mission_id.in_(mission_ids))
+        .order_by(Mission.visit_id.is_not_distinct_from(Visit.id), Visit.submitted_at.nulls_first())
+    )
+    results = {
+        row.mission_id: MissionResult(
+            visit=MissionVisit.model_validate(row), done=row.done, note=row.note, photos=[]
+        )
+        for row in answers
+    }
+
+    photo_rows = await scope.connection.execute(
+        scope.select(VisitPhotoRow)
+        .where(
+            VisitPhotoRow.visit_id.in_({result.visit.id for result in results.values()}),
+            VisitPhotoRow.owner_type == PhotoOwnerType.MISSION,
+            VisitPhotoRow.owner_id.in_(results),
+        )
+        .order_by(VisitPhotoRow.taken_at)
+    )
+    photos = [
+        VisitPhoto.model_validate(row)
+        for row in photo_rows
+        if row.visit_id == results[row.owner_id].visit.id
+    ]
+    for photo in await fetch_report_photos(scope, settings, photos):
+        assert photo.owner_id is not None
+        results[photo.owner_id].photos.append(photo)
+    return results
+
+
+async def fetch_records(
+    scope: OrganizationScope, settings: Settings, mission_ids: Sequence[UUID]
+) -> list[MissionRecord]:
+    result = await scope.connection.execute(
+        scope.select(
+            Mission,
+            Mission,
+            Store.code.label("store_code"),
+            Store.name.label("store_name"),
+            Product.sku.label("product_sku"),
+            Product.name.label("product_name"),
+        )
+        .join_from(Mission, Store)
+        .outerjoin_from(Mission, Product)
+        .where(Mission.id.in_(mission_ids))
+        .order_by(*HIGHEST_RISK_FIRST)
+    )
+    rows = result.mappings().all()
+    visits = await fetch_visits(scope, {row["visit_id"] for row in rows if row["visit_id"]})
+    results = await fetch_results(scope, settings, mission_ids)
+    return [
+        MissionRecord.model_validate(
+            {**row, "visit": visits.get(row["visit_id"]), "result": results.get(row["id"])}
+        )
+        for row in rows
+    ]
+
+
+async def fetch_mission(
+    scope: OrganizationScope, settings: Settings, mission_id: UUID
+) -> MissionRecord:
+    records = await fetch_records(scope, settings, [mission_id])
+    if not records:
+        raise NotFoundError("mission_not_found", "This mission does not exist.")
+    return records[0]
+
+
+async def fetch_mission_page(
+    scope: OrganizationScope, settings: Settings, query: MissionListQuery
+) -> MissionPage:
+    any_status = query.model_copy(update={"status": None})
+    count_rows = await scope.connection.execute(
+        select_missions(scope, any_status, Mission.status, func.count()).group_by(Mission.status)
+    )
+    counts = dict.fromkeys(MissionStatus, 0) | {status: count for status, count in count_rows}
+    total_count = counts[query.status] if query.status else sum(counts.values())
+    mission_ids = await scope.connection.scalars(
+        query.slice_rows(select_missions(scope, query, Mission.id).order_by(*HIGHEST_RISK_FIRST))
+    )
+    return MissionPage(
+        items=await fetch_records(scope, settings, mission_ids.all()),
+        total_count=total_count,
+        next_offset=query.get_next_offset(total_count),
+        status_counts=MissionStatusCounts.model_validate(counts),
+    )

@@ -1,0 +1,90 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.dependencies import AppSettings, Engine
+from aislemark.missions.assignment import assign_selection, unassign_selection
+from aislemark.missions.listing import fetch_mission, fetch_mission_page
+from aislemark.missions.review import accept_selection, dismiss_selection, edit_mission
+from aislemark.missions.schemas import (
+    MissionAssignment,
+    MissionBulkReply,
+    MissionEdit,
+    MissionListQuery,
+    MissionPage,
+    MissionRecord,
+    MissionSelection,
+)
+from aislemark.scope import open_scope
+
+router = APIRouter(prefix="/missions", tags=["missions"])
+
+
+@router.get("")
+async def list_missions(
+    engine: Engine,
+    settings: AppSettings,
+    caller: SupervisorCaller,
+    query: Annotated[MissionListQuery, Query()],
+) -> MissionPage:
+    """Lists missions by sales at risk, highest first, and those without an estimate last."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_mission_page(scope, settings, query)
+
+
+@router.post("/accept")
+async def accept_missions(
+    engine: Engine, caller: SupervisorCaller, selection: MissionSelection
+) -> MissionBulkReply:
+    """Accepts the suggested missions of the selection."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await accept_selection(scope, selection)
+
+
+@router.post("/dismiss")
+async def dismiss_missions(
+    engine: Engine, caller: SupervisorCaller, selection: MissionSelection
+) -> MissionBulkReply:
+    """Dismisses the open missions of the selection, and takes them out of their visits."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await dismiss_selection(scope, selection)
+
+
+@router.post("/assign")
+async def assign_missions(
+    engine: Engine, caller: SupervisorCaller, assignment: MissionAssignment
+) -> MissionBulkReply:
+    """Assigns the open missions of the selection. One in another planned visit moves."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await assign_selection(scope, assignment)
+
+
+@router.post("/unassign")
+async def unassign_missions(
+    engine: Engine, caller: SupervisorCaller, selection: MissionSelection
+) -> MissionBulkReply:
+    """Returns the assigned missions of the selection to `accepted`."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await unassign_selection(scope, selection)
+
+
+@router.get("/{mission_id}")
+async def get_mission(
+    engine: Engine, settings: AppSettings, caller: SupervisorCaller, mission_id: UUID
+) -> MissionRecord:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_mission(scope, settings, mission_id)
+
+
+@router.patch("/{mission_id}")
+async def update_mission(
+    engine: Engine,
+    settings: AppSettings,
+    caller: SupervisorCaller,
+    mission_id: UUID,
+    edit: MissionEdit,
+) -> MissionRecord:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await edit_mission(scope, settings, mission_id, edit)

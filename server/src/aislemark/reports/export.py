@@ -1,0 +1,77 @@
+"""Streams the CSV export in batches of visits, so that its memory use is constant."""
+
+import datetime as dt
+from collections.abc import AsyncIterator, Iterator, Sequence
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Text, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
+from aislemark.organizations.service import fetch_organization
+from aislemark.reports.export_columns import COLUMNS, Cells
+from aislemark.reports.export_rows import build_rows, build_shared_cells
+from aislemark.reports.filters import IS_DONE, ReportFilter, select_visits
+from aislemark.reports.visit_list import select_named_visits
+from aislemark.rows import AnyRow
+from aislemark.scope import OrganizationScope, open_scope
+from aislemark.visits.entry_models import PriceEntryRow
+from aislemark.visits.models import Visit
+
+BATCH_SIZE = 100
+SORT_KEY = (Visit.date, Visit.id)
+COLUMN_INDEXES = {column: index for index, column in enumerate(COLUMNS)}
+
+OUT_OF_RANGE_PRODUCT_IDS = (
+    select(func.array_agg(PriceEntryRow.product_id.cast(Text)))
+    .where(PriceEntryRow.org_id == Visit.org_id, PriceEntryRow.visit_id == Visit.id)
+    .where(~PriceEntryRow.in_range)
+    .label("out_of_range_product_ids")
+)
+
+
+async def fetch_batch(
+    scope: OrganizationScope, report_filter: ReportFilter, last_key: tuple[dt.date, UUID] | None
+) -> Sequence[AnyRow]:
+    """Returns the next BATCH_SIZE done visits whose SORT_KEY is above last_key."""
+    visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE)
+    if last_key:
+        visit_ids = visit_ids.where(tuple_(*SORT_KEY) > last_key)
+    result = await scope.connection.execute(
+        select_named_visits(scope, ReportFilter(), Visit.document, OUT_OF_RANGE_PRODUCT_IDS)
+        .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
+        .order_by(*SORT_KEY)
+    )
+    return result.all()
+
+
+def fill_cells(template: list[object], cells: Cells) -> list[object]:
+    row = template.copy()
+    for column, value in cells.items():
+        row[COLUMN_INDEXES[column]] = escape_cell(value)
+    return row
+
+
+def iterate_rows(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> Iterator[list[object]]:
+    for visit in visits:
+        template = fill_cells([""] * len(COLUMNS), build_shared_cells(visit))
+        for cells in build_rows(visit, time_zone):
+            yield fill_cells(template, cells)
+
+
+async def stream_export(
+    engine: AsyncEngine, org_id: UUID, report_filter: ReportFilter
+) -> AsyncIterator[str]:
+    """Reads each batch in its own transaction, so that a slow download holds no connection."""
+    async with open_scope(engine, org_id) as scope:
+        time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
+    yield BYTE_ORDER_MARK + format_csv_rows([COLUMNS])
+    last_key = None
+    while True:
+        async with open_scope(engine, org_id) as scope:
+            visits = await fetch_batch(scope, report_filter, last_key)
+        if not visits:
+            return
+        yield format_csv_rows(iterate_rows(visits, time_zone))
+        last_key = (visits[-1].date, visits[-1].id)

@@ -1,0 +1,84 @@
+"""The filter that every report shares, and the conditions that define its counts."""
+
+import datetime as dt
+from typing import Annotated, Any, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+from sqlalchemy import Select, and_, func
+
+from aislemark.catalog.models import Store
+from aislemark.paging import PageQuery
+from aislemark.schemas import ApiModel
+from aislemark.scope import OrganizationScope
+from aislemark.text_search import SearchText
+from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
+
+MAXIMUM_PERIOD_YEARS = 10
+ONE_DAY = dt.timedelta(days=1)
+
+IS_DONE = Visit.status.in_(DONE_STATUSES)
+IS_SKIPPED = Visit.status == VisitStatus.SKIPPED
+IS_FLAGGED = and_(IS_DONE, func.cardinality(Visit.flags) > 0)
+
+PeriodDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1), le=dt.date(2999, 12, 31))]
+
+
+class ReportFilter(ApiModel):
+    """Both dates are inclusive. A group selects the stores that are in it now."""
+
+    start_date: dt.date | None = Field(default=None, alias="from")
+    end_date: dt.date | None = Field(default=None, alias="to")
+    store_id: UUID | None = None
+    group_id: UUID | None = None
+    rep_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def check_date_order(self) -> Self:
+        if self.start_date and self.end_date and self.start_date > self.end_date:
+            raise ValueError("The start date is after the end date.")
+        return self
+
+
+class PeriodFilter(ReportFilter):
+    """A filter with both dates, which a comparison with the previous period needs."""
+
+    start_date: PeriodDate = Field(alias="from")
+    end_date: PeriodDate = Field(alias="to")
+
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
+    @model_validator(mode="after")
+    def check_day_count(self) -> Self:
+        if self.day_count > MAXIMUM_PERIOD_YEARS * 366:
+            raise ValueError(f"Choose a period of at most {MAXIMUM_PERIOD_YEARS} years.")
+        return self
+
+
+class VisitListQuery(PageQuery, ReportFilter):
+    flagged_only: bool = Field(default=False, description="Only submitted visits with a flag.")
+
+
+class StoreListQuery(PageQuery, ReportFilter):
+    search: SearchText = Field(default="", description="Words of the store's name or code.")
+
+
+def select_visits(
+    scope: OrganizationScope, report_filter: ReportFilter, *columns: Any
+) -> Select[*tuple[Any, ...]]:
+    """Selects columns from the visits that match report_filter and are not deleted."""
+    statement = scope.select(Visit, *columns).where(Visit.deleted_at.is_(None))
+    if report_filter.start_date:
+        statement = statement.where(Visit.date >= report_filter.start_date)
+    if report_filter.end_date:
+        statement = statement.where(Visit.date <= report_filter.end_date)
+    if report_filter.store_id:
+        statement = statement.where(Visit.store_id == report_filter.store_id)
+    if report_filter.rep_id:
+        statement = statement.where(Visit.rep_id == report_filter.rep_id)
+    if report_filter.group_id:
+        store_ids = scope.select(Store, Store.id).where(Store.group_id == report_filter.group_id)
+        statement = statement.where(Visit.store_id.in_(store_ids.correlate(None)))
+    return statement

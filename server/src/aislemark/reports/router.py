@@ -1,0 +1,85 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+from fastapi.responses import StreamingResponse
+
+from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.dependencies import AppSettings, Engine
+from aislemark.reports.dashboard import fetch_dashboard
+from aislemark.reports.export import stream_export
+from aislemark.reports.filters import PeriodFilter, ReportFilter, StoreListQuery, VisitListQuery
+from aislemark.reports.schemas import (
+    Dashboard,
+    StoreReport,
+    StoreSummaryPage,
+    VisitDetail,
+    VisitPage,
+)
+from aislemark.reports.stores import fetch_store_page, fetch_store_report
+from aislemark.reports.visit_detail import fetch_visit_detail
+from aislemark.reports.visit_list import fetch_visit_page
+from aislemark.scope import open_scope
+
+router = APIRouter(tags=["reports"])
+
+
+class CsvResponse(StreamingResponse):
+    media_type = "text/csv"
+
+
+@router.get("/reports/dashboard")
+async def get_dashboard(
+    engine: Engine, caller: SupervisorCaller, period: Annotated[PeriodFilter, Query()]
+) -> Dashboard:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_dashboard(scope, period)
+
+
+@router.get("/reports/visits")
+async def list_report_visits(
+    engine: Engine, caller: SupervisorCaller, query: Annotated[VisitListQuery, Query()]
+) -> VisitPage:
+    """Lists the visits that were started or skipped, newest first."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_visit_page(scope, query)
+
+
+@router.get("/reports/stores")
+async def list_report_stores(
+    engine: Engine, caller: SupervisorCaller, query: Annotated[StoreListQuery, Query()]
+) -> StoreSummaryPage:
+    """Lists the stores that have a matching visit, lowest overall score first."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_store_page(scope, query)
+
+
+@router.get("/reports/stores/{store_id}")
+async def get_store_report(
+    engine: Engine,
+    caller: SupervisorCaller,
+    store_id: UUID,
+    period: Annotated[PeriodFilter, Query()],
+) -> StoreReport:
+    """The path's store replaces the filter's `storeId`."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_store_report(scope, store_id, period)
+
+
+@router.get("/reports/export.csv", response_class=CsvResponse)
+async def export_visits(
+    engine: Engine, caller: SupervisorCaller, report_filter: Annotated[ReportFilter, Query()]
+) -> CsvResponse:
+    """Streams every answer of the submitted and synced visits that match the filter."""
+    return CsvResponse(
+        stream_export(engine, caller.org_id, report_filter),
+        headers={"Content-Disposition": 'attachment; filename="aislemark-visits.csv"'},
+    )
+
+
+@router.get("/visits/{visit_id}")
+async def get_visit(
+    engine: Engine, settings: AppSettings, caller: SupervisorCaller, visit_id: UUID
+) -> VisitDetail:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_visit_detail(scope, settings, visit_id)
