@@ -1,0 +1,28 @@
+import { createMultipartRequest } from './client';
+import { zPhotoUploadReply, zPhotoUrls } from './generated/schemas';
+import { serverApi } from './serverApi';
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+/** `visitId` is null for a reference image. */
+export function uploadPhoto(client, { id, visitId, file }) {
+  return client.request({
+    ...createMultipartRequest('/photos', { id, visitId, file }),
+    schema: zPhotoUploadReply,
+    timeoutMs: UPLOAD_TIMEOUT_MS,
+  });
+}
+
+function createUrlsRequest(photoId) {
+  return { url: `/photos/${photoId}`, schema: zPhotoUrls };
+}
+
+export function fetchPhotoUrls(client, photoId) {
+  return client.request(createUrlsRequest(photoId));
+}
+
+export const { useGetPhotoUrlsQuery } = serverApi.injectEndpoints({
+  endpoints: build => ({
+    getPhotoUrls: build.query({ query: createUrlsRequest }),
+  }),
+});

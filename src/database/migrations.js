@@ -1,0 +1,55 @@
+/** Each entry upgrades the schema by one version. Append entries; never edit a released one. */
+const MIGRATIONS = [
+  [
+    `CREATE TABLE record (
+      table_name TEXT NOT NULL,
+      id TEXT NOT NULL,
+      json TEXT NOT NULL,
+      PRIMARY KEY (table_name, id)
+    )`,
+    `CREATE TABLE visit_document (
+      visit_id TEXT PRIMARY KEY,
+      json TEXT NOT NULL
+    )`,
+    `CREATE TABLE visit_draft (
+      visit_id TEXT PRIMARY KEY,
+      progress_json TEXT NOT NULL,
+      snapshot_json TEXT NOT NULL,
+      answers_json TEXT NOT NULL
+    )`,
+    `CREATE TABLE queue_item (
+      position INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      table_name TEXT NOT NULL,
+      record_id TEXT NOT NULL,
+      op TEXT NOT NULL,
+      base_version INTEGER,
+      data_json TEXT NOT NULL,
+      state TEXT NOT NULL DEFAULT 'unsent',
+      attempts INTEGER NOT NULL DEFAULT 0,
+      last_error TEXT
+    )`,
+    'CREATE INDEX queue_item_record_id ON queue_item (record_id)',
+    `CREATE TABLE sync_state (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      cursor TEXT NOT NULL,
+      role TEXT NOT NULL,
+      pulled_at TEXT NOT NULL
+    )`,
+  ],
+];
+
+export function migrateDatabase(database) {
+  return database.transaction(async tx => {
+    const [{ user_version: version }] = await tx.execute('PRAGMA user_version');
+    if (version > MIGRATIONS.length) {
+      throw new Error(
+        `Database version ${version} is newer than the supported version ${MIGRATIONS.length}.`,
+      );
+    }
+    for (const statement of MIGRATIONS.slice(version).flat()) {
+      await tx.execute(statement);
+    }
+    await tx.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+}

@@ -1,0 +1,90 @@
+/**
+ * The sync queue. An item's `id` is its mutationId, and its `state` is 'unsent', 'sent' (frozen,
+ * because the server may have applied it) or 'failed' (refused).
+ */
+
+const COLUMNS = `position, id, table_name AS "table", record_id AS recordId, op,
+  base_version AS baseVersion, state, attempts, last_error AS lastError`;
+const MATCH_IDS = 'id IN (SELECT value FROM json_each(?))';
+
+function parseRows(rows) {
+  return rows.map(row => ({ ...row, data: JSON.parse(row.data) }));
+}
+
+/** Returns all items in order. Their `data` omits visit documents, which are large. */
+export async function listQueueItems(tx) {
+  return parseRows(
+    await tx.execute(
+      `SELECT ${COLUMNS}, json_remove(data_json, '$.document') AS data
+       FROM queue_item ORDER BY position`,
+    ),
+  );
+}
+
+export async function listRecordItems(tx, recordId) {
+  return parseRows(
+    await tx.execute(
+      `SELECT ${COLUMNS}, data_json AS data FROM queue_item
+       WHERE record_id = ? ORDER BY position`,
+      [recordId],
+    ),
+  );
+}
+
+/** Freezes the items with `itemIds`, and returns them with their whole data. */
+export async function markItemsSent(tx, itemIds) {
+  const params = [JSON.stringify(itemIds)];
+  await tx.execute(
+    `UPDATE queue_item SET state = 'sent' WHERE state = 'unsent' AND ${MATCH_IDS}`,
+    params,
+  );
+  return parseRows(
+    await tx.execute(
+      `SELECT ${COLUMNS}, data_json AS data FROM queue_item
+       WHERE ${MATCH_IDS} ORDER BY position`,
+      params,
+    ),
+  );
+}
+
+/** Appends the item, or replaces the one at `position`. */
+export async function saveQueueItem(tx, item) {
+  await tx.execute(
+    `INSERT OR REPLACE INTO queue_item
+       (position, id, table_name, record_id, op, base_version, data_json)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [
+      item.position,
+      item.id,
+      item.table,
+      item.recordId,
+      item.op,
+      item.baseVersion,
+      JSON.stringify(item.data),
+    ],
+  );
+}
+
+/** `state` is 'sent' for a failure that is retried, and 'failed' for a refusal. */
+export async function recordFailedAttempt(tx, itemIds, state, message) {
+  await tx.execute(
+    `UPDATE queue_item SET state = ?, attempts = attempts + 1, last_error = ?
+     WHERE ${MATCH_IDS}`,
+    [state, message, JSON.stringify(itemIds)],
+  );
+}
+
+export async function setBaseVersion(tx, recordId, baseVersion) {
+  await tx.execute(
+    'UPDATE queue_item SET base_version = ? WHERE record_id = ?',
+    [baseVersion, recordId],
+  );
+}
+
+export async function deleteQueueItem(tx, itemId) {
+  await tx.execute('DELETE FROM queue_item WHERE id = ?', [itemId]);
+}
+
+export async function deleteRecordItems(tx, recordId) {
+  await tx.execute('DELETE FROM queue_item WHERE record_id = ?', [recordId]);
+}

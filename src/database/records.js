@@ -1,0 +1,43 @@
+/** The server's copies of synced records. Local edits live in the queue and the drafts. */
+
+/** Returns `{ [table]: record[] }`. */
+export async function listRecords(tx) {
+  // One row per table: parsing one large array is much faster than parsing each record.
+  const rows = await tx.execute(
+    `SELECT table_name, '[' || group_concat(json) || ']' AS json
+     FROM record GROUP BY table_name`,
+  );
+  return Object.fromEntries(
+    rows.map(row => [row.table_name, JSON.parse(row.json)]),
+  );
+}
+
+export async function findRecord(tx, table, id) {
+  const [row] = await tx.execute(
+    'SELECT json FROM record WHERE table_name = ? AND id = ?',
+    [table, id],
+  );
+  return row ? JSON.parse(row.json) : null;
+}
+
+export async function saveRecords(tx, table, records) {
+  await tx.execute(
+    `INSERT OR REPLACE INTO record (table_name, id, json)
+     SELECT ?, value ->> 'id', value FROM json_each(?)`,
+    [table, JSON.stringify(records)],
+  );
+}
+
+export async function deleteAllRecords(tx) {
+  await tx.execute('DELETE FROM record');
+}
+
+/** Returns the keys of the reference images that checklists use. */
+export async function listReferenceImageKeys(tx) {
+  const rows = await tx.execute(
+    `SELECT DISTINCT json ->> 'refImageKey' AS key FROM record
+     WHERE table_name IN ('planogramItems', 'popMaterials')
+       AND json ->> 'deletedAt' IS NULL AND key IS NOT NULL`,
+  );
+  return rows.map(row => row.key);
+}

@@ -1,0 +1,19 @@
+/** Returns a Map from each item's `keyName` value to the item. */
+export function indexBy(items, keyName) {
+  return new Map(items.map(item => [item[keyName], item]));
+}
+
+export function countWhere(items, predicate) {
+  return items.filter(predicate).length;
+}
+
+export function sumValues(values) {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Returns a sorted copy of `items`, in the locale's order of the text in `keyName`. */
+export function sortByText(items, keyName) {
+  return [...items].sort((a, b) => collator.compare(a[keyName], b[keyName]));
+}

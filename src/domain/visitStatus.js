@@ -1,0 +1,19 @@
+/** A started visit stays editable until it is submitted. */
+export function isVisitEditable({ status }) {
+  return status === 'in_progress' || status === 'completed';
+}
+
+export function isVisitDone({ status }) {
+  return status === 'submitted' || status === 'synced';
+}
+
+/** Returns the status to show: a visit's own, or 'rejected' or 'missed'. */
+export function getDisplayStatus(visit, today) {
+  if (isVisitEditable(visit) && visit.rejectionNote !== null) {
+    return 'rejected';
+  }
+  if (visit.status === 'planned' && visit.date < today) {
+    return 'missed';
+  }
+  return visit.status;
+}

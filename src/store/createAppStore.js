@@ -1,0 +1,49 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { serverApi } from '../api/serverApi';
+import { signedOut } from './actions';
+import { deviceSlice } from './deviceSlice';
+import { createLiveRefetchListener } from './liveRefetch';
+import { reduceRecords } from './recordsReducer';
+import { sessionSlice } from './sessionSlice';
+import { syncSlice } from './syncSlice';
+import { visitsSlice } from './visitsSlice';
+
+const reduceSlices = combineSlices(
+  deviceSlice,
+  sessionSlice,
+  syncSlice,
+  visitsSlice,
+  serverApi,
+  { records: reduceRecords },
+);
+
+function reduceApp(state, action) {
+  const keptState = signedOut.match(action) ? { device: state.device } : state;
+  return reduceSlices(keptState, action);
+}
+
+/** Creates the Redux store. Thunks get `services` and the signed-in user's workspace. */
+export function createAppStore(services) {
+  let workspace = null;
+  const extraArgument = {
+    services,
+    getWorkspace: () => workspace,
+    setWorkspace(openedWorkspace) {
+      workspace = openedWorkspace;
+    },
+    getApiClient: () => workspace.apiClient,
+  };
+
+  return configureStore({
+    reducer: reduceApp,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both checks walk the whole state after each action, which holds the whole catalog.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createLiveRefetchListener().middleware)
+        .concat(serverApi.middleware),
+  });
+}

@@ -1,0 +1,27 @@
+const SESSION_KEY = 'session';
+const UNREVOKED_TOKENS_KEY = 'unrevokedSessionTokens';
+
+/** Returns the stored `{ sessionToken, user, organization }`, or null. */
+export async function readSession({ keyValueStorage }) {
+  return JSON.parse(await keyValueStorage.getItem(SESSION_KEY));
+}
+
+export function writeSession({ keyValueStorage }, session) {
+  return keyValueStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+export function removeSession({ keyValueStorage }) {
+  return keyValueStorage.removeItem(SESSION_KEY);
+}
+
+/** Returns the tokens of sessions that were signed out of before the server could be told. */
+export async function readUnrevokedTokens({ keyValueStorage }) {
+  return JSON.parse(await keyValueStorage.getItem(UNREVOKED_TOKENS_KEY)) ?? [];
+}
+
+export function writeUnrevokedTokens({ keyValueStorage }, sessionTokens) {
+  return keyValueStorage.setItem(
+    UNREVOKED_TOKENS_KEY,
+    JSON.stringify(sessionTokens),
+  );
+}

@@ -1,0 +1,139 @@
+import { saveDraft } from '../database/visitDrafts';
+import { buildConfigSnapshot } from '../domain/configSnapshot';
+import { toCalendarDate } from '../domain/dates';
+import { removeHiddenAnswers } from '../domain/formAnswers';
+import { createCheckIn } from '../domain/geofence';
+import { PROGRESS_TABLE, SUBMISSION_TABLE } from '../domain/queue';
+import { findBlockingTask } from '../domain/tasks';
+import { createVisitDocument } from '../domain/visitDocument';
+import { enqueueEdit } from '../sync/enqueue';
+import {
+  deletePhotos,
+  listRemovedPhotoIds,
+  loadVisitDocument,
+} from './captureThunks';
+import { selectRecord, selectRecords } from './recordSelectors';
+import { selectOrganization } from './sessionSlice';
+import { selectDraft, selectVisit } from './visitSelectors';
+
+// Each exported thunk rejects, and leaves the visit as it was, when the phone cannot store the change.
+
+/** Writes a draft and the queue item that carries it, in one transaction. */
+const commitDraft =
+  (table, draft) =>
+  (_dispatch, _getState, { getWorkspace }) => {
+    const { id, status, submissionRevision, date, skipReason, skipNote } =
+      draft.progress;
+    const data = {
+      status,
+      submissionRevision,
+      date,
+      skipReason,
+      skipNote,
+      document: draft.document,
+    };
+    return getWorkspace().commitEdit(async tx => {
+      await saveDraft(tx, id, draft);
+      await enqueueEdit(tx, { table, recordId: id, data });
+      return { drafts: { [id]: draft } };
+    });
+  };
+
+/** Returns the lists that checking in to the visit now would store. */
+export function selectCurrentSnapshot(state, visitId) {
+  const { storeId, missions } = selectVisit(state, visitId);
+  return buildConfigSnapshot({
+    store: selectRecord(state, 'stores', storeId),
+    missions,
+    scoreTargets: selectOrganization(state).scoreTargets,
+    catalog: {
+      products: selectRecords(state, 'products'),
+      assortmentItems: selectRecords(state, 'assortmentItems'),
+      planogramItems: selectRecords(state, 'planogramItems'),
+      popMaterials: selectRecords(state, 'popMaterials'),
+      forms: selectRecords(state, 'forms'),
+    },
+  });
+}
+
+/**
+ * Starts a planned or skipped visit at `position`, which is null when there was no fix. A visit
+ * that was skipped after its check-in keeps that check-in and its answers.
+ */
+export const checkIn =
+  (visitId, position) =>
+  async (dispatch, getState, { services }) => {
+    await dispatch(loadVisitDocument(visitId));
+    const state = getState();
+    const now = services.clock.now();
+    const { progress, document: earlierDocument } = selectDraft(state, visitId);
+    const store = selectRecord(state, 'stores', progress.storeId);
+    const draft = {
+      progress: {
+        ...progress,
+        status: 'in_progress',
+        date: toCalendarDate(now),
+        skipReason: null,
+        skipNote: null,
+      },
+      document:
+        earlierDocument ??
+        createVisitDocument(
+          selectCurrentSnapshot(state, visitId),
+          createCheckIn(store, position, now),
+        ),
+    };
+    await dispatch(commitDraft(PROGRESS_TABLE, draft));
+  };
+
+function assertTasksDone({ progress, document: visitDocument }) {
+  const task = findBlockingTask(visitDocument);
+  if (task) {
+    throw new Error(`Task ${task.id} of visit ${progress.id} is not done.`);
+  }
+}
+
+/** Completes a visit whose tasks are done. A rejected visit keeps its first check-out time. */
+export const checkOut =
+  visitId =>
+  async (dispatch, getState, { services }) => {
+    const draft = selectDraft(getState(), visitId);
+    assertTasksDone(draft);
+    const checkOutAt =
+      draft.document.checkOutAt ?? services.clock.now().toISOString();
+    await dispatch(
+      commitDraft(PROGRESS_TABLE, {
+        progress: { ...draft.progress, status: 'completed' },
+        document: { ...draft.document, checkOutAt },
+      }),
+    );
+  };
+
+/** Locks a completed visit whose tasks are done, and queues its submission. */
+export const submitVisit = visitId => async (dispatch, getState) => {
+  const draft = selectDraft(getState(), visitId);
+  assertTasksDone(draft);
+  const finalDocument = removeHiddenAnswers(draft.document);
+  await dispatch(
+    commitDraft(SUBMISSION_TABLE, {
+      progress: { ...draft.progress, status: 'submitted' },
+      document: finalDocument,
+    }),
+  );
+  await dispatch(
+    deletePhotos(listRemovedPhotoIds(draft.document, finalDocument)),
+  );
+};
+
+/** Marks a visit that is planned or in progress as one that the rep could not do. */
+export const skipVisit =
+  (visitId, { skipReason, skipNote }) =>
+  (dispatch, getState) => {
+    const draft = selectDraft(getState(), visitId);
+    return dispatch(
+      commitDraft(PROGRESS_TABLE, {
+        ...draft,
+        progress: { ...draft.progress, status: 'skipped', skipReason, skipNote },
+      }),
+    );
+  };

@@ -1,0 +1,44 @@
+import { isCreation, isPhotoItem, isVisitItem } from '../domain/queue';
+
+const MAXIMUM_BATCH_SIZE = 200;
+
+function listParentIds({ data }) {
+  return [
+    data?.groupId,
+    data?.storeId,
+    data?.productId,
+    ...(data?.groupIds ?? []),
+    ...(data?.storeIds ?? []),
+  ];
+}
+
+/** Returns the items that wait for no earlier edit of their record and no parent's creation. */
+function listUnblockedItems(items) {
+  const uncreatedIds = new Set(
+    items.filter(isCreation).map(item => item.recordId),
+  );
+  const seenRecordIds = new Set();
+  return items.filter(item => {
+    const isFirstOfRecord = !seenRecordIds.has(item.recordId);
+    seenRecordIds.add(item.recordId);
+    return (
+      isFirstOfRecord && !listParentIds(item).some(id => uncreatedIds.has(id))
+    );
+  });
+}
+
+/**
+ * Returns the next queue items to send in one request. A visit document travels alone, and so
+ * does an item in `isolatedIds`, so that it cannot make the server fail on other items.
+ */
+export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
+  const readyItems = listUnblockedItems(
+    queueItems.filter(item => !isPhotoItem(item)),
+  ).filter(item => item.state !== 'failed' && !deferredIds.has(item.id));
+
+  const aloneIndex = readyItems.findIndex(
+    item => isVisitItem(item) || isolatedIds.has(item.id),
+  );
+  const itemCount = aloneIndex === -1 ? Infinity : Math.max(aloneIndex, 1);
+  return readyItems.slice(0, Math.min(itemCount, MAXIMUM_BATCH_SIZE));
+}
