@@ -17,7 +17,9 @@ export function isPhotoItem({ table }) {
 
 /** Returns whether the item creates a record that the server does not have yet. */
 export function isCreation(item) {
-  return item.op === 'upsert' && item.baseVersion === null && !isVisitItem(item);
+  return (
+    item.op === 'upsert' && item.baseVersion === null && !isVisitItem(item)
+  );
 }
 
 /** Returns whether the user should be offered a way to resolve the item. */

@@ -8,7 +8,11 @@ import { setEntry } from '../domain/visitDocument';
 import { isVisitEditable } from '../domain/visitStatus';
 import { enqueueEdit } from '../sync/enqueue';
 import { selectUser } from './sessionSlice';
-import { selectDraft, selectVisit, selectVisitDocument } from './visitSelectors';
+import {
+  selectDraft,
+  selectVisit,
+  selectVisitDocument,
+} from './visitSelectors';
 import {
   documentsLoaded,
   draftEdited,
@@ -71,7 +75,10 @@ export function listRemovedPhotoIds(visitDocument, editedDocument) {
  * the result at once, and the write follows; `selectHasSaveFailure` reports a failed write.
  */
 export const editVisit = (visitId, edit) => async (dispatch, getState) => {
-  const { progress, document: visitDocument } = selectDraft(getState(), visitId);
+  const { progress, document: visitDocument } = selectDraft(
+    getState(),
+    visitId,
+  );
   if (!isVisitEditable(progress)) {
     throw new Error(`Visit ${visitId} is ${progress.status} and not editable.`);
   }

@@ -18,10 +18,12 @@ export function reduceRecords(state = {}, action) {
   }
   const { records = {}, isReset } = action.payload;
   const tables = isReset ? {} : state;
-  const changedTables = Object.entries(records).map(([table, changedRecords]) => [
-    table,
-    mergeRecords(tables[table], changedRecords),
-  ]);
+  const changedTables = Object.entries(records).map(
+    ([table, changedRecords]) => [
+      table,
+      mergeRecords(tables[table], changedRecords),
+    ],
+  );
   return changedTables.length === 0
     ? tables
     : { ...tables, ...Object.fromEntries(changedTables) };

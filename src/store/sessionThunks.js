@@ -57,7 +57,9 @@ const startSession = session => async (dispatch, getState, extra) => {
   });
   extra.setWorkspace(workspace);
   dispatch(localDataChanged(workspace.localData));
-  dispatch(signedIn({ user: session.user, organization: session.organization }));
+  dispatch(
+    signedIn({ user: session.user, organization: session.organization }),
+  );
   workspace.resume();
 };
 

@@ -133,7 +133,12 @@ export const skipVisit =
     return dispatch(
       commitDraft(PROGRESS_TABLE, {
         ...draft,
-        progress: { ...draft.progress, status: 'skipped', skipReason, skipNote },
+        progress: {
+          ...draft.progress,
+          status: 'skipped',
+          skipReason,
+          skipNote,
+        },
       }),
     );
   };

@@ -22,7 +22,11 @@ async function reconcileDrafts(tx, visits) {
       submissionRevision > progress.submissionRevision &&
       progress.status !== 'skipped'
     ) {
-      const reopened = { ...progress, status: 'in_progress', submissionRevision };
+      const reopened = {
+        ...progress,
+        status: 'in_progress',
+        submissionRevision,
+      };
       await saveDraftProgress(tx, visit.id, reopened);
       draftProgress[visit.id] = reopened;
     } else if (

@@ -23,7 +23,12 @@ async function openUserDatabase(services, userId) {
  * @param {object} listeners `onLocalChange(changes)` after each commit, `onSyncStatus(status)`,
  *   `onServerChange()` on a live update, and `onUnauthorized()` when the session has ended.
  */
-export async function openWorkspace({ services, session, isOnline, listeners }) {
+export async function openWorkspace({
+  services,
+  session,
+  isOnline,
+  listeners,
+}) {
   const { apiUrl, transport, files, clock } = services;
   const { sessionToken } = session;
   const userId = session.user.id;

@@ -27,7 +27,9 @@ async function sendPhoto({ apiClient, files, userId }, { recordId, data }) {
 export async function uploadNextPhoto(context, { deferredIds }) {
   // Fewest attempts first, so that a photo that always fails holds up no other.
   const [item] = (await listQueueItems(context.database))
-    .filter(candidate => isPhotoItem(candidate) && !deferredIds.has(candidate.id))
+    .filter(
+      candidate => isPhotoItem(candidate) && !deferredIds.has(candidate.id),
+    )
     .sort((a, b) => a.attempts - b.attempts || a.position - b.position);
   if (!item) {
     return false;
@@ -41,7 +43,9 @@ export async function uploadNextPhoto(context, { deferredIds }) {
     }
     const state = error.kind === 'refused' ? 'failed' : 'sent';
     const message =
-      error instanceof RequestError ? error.message : 'Couldn’t read the photo.';
+      error instanceof RequestError
+        ? error.message
+        : 'Couldn’t read the photo.';
     await context.commit(tx =>
       recordFailedAttempt(tx, [item.id], state, message),
     );

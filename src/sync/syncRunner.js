@@ -24,7 +24,7 @@ export function createSyncRunner(context, onStatus) {
   const errorsByStep = new Map();
   const pullListeners = [];
   let isPullRequested = true;
-    let isRunRequested = false;
+  let isRunRequested = false;
   let isRunning = false;
   let failureCount = 0;
   let retryTimer = null;

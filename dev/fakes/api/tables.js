@@ -1,0 +1,44 @@
+import { zSyncRecords } from '../../../src/api/generated/schemas';
+
+const TABLE_NAMES = Object.keys(zSyncRecords.shape);
+
+/** The stand-in's synced tables. A counter takes the place of the change timestamp. */
+export function createTables() {
+  const tables = Object.fromEntries(TABLE_NAMES.map(name => [name, new Map()]));
+  let changeNumber = 0;
+
+  const getRecord = (table, id) => tables[table].get(id)?.record;
+
+  return {
+    getRecord,
+    listRecords: table => [...tables[table].values()].map(row => row.record),
+
+    /** Creates the record with `changes.id`, or updates it, and returns it. */
+    saveRecord(table, changes) {
+      const previous = getRecord(table, changes.id);
+      const record = {
+        deletedAt: null,
+        ...previous,
+        ...changes,
+        version: (previous?.version ?? 0) + 1,
+        updatedAt: new Date().toISOString(),
+      };
+      changeNumber += 1;
+      tables[table].set(record.id, { record, changeNumber });
+      return record;
+    },
+
+    listChanges(since = '0') {
+      const records = TABLE_NAMES.map(name => [
+        name,
+        [...tables[name].values()]
+          .filter(row => row.changeNumber > Number(since))
+          .map(row => row.record),
+      ]);
+      return {
+        records: Object.fromEntries(records),
+        since: String(changeNumber),
+      };
+    },
+  };
+}

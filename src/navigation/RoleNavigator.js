@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useSelector } from 'react-redux';
+import { TabBar } from '../components';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { selectFailedItems } from '../store/syncSlice';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const TAB_OPTIONS = { headerShown: false };
+
+const renderTabBar = props => <TabBar {...props} />;
+
+function RoleTabs({ tabs }) {
+  const failedItemCount = useSelector(state => selectFailedItems(state).length);
+  return (
+    <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+      {tabs.map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ tabBarIconName: icon }}
+        />
+      ))}
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{
+          tabBarIconName: 'cog-outline',
+          tabBarBadge: failedItemCount || undefined,
+        }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+/** A role's `routes.tabs` and Settings, under a stack of its `routes.screens` by name. */
+export function RoleNavigator({ routes }) {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs">
+        {() => <RoleTabs tabs={routes.tabs} />}
+      </Stack.Screen>
+      {Object.entries(routes.screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

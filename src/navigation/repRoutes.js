@@ -1,0 +1,4 @@
+export const repRoutes = {
+  tabs: [],
+  screens: {},
+};

@@ -1,0 +1,4 @@
+export const supervisorRoutes = {
+  tabs: [],
+  screens: {},
+};

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { showSaveFailure, useConfirm } from '../../components';
+import { isPhotoItem, isVisitItem, SUBMISSION_TABLE } from '../../domain/queue';
+import { giveUpPhoto } from '../../store/captureThunks';
+import { discardFailedItem, retryFailedItem } from '../../store/recordThunks';
+import { selectUser } from '../../store/sessionSlice';
+import { syncNow } from '../../store/sessionThunks';
+
+/** The screen that reopens a refused edit of each table, given `{ id, refusedData }`. */
+const EDITOR_NAMES = {};
+
+/** Returns the Button props of the ways to resolve a failed queue item called `name`. */
+export function useFailedItemActions(item, name) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { role } = useSelector(selectUser);
+
+  async function runAction(thunk) {
+    try {
+      await dispatch(thunk);
+    } catch (error) {
+      showSaveFailure(error);
+    }
+  }
+
+  const createDestructiveAction = (title, message, thunk) => ({
+    title,
+    variant: 'dangerText',
+    async onPress() {
+      const request = { title: `${title}?`, message, confirmLabel: title };
+      if (await confirm({ ...request, isDestructive: true })) {
+        await runAction(thunk);
+      }
+    },
+  });
+  const retryAction = {
+    title: 'Retry',
+    onPress: () => runAction(retryFailedItem(item)),
+  };
+
+  if (isPhotoItem(item)) {
+    return [
+      createDestructiveAction(
+        'Give up photo',
+        `${name} won’t be uploaded. A submitted visit syncs without it and is marked “Photo missing”.`,
+        giveUpPhoto(item),
+      ),
+      { title: 'Retry', onPress: () => dispatch(syncNow()) },
+    ];
+  }
+  if (item.table === SUBMISSION_TABLE && role === 'rep') {
+    const onPress = () =>
+      navigation.navigate('StoreVisit', { visitId: item.recordId });
+    return [{ title: 'Open visit', onPress }];
+  }
+  if (isVisitItem(item)) {
+    return [retryAction];
+  }
+
+  const editorName =
+    item.data && role === 'supervisor' && EDITOR_NAMES[item.table];
+  const editAction = {
+    title: 'Edit',
+    onPress: () =>
+      navigation.navigate(editorName, {
+        id: item.recordId,
+        refusedData: item.data,
+      }),
+  };
+  return [
+    createDestructiveAction(
+      'Discard change',
+      `Your change to ${name} will be removed from this phone.`,
+      discardFailedItem(item),
+    ),
+    editorName ? editAction : retryAction,
+  ];
+}
