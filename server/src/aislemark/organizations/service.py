@@ -39,14 +39,18 @@ def build_column_values(organization: OrganizationInput) -> dict[str, Any]:
     return organization.model_dump() | {"score_targets": score_targets}
 
 
+async def insert_organization(scope: OrganizationScope, organization: OrganizationInput) -> None:
+    await scope.connection.execute(
+        insert(Organization).values(id=scope.org_id, **build_column_values(organization))
+    )
+
+
 async def create_organization_with_supervisor(
     engine: AsyncEngine, organization: OrganizationInput, supervisor: Invitation
 ) -> UUID:
     org_id = uuid4()
     async with open_scope(engine, org_id) as scope:
-        await scope.connection.execute(
-            insert(Organization).values(id=org_id, **build_column_values(organization))
-        )
+        await insert_organization(scope, organization)
         await create_user(scope, supervisor)
     return org_id
 
