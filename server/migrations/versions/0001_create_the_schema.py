@@ -9,7 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "organization",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -213,14 +212,55 @@ def upgrade() -> None:
         "import_run",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "stores",
+                "products",
+                "assortments",
+                "visits",
+                "sales",
+                name="importkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
-        sa.Column("created_count", sa.Integer(), nullable=False),
-        sa.Column("updated_count", sa.Integer(), nullable=False),
-        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploaded",
+                "running",
+                "succeeded",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_pct", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column(
+            "result", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("skipped_rows_csv", sa.LargeBinary(), nullable=True),
+        sa.Column("header_digest", sa.Text(), nullable=True),
+        sa.Column(
+            "column_mapping",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column(
             "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "heartbeat_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
             nullable=False,
@@ -234,6 +274,12 @@ def upgrade() -> None:
             ["org_id"], ["organization.id"], name=op.f("fk_import_run_organization")
         ),
         sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_import_run")),
+    )
+    op.create_index(
+        op.f("ix_import_run_org_id_created_at"),
+        "import_run",
+        ["org_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "planogram_item",
@@ -393,6 +439,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "org_id", "store_id", "product_id", "period_end", name=op.f("pk_sales_row")
         ),
+    )
+    op.create_index(
+        "ix_sales_row_sales_period",
+        "sales_row",
+        ["org_id", "store_id", "period_end"],
+        unique=False,
+        postgresql_where=sa.text("units_sold IS NOT NULL"),
     )
     op.create_table(
         "visit",
@@ -834,6 +887,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_visit_org_id_rep_id_updated_at"), table_name="visit")
     op.drop_index(op.f("ix_visit_org_id_date"), table_name="visit")
     op.drop_table("visit")
+    op.drop_index(
+        "ix_sales_row_sales_period",
+        table_name="sales_row",
+        postgresql_where=sa.text("units_sold IS NOT NULL"),
+    )
     op.drop_table("sales_row")
     op.drop_index(op.f("ix_user_session_org_id_user_id"), table_name="user_session")
     op.drop_table("user_session")
@@ -846,6 +904,7 @@ def downgrade() -> None:
     op.drop_table("pop_material")
     op.drop_index(op.f("ix_planogram_item_org_id_updated_at"), table_name="planogram_item")
     op.drop_table("planogram_item")
+    op.drop_index(op.f("ix_import_run_org_id_created_at"), table_name="import_run")
     op.drop_table("import_run")
     op.drop_table("form_version")
     op.drop_index(

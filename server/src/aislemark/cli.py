@@ -12,6 +12,7 @@ from pydantic import ValidationError
 
 from aislemark.commands import check_database, exit_with_error, load_settings, run_with_database
 from aislemark.errors import convert_validation_error
+from aislemark.imports.command import import_file
 from aislemark.logs import build_logging_config
 from aislemark.main import create_app
 from aislemark.organizations.schemas import DEFAULT_SCORE_TARGETS, OrganizationInput
@@ -24,6 +25,7 @@ MAXIMUM_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 30
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("import")(import_file)
 
 
 @app.callback()

@@ -10,8 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.models import SignInToken, UserSession
 from aislemark.auth.tokens import HAS_RECENT_FAILURES
+from aislemark.imports.uploads import clean_up_imports
+from aislemark.settings import Settings
 
 CLEANUP_LOCK_KEY = 0x41_49_53_4C_01
+IMPORT_CLEANUP_LOCK_KEY = 0x41_49_53_4C_02
 
 
 async def delete_expired_credentials(engine: AsyncEngine) -> None:
@@ -25,12 +28,21 @@ async def delete_expired_credentials(engine: AsyncEngine) -> None:
         )
 
 
+async def delete_stale_imports(engine: AsyncEngine, settings: Settings) -> None:
+    async with engine.begin() as connection:
+        if await connection.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_CLEANUP_LOCK_KEY))):
+            await clean_up_imports(connection, settings)
+
+
 @contextmanager
-def run_scheduler(engine: AsyncEngine) -> Iterator[AsyncIOScheduler]:
+def run_scheduler(engine: AsyncEngine, settings: Settings) -> Iterator[AsyncIOScheduler]:
     scheduler = AsyncIOScheduler(timezone=dt.UTC)
     # APScheduler drops a late run unless misfire_grace_time is None.
     scheduler.add_job(
         delete_expired_credentials, "cron", [engine], minute="*/15", misfire_grace_time=None
+    )
+    scheduler.add_job(
+        delete_stale_imports, "cron", [engine, settings], minute="*/15", misfire_grace_time=None
     )
     scheduler.start()
     try:

@@ -12,6 +12,7 @@ from aislemark.auth.router import router as auth_router
 from aislemark.body_limits import BodyLimitMiddleware
 from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
+from aislemark.imports.router import router as imports_router
 from aislemark.jobs import run_scheduler
 from aislemark.live.hub import ChangeHub
 from aislemark.live.listener import run_change_listener
@@ -30,6 +31,7 @@ ROUTERS = [
     sync_router,
     visits_router,
     auth_router,
+    imports_router,
     live_router,
     missions_router,
     reports_router,
@@ -49,7 +51,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.change_hub = ChangeHub()
         try:
             async with run_change_listener(app.state.settings.database_url, app.state.change_hub):
-                with run_scheduler(app.state.engine) as app.state.scheduler:
+                with run_scheduler(app.state.engine, app.state.settings) as app.state.scheduler:
                     yield
         finally:
             await app.state.engine.dispose()

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, Numeric, func
+from sqlalchemy import Index, Numeric, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aislemark.database import Entity, OrganizationOwned, create_foreign_key
@@ -28,6 +28,13 @@ class SalesRow(OrganizationOwned):
     __table_args__ = (
         create_foreign_key("store_id", "store"),
         create_foreign_key("product_id", "product"),
+        Index(
+            "ix_sales_row_sales_period",
+            "org_id",
+            "store_id",
+            "period_end",
+            postgresql_where=text("units_sold IS NOT NULL"),
+        ),
     )
 
     store_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,0 +1,59 @@
+"""Cells, and their conversion to text, codes and booleans."""
+
+import datetime as dt
+import re
+import unicodedata
+
+# A CSV file has only strings. A workbook also has numbers and dates.
+Cell = str | float | dt.date
+
+WORKBOOK_PRECISION = 15
+INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u2060\ufeff]")
+SPREADSHEET_ERROR = re.compile(r"#(N/A|N/D|¡?(REF|VALUE|VALOR|DIV/0|NUM|NULL)!|¿?(NAME|NOMBRE)\?)")
+SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
+TEXT_FORMULA = re.compile(r'="(.*)"')
+TRUE_WORDS = {"yes", "y", "true", "t", "1", "1.0", "x", "si", "s", "verdadero", "v"}
+FALSE_WORDS = {"no", "n", "false", "f", "0", "0.0", "falso"}
+
+
+class CellError(ValueError):
+    """An invalid cell. The message completes a sentence that starts with the field's label."""
+
+
+def format_cell(cell: Cell) -> str:
+    """Returns cell as one line of text, without invisible characters or padding."""
+    if isinstance(cell, float):
+        return f"{cell:.{WORKBOOK_PRECISION}g}"
+    text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", str(cell)))
+    return " ".join(text.split())
+
+
+def fold_text(text: str) -> str:
+    """Returns text in lower case and without accents."""
+    characters = unicodedata.normalize("NFKD", text.lower())
+    return "".join(character for character in characters if not unicodedata.combining(character))
+
+
+def parse_text(cell: Cell) -> str:
+    text = format_cell(cell)
+    if SPREADSHEET_ERROR.fullmatch(text):
+        raise CellError("is a spreadsheet error")
+    # Exports write ="004551" to make Excel keep leading zeros.
+    formula = TEXT_FORMULA.fullmatch(text)
+    return formula[1] if formula else text
+
+
+def parse_code(cell: Cell) -> str:
+    if isinstance(cell, dt.date):
+        raise CellError("was turned into a date by the spreadsheet. Format the column as text")
+    code = parse_text(cell)
+    if SCIENTIFIC_NOTATION.fullmatch(code):
+        raise CellError("was rounded by the spreadsheet. Format the column as text")
+    return code
+
+
+def parse_boolean(cell: Cell) -> bool:
+    word = fold_text(format_cell(cell))
+    if word not in TRUE_WORDS and word not in FALSE_WORDS:
+        raise CellError("must be yes or no")
+    return word in TRUE_WORDS

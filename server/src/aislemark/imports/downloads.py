@@ -1,0 +1,26 @@
+"""The CSV files that the importer offers: skipped rows and templates."""
+
+import gzip
+from collections.abc import Iterable
+
+from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
+from aislemark.imports.kinds import KINDS
+from aislemark.imports.models import ImportKind
+from aislemark.imports.schemas import SkippedRow
+
+SKIPPED_ROW_HEADERS = ("Row", "Column", "Value", "Reason")
+
+
+def compress_skipped_rows(skipped_rows: Iterable[SkippedRow]) -> bytes:
+    rows = (
+        map(escape_cell, (row.row_number, row.column, row.value, row.reason))
+        for row in skipped_rows
+    )
+    text = BYTE_ORDER_MARK + format_csv_rows([SKIPPED_ROW_HEADERS]) + format_csv_rows(rows)
+    return gzip.compress(text.encode(), compresslevel=1)
+
+
+def build_template(kind: ImportKind) -> bytes:
+    """Returns only a header row, because an example row would be imported if it were left in."""
+    labels = [field.label for field in KINDS[kind].fields]
+    return (BYTE_ORDER_MARK + format_csv_rows([labels])).encode()

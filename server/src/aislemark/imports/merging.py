@@ -1,0 +1,87 @@
+"""Creates, updates and restores synced records by their natural key."""
+
+import asyncio
+from collections import defaultdict
+from collections.abc import Callable, Hashable, Iterable, Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, bindparam
+
+from aislemark.bulk_copy import copy_owned_rows
+from aislemark.database import JsonObject, SyncedEntity
+from aislemark.scope import OrganizationScope
+
+UPDATE_BATCH_SIZE = 2_000
+
+KeyFunction = Callable[[Mapping[Any, Any]], Hashable]
+
+
+@dataclass
+class MergePlan:
+    model: type[SyncedEntity]
+    # Grouped by the columns that have a value, so that the others get the table's defaults.
+    new_records: defaultdict[tuple[str, ...], list[JsonObject]] = field(
+        default_factory=lambda: defaultdict(list)
+    )
+    changed_records: list[JsonObject] = field(default_factory=list)
+    unchanged_count: int = 0
+    ids: dict[Hashable, UUID] = field(default_factory=dict)
+
+    def list_new_records(self) -> list[JsonObject]:
+        return [record for records in self.new_records.values() for record in records]
+
+
+async def plan_merge(
+    scope: OrganizationScope,
+    model: type[SyncedEntity],
+    records: Iterable[JsonObject],
+    get_key: KeyFunction,
+    kept_columns: Sequence[str] = (),
+    condition: ColumnElement[bool] | None = None,
+) -> MergePlan:
+    """Compares records with the stored rows that match condition. It writes nothing.
+
+    A None in a record, and any value in kept_columns, leaves a stored value as it is.
+    """
+    # Where several stored rows share a key, the last wins: the live or most recently deleted one.
+    statement = scope.select(model).order_by(model.deleted_at.asc().nulls_last())
+    result = await scope.connection.execute(
+        statement if condition is None else statement.where(condition)
+    )
+
+    def compare_records() -> MergePlan:
+        stored_rows = {get_key(row): row for row in result.mappings()}
+        plan = MergePlan(model)
+        for record in records:
+            key = get_key(record)
+            values = {name: value for name, value in record.items() if value is not None}
+            stored = stored_rows.get(key)
+            plan.ids[key] = stored["id"] if stored else uuid4()
+            if stored is None:
+                values["id"] = plan.ids[key]
+                plan.new_records[tuple(values)].append(values)
+                continue
+            values |= {name: stored[name] for name in kept_columns}
+            if stored["deleted_at"] or any(stored[name] != values[name] for name in values):
+                merged = {name: values.get(name, stored[name]) for name in record}
+                plan.changed_records.append({"record_id": stored["id"], **merged})
+            else:
+                plan.unchanged_count += 1
+        return plan
+
+    return await asyncio.to_thread(compare_records)
+
+
+async def apply_merge(scope: OrganizationScope, plan: MergePlan) -> None:
+    model = plan.model
+    changed_at = await scope.lock_changes()
+    for column_names, records in plan.new_records.items():
+        rows = ((changed_at, *record.values()) for record in records)
+        await copy_owned_rows(scope, model, ["updated_at", *column_names], rows)
+    statement = await scope.build_synced_update(model)
+    statement = statement.where(model.id == bindparam("record_id")).values(deleted_at=None)
+    for start in range(0, len(plan.changed_records), UPDATE_BATCH_SIZE):
+        batch = plan.changed_records[start : start + UPDATE_BATCH_SIZE]
+        await scope.connection.execute(statement, batch)

@@ -1,0 +1,166 @@
+"""Turns a table into valid, distinct rows and skipped rows. It runs outside the event loop."""
+
+from dataclasses import dataclass
+from dataclasses import field as dataclass_field
+from operator import attrgetter
+from typing import Any
+
+from aislemark.imports import kinds
+from aislemark.imports.cells import format_cell
+from aislemark.imports.columns import Reading, parse_column
+from aislemark.imports.kinds import ImportField
+from aislemark.imports.mapping import ColumnMapping
+from aislemark.imports.references import UNKNOWN_REFERENCE_MESSAGES, References
+from aislemark.imports.schemas import ImportOptions, ImportQuestion, QuestionType, SkippedRow
+from aislemark.imports.table import Table, TableBody, quote_cell, read_body
+
+# One value for each of KindDefinition.fields. None means that the file gives no value.
+RowValues = tuple[Any, ...]
+
+
+@dataclass
+class ParsedFile:
+    questions: list[ImportQuestion]
+    rows: list[RowValues] = dataclass_field(default_factory=list)
+    skipped_rows: list[SkippedRow] = dataclass_field(default_factory=list)
+
+
+def parse_table(
+    table: Table, mapping: ColumnMapping, options: ImportOptions, references: References
+) -> ParsedFile:
+    body = read_body(table, mapping.headers.values())
+    questions = mapping.list_questions()
+    if is_update_without_names(body, mapping, references):
+        questions = [
+            question
+            for question in questions
+            if (question.type, question.field) != (QuestionType.MISSING_COLUMN, "name")
+        ]
+    readings = {}
+    for field, header in mapping.headers.items():
+        outcome = parse_column(field, header, body.cells_by_header[header], options)
+        if isinstance(outcome, Reading):
+            readings[field] = outcome
+        elif all(question.type is not outcome.type for question in questions):
+            questions.append(outcome)
+    if questions:
+        return ParsedFile(questions)
+
+    parser = RowParser(body, mapping, references)
+    for field in mapping.kind.fields:
+        default = options.period_end if field is kinds.PERIOD_END else None
+        parser.add_column(field, readings.get(field), default)
+    parser.check_rows()
+    rows = parser.collect_distinct_rows()
+    skipped_rows = [*body.skipped_rows, *parser.skipped_rows.values()]
+    return ParsedFile([], rows, sorted(skipped_rows, key=attrgetter("row_number")))
+
+
+def is_update_without_names(
+    body: TableBody, mapping: ColumnMapping, references: References
+) -> bool:
+    """A file such as a price list needs no names when most of its keys are already stored."""
+    key_field = mapping.kind.key_fields[0]
+    name_field = mapping.kind.name_field
+    if name_field is None or name_field in mapping.headers or key_field not in mapping.headers:
+        return False
+    cells = body.cells_by_header[mapping.headers[key_field]]
+    stored_count = sum(format_cell(cell).lower() in references[key_field] for cell in cells)
+    return len(mapping.headers) > 1 and stored_count * 2 > len(cells)
+
+
+class RowParser:
+    """Works column by column, and keeps the first problem of each row."""
+
+    def __init__(self, body: TableBody, mapping: ColumnMapping, references: References) -> None:
+        self.body = body
+        self.kind = mapping.kind
+        self.headers = mapping.headers
+        self.references = references
+        self.values: dict[ImportField, list[Any]] = {}
+        self.skipped_rows: dict[int, SkippedRow] = {}
+
+    def skip_row(self, index: int, field: ImportField, reason: str) -> None:
+        if index not in self.skipped_rows:
+            header = self.headers.get(field)
+            self.skipped_rows[index] = SkippedRow(
+                row_number=self.body.row_numbers[index],
+                column=header,
+                value=quote_cell(self.body.cells_by_header[header][index]) if header else None,
+                reason=reason,
+            )
+
+    def add_column(self, field: ImportField, reading: Reading | None, default: object) -> None:
+        if reading is None:
+            self.values[field] = [default] * len(self.body.row_numbers)
+            return
+        header = self.headers[field]
+        cells = self.body.cells_by_header[header]
+        if field in UNKNOWN_REFERENCE_MESSAGES:
+            self.resolve_references(field, reading)
+        elif field is self.kind.key_fields[0] and header in reading.values:
+            reading.errors[header] = "repeats the header"
+        values = self.values[field] = [reading.values.get(cell, default) for cell in cells]
+        if reading.errors:
+            for index, cell in enumerate(cells):
+                if error := reading.errors.get(cell):
+                    self.skip_row(index, field, f'{field.label} "{quote_cell(cell)}" {error}.')
+        if self.kind.is_required(field):
+            for index in [index for index, value in enumerate(values) if value is None]:
+                self.skip_row(index, field, f"{field.label} is missing.")
+
+    def resolve_references(self, field: ImportField, reading: Reading) -> None:
+        """Replaces each key with its stored spelling, or reports it as unknown."""
+        for cell, key in reading.values.items():
+            if reference := self.references[field].get(key.lower()):
+                reading.values[cell] = reference.key
+            else:
+                reading.errors[cell] = UNKNOWN_REFERENCE_MESSAGES[field]
+
+    def check_rows(self) -> None:
+        """Applies the rules that concern two fields."""
+        if kinds.LATITUDE in self.values:
+            pairs = zip(self.values[kinds.LATITUDE], self.values[kinds.LONGITUDE], strict=True)
+            for index, (latitude, longitude) in enumerate(pairs):
+                if (latitude is None) != (longitude is None):
+                    field = kinds.LATITUDE if latitude is None else kinds.LONGITUDE
+                    self.skip_row(index, field, "Give both latitude and longitude, or neither.")
+        if kinds.STOCK in self.values:
+            field = kinds.UNITS_SOLD if kinds.UNITS_SOLD in self.headers else kinds.STOCK
+            pairs = zip(self.values[kinds.UNITS_SOLD], self.values[kinds.STOCK], strict=True)
+            for index, (units_sold, stock) in enumerate(pairs):
+                if units_sold is None and stock is None:
+                    self.skip_row(index, field, "The row has neither units sold nor stock.")
+        if self.kind.name_field and self.kind.name_field not in self.headers:
+            key_field = self.kind.key_fields[0]
+            for index, key in enumerate(self.values[key_field]):
+                if key and key.lower() not in self.references[key_field]:
+                    reason = f'{key_field.label} "{key}" is new, and the file has no name for it.'
+                    self.skip_row(index, key_field, reason)
+
+    def collect_distinct_rows(self) -> list[RowValues]:
+        """Keeps the first row of each key, and reports later ones that differ from it."""
+        key_length = len(self.kind.key_fields)
+        rows = list(zip(*self.values.values(), strict=True))
+        # Only codes that the file defines can differ in case. References have one spelling.
+        has_own_codes = self.kind.name_field is not None
+        first_indexes: dict[object, int] = {}
+        for index, row in enumerate(rows):
+            if index in self.skipped_rows:
+                continue
+            key = row[0].lower() if has_own_codes else row[:key_length]
+            first_index = first_indexes.setdefault(key, index)
+            if first_index != index:
+                self.report_difference(index, first_index)
+        return [rows[index] for index in first_indexes.values()]
+
+    def report_difference(self, index: int, first_index: int) -> None:
+        for field in self.kind.value_fields:
+            if self.values[field][index] != self.values[field][first_index]:
+                key_labels = ", ".join(key_field.label for key_field in self.kind.key_fields)
+                self.skip_row(
+                    index,
+                    field,
+                    f"Duplicate of row {self.body.row_numbers[first_index]} ({key_labels}) with a "
+                    f'different "{field.label}". The first row is used.',
+                )

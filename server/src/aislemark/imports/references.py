@@ -1,0 +1,50 @@
+"""The stored records that a file's codes, names and email addresses refer to."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from aislemark.catalog.models import Product, Store, StoreGroup
+from aislemark.imports import kinds
+from aislemark.imports.kinds import ImportField, KindDefinition
+from aislemark.scope import OrganizationScope
+from aislemark.users.models import Role, User
+
+
+@dataclass(frozen=True)
+class Reference:
+    id: UUID
+    key: str
+
+
+# Field to lower-case key to record.
+References = dict[ImportField, dict[str, Reference]]
+
+UNKNOWN_REFERENCE_MESSAGES = {
+    kinds.STORE_REFERENCE: "is unknown. Import or add the store first",
+    kinds.PRODUCT_REFERENCE: "is unknown. Import or add the product first",
+    kinds.GROUP_REFERENCE: "is unknown. Import its stores or add the group first",
+    kinds.REP_REFERENCE: "does not belong to an active rep",
+}
+
+
+async def fetch_references(scope: OrganizationScope, kind: KindDefinition) -> References:
+    stores = scope.select(Store, Store.id, Store.code)
+    products = scope.select(Product, Product.id, Product.sku)
+    groups = scope.select(StoreGroup, StoreGroup.id, StoreGroup.name)
+    users = scope.select(User, User.id, User.email)
+    statements = {
+        kinds.CODE: stores,
+        kinds.SKU: products,
+        kinds.STORE_REFERENCE: stores.where(Store.deleted_at.is_(None)),
+        kinds.PRODUCT_REFERENCE: products.where(Product.deleted_at.is_(None)),
+        kinds.GROUP_REFERENCE: groups.where(StoreGroup.deleted_at.is_(None)),
+        kinds.REP_REFERENCE: users.where(User.active, User.role == Role.REP),
+    }
+    return {
+        field: {
+            key.lower(): Reference(record_id, key)
+            for record_id, key in await scope.connection.execute(statements[field])
+        }
+        for field in kind.key_fields
+        if field in statements
+    }

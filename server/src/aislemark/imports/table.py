@@ -1,0 +1,181 @@
+"""Finds the header row of a file, and reads the columns below it."""
+
+import hashlib
+import re
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from itertools import chain, islice
+from statistics import median_low
+
+from aislemark.imports import limits
+from aislemark.imports.cells import Cell, fold_text, format_cell
+from aislemark.imports.csv_input import MISQUOTED_ROW, NOT_A_TABLE, read_csv_rows
+from aislemark.imports.headers import normalize_header
+from aislemark.imports.schemas import FileColumn, SkippedRow
+from aislemark.imports.workbook import is_workbook, read_sheets
+
+HEADER_SEARCH_ROW_COUNT = 100
+MINIMUM_COLUMN_COUNT = 2
+SAMPLE_VALUE_COUNT = 3
+MAXIMUM_QUOTED_LENGTH = 100
+BATCH_SIZE = 10_000
+TOTALS_LABEL = re.compile(r"(grand |gran |sub ?)?(totals?|totales|suma?)( general)?(:.*| \(?\d.*)?")
+MISQUOTED_REASON = "The row has a misplaced quotation mark."
+EXTRA_CELLS_REASON = "The row has more cells than the header, so its values may have shifted."
+FOOTER_REASON = "The row is a total or a note below the table."
+
+Row = list[Cell]
+
+
+@dataclass
+class Table:
+    headers: list[str]
+    header_row_number: int
+    # The number of distinct headers that name a field.
+    match_count: int
+    first_rows: list[Row]
+    remaining_rows: Iterator[Row]
+
+    def compute_header_digest(self) -> str:
+        headers = sorted(normalize_header(header) for header in self.headers)
+        return hashlib.sha256("\n".join(headers).encode()).hexdigest()
+
+    def describe_columns(self) -> list[FileColumn]:
+        columns = []
+        for index, header in enumerate(self.headers):
+            values = (quote_cell(row[index]) for row in self.first_rows if index < len(row))
+            samples = list(dict.fromkeys(filter(None, values)))[:SAMPLE_VALUE_COUNT]
+            columns.append(FileColumn(header=header, sample_values=samples))
+        return columns
+
+
+@dataclass
+class TableBody:
+    row_numbers: list[int]
+    # Each list is parallel to row_numbers.
+    cells_by_header: dict[str, list[Cell]]
+    skipped_rows: list[SkippedRow]
+
+
+def quote_cell(cell: Cell) -> str:
+    return format_cell(cell)[:MAXIMUM_QUOTED_LENGTH]
+
+
+def list_filled_cells(row: Row) -> list[str]:
+    return [text for cell in row if (text := quote_cell(cell))]
+
+
+def open_table(data: bytes, known_headers: frozenset[str]) -> Table:
+    """Returns the table whose header row has the most of the normalized known_headers."""
+    limits.check_file_size(len(data))
+    if not data.strip():
+        raise limits.create_unreadable_error("The file is empty.")
+    sheets = read_sheets(data) if is_workbook(data) else {"": read_csv_rows(data)}
+    tables = {
+        name: table for name, rows in sheets.items() if (table := find_table(rows, known_headers))
+    }
+    if not tables:
+        raise limits.create_unreadable_error(NOT_A_TABLE)
+    best_rank = max(map(rank_table, tables.values()))
+    best_names = [name for name, table in tables.items() if rank_table(table) == best_rank]
+    if len(best_names) > 1:
+        raise limits.create_unreadable_error(
+            f"The workbook has several sheets that fit: {', '.join(best_names)}. "
+            "Save the one to import as its own file."
+        )
+    return tables[best_names[0]]
+
+
+def rank_table(table: Table) -> tuple[bool, int]:
+    return any(map(list_filled_cells, table.first_rows)), table.match_count
+
+
+def find_table(rows: Iterator[Row], known_headers: frozenset[str]) -> Table | None:
+    first_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
+    limits.check_limit(
+        max(map(len, first_rows), default=0),
+        limits.MAXIMUM_COLUMN_COUNT,
+        f"The file has more than {limits.MAXIMUM_COLUMN_COUNT:,} columns.",
+    )
+    candidates = {
+        index: texts
+        for index, texts in enumerate(map(list_filled_cells, first_rows))
+        if len(texts) >= MINIMUM_COLUMN_COUNT
+    }
+    if not candidates:
+        return None
+    match_counts = {
+        index: len(known_headers.intersection(map(normalize_header, texts)))
+        for index, texts in candidates.items()
+    }
+    index = max(match_counts, key=match_counts.__getitem__)
+    if match_counts[index] < MINIMUM_COLUMN_COUNT:
+        # Titles and export details are narrower than the table.
+        usual_width = median_low(map(len, candidates.values()))
+        index = next(index for index, texts in candidates.items() if len(texts) >= usual_width)
+    headers = name_columns(first_rows[index])
+    return Table(headers, index + 1, match_counts[index], first_rows[index + 1 :], rows)
+
+
+def name_columns(header_row: Row) -> list[str]:
+    """Returns a distinct name for each column, also for blank and repeated headers."""
+    headers: list[str] = []
+    for column_number, cell in enumerate(header_row, 1):
+        header = quote_cell(cell) or f"Column {column_number}"
+        headers.append(f"{header} (column {column_number})" if header in headers else header)
+    return headers
+
+
+def is_footer(row: Row) -> bool:
+    first_text, *other_texts = list_filled_cells(row)
+    if TOTALS_LABEL.fullmatch(fold_text(first_text)):
+        return not any(text[0].isalpha() for text in other_texts)
+    return not other_texts and " " in first_text
+
+
+def iterate_data_rows(table: Table, skipped_rows: list[SkippedRow]) -> Iterator[tuple[int, Row]]:
+    """Yields numbered non-empty rows of the header's width, and reports malformed ones."""
+    width = len(table.headers)
+    last_row_number = table.header_row_number + limits.MAXIMUM_ROW_COUNT
+    rows = chain(table.first_rows, table.remaining_rows)
+    for row_number, row in enumerate(rows, table.header_row_number + 1):
+        if row_number > last_row_number:
+            description = f"The file has more than {limits.MAXIMUM_ROW_COUNT:,} rows."
+            limits.check_limit(row_number, last_row_number, description)
+        if len(row) != width:
+            if row is MISQUOTED_ROW:
+                skipped_rows.append(skip_whole_row(row_number, [], MISQUOTED_REASON))
+                continue
+            if list_filled_cells(row[width:]):
+                skipped_rows.append(skip_whole_row(row_number, row, EXTRA_CELLS_REASON))
+                continue
+            row = row + [""] * (width - len(row))
+        if str(row[0]).isalnum() or any(map(format_cell, row)):
+            yield row_number, row
+
+
+def skip_whole_row(row_number: int, row: Row, reason: str) -> SkippedRow:
+    value = quote_cell(", ".join(list_filled_cells(row))) or None
+    return SkippedRow(row_number=row_number, column=None, value=value, reason=reason)
+
+
+def read_body(table: Table, headers: Iterable[str]) -> TableBody:
+    """Reads the columns named in headers. Equal cells share one object, to save memory."""
+    body = TableBody([], {header: [] for header in headers}, [])
+    distinct_cells: dict[Cell, Cell] = {}
+    rows = iterate_data_rows(table, body.skipped_rows)
+    next_batch = list(islice(rows, BATCH_SIZE))
+    while batch := next_batch:
+        next_batch = list(islice(rows, BATCH_SIZE))
+        if len(next_batch) < BATCH_SIZE:
+            batch, next_batch = batch + next_batch, []
+            while batch and is_footer(batch[-1][1]):
+                body.skipped_rows.append(skip_whole_row(*batch.pop(), FOOTER_REASON))
+        body.row_numbers += [row_number for row_number, _row in batch]
+        for header, column in body.cells_by_header.items():
+            index = table.headers.index(header)
+            cells = [row[index] for _row_number, row in batch]
+            column += map(distinct_cells.setdefault, cells, cells)
+    if not body.row_numbers and not body.skipped_rows:
+        raise limits.create_unreadable_error("The file has no rows below its header.")
+    return body

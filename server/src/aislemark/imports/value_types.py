@@ -1,0 +1,62 @@
+"""The types that a field can have: how a cell is read, and the limits of its value."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import partial
+from typing import Any
+
+from pydantic import TypeAdapter, ValidationError
+
+from aislemark.imports.cells import Cell, CellError
+from aislemark.imports.dates import parse_date
+from aislemark.imports.numbers import SEPARATOR_LOCALES, parse_number
+from aislemark.imports.schemas import DateFormat, QuestionType
+
+NO_FORMAT = ""
+FORMATS: dict[QuestionType | None, tuple[str, ...]] = {
+    None: (NO_FORMAT,),
+    QuestionType.DECIMAL_SEPARATOR: tuple(SEPARATOR_LOCALES),
+    QuestionType.DATE_FORMAT: tuple(DateFormat),
+}
+LIMIT_MESSAGES = {
+    "string_too_long": "is longer than {max_length} characters",
+    "too_long": "is longer than {max_length} characters",
+    "greater_than": "must be above {gt}",
+    "greater_than_equal": "must be at least {ge:,.0f}",
+    "less_than_equal": "must be at most {le:,.0f}",
+    "int_from_float": "must be a whole number",
+    "decimal_max_places": "has more than {decimal_places} decimals",
+    "decimal_max_digits": "has too many digits",
+    "decimal_whole_digits": "is too large",
+}
+
+
+@dataclass(frozen=True)
+class ValueType:
+    # Reads a non-blank cell in one of FORMATS[format_question], or raises CellError.
+    read: Callable[[Cell, str], Any]
+    limits: TypeAdapter[Any]
+    format_question: QuestionType | None = None
+
+    def validate(self, value: Any) -> Any:
+        try:
+            return self.limits.validate_python(value)
+        except ValidationError as error:
+            details = error.errors()[0]
+            message = LIMIT_MESSAGES.get(details["type"], "is not valid")
+            raise CellError(message.format(**details.get("ctx", {}))) from None
+
+
+def define_plain_type(parse: Callable[[Cell], Any], annotation: Any) -> ValueType:
+    return ValueType(lambda cell, _format: parse(cell), TypeAdapter(annotation))
+
+
+def define_number_type(unit: re.Pattern[str], annotation: Any) -> ValueType:
+    read = partial(parse_number, unit=unit)
+    return ValueType(read, TypeAdapter(annotation), QuestionType.DECIMAL_SEPARATOR)
+
+
+def define_date_type(*, accepts_month: bool) -> ValueType:
+    read = partial(parse_date, accepts_month=accepts_month)
+    return ValueType(read, TypeAdapter(Any), QuestionType.DATE_FORMAT)

@@ -1,0 +1,202 @@
+"""Applies the parsed rows of each kind to the database, or only counts their effect."""
+
+from collections.abc import Awaitable, Callable, Iterator
+from dataclasses import dataclass, field
+from operator import itemgetter
+from uuid import UUID, uuid4
+
+from aislemark.bulk_copy import copy_owned_rows
+from aislemark.catalog.models import AssortmentItem, Product, Store, StoreGroup
+from aislemark.database import JsonObject
+from aislemark.imports import kinds
+from aislemark.imports.merging import MergePlan, apply_merge, plan_merge
+from aislemark.imports.models import ImportKind
+from aislemark.imports.parsing import RowValues
+from aislemark.imports.references import References
+from aislemark.imports.runs import RunContext
+from aislemark.imports.schemas import ImportCounts
+from aislemark.missions.generation import NewMission, apply_mission_changes, plan_missions
+from aislemark.missions.sales_rows import count_stored_rows, stage_rows, store_staged_rows
+from aislemark.scope import OrganizationScope
+from aislemark.visits.models import Visit, VisitEvent, VisitStatus
+
+SALES_BATCH_SIZE = 50_000
+EVALUATED_PROGRESS_PCT = 35
+STORED_PROGRESS_PCT = 90
+
+
+@dataclass(frozen=True)
+class WriteRequest:
+    scope: OrganizationScope
+    rows: list[RowValues]
+    references: References
+    # None in a preview, which writes nothing and takes no lock.
+    run: RunContext | None
+
+    def map_ids(self, reference_field: kinds.ImportField) -> dict[str, UUID]:
+        return {record.key: record.id for record in self.references[reference_field].values()}
+
+    def iterate_records(self, kind: ImportKind) -> Iterator[JsonObject]:
+        names = [kind_field.attribute for kind_field in kinds.KINDS[kind].fields]
+        return (dict(zip(names, row, strict=True)) for row in self.rows)
+
+    async def lock_changes(self) -> None:
+        """Keeps the stored records from changing between planning and applying a merge."""
+        if self.run:
+            await self.scope.lock_changes()
+
+
+@dataclass(frozen=True)
+class WriteOutcome:
+    counts: ImportCounts
+    new_missions: list[NewMission] = field(default_factory=list)
+
+
+def count_merge(plan: MergePlan) -> WriteOutcome:
+    counts = ImportCounts(
+        created_count=sum(map(len, plan.new_records.values())),
+        updated_count=len(plan.changed_records) + plan.unchanged_count,
+        unchanged_count=plan.unchanged_count,
+        mission_counts=None,
+    )
+    return WriteOutcome(counts)
+
+
+async def apply_catalog_merge(request: WriteRequest, plan: MergePlan) -> WriteOutcome:
+    if request.run and (plan.new_records or plan.changed_records):
+        await apply_merge(request.scope, plan)
+        request.scope.notify_all_reps()
+    return count_merge(plan)
+
+
+async def write_stores(request: WriteRequest) -> WriteOutcome:
+    await request.lock_changes()
+    group_index = kinds.KINDS[ImportKind.STORES].fields.index(kinds.GROUP)
+    names = filter(None, map(itemgetter(group_index), reversed(request.rows)))
+    groups = await plan_merge(
+        request.scope,
+        StoreGroup,
+        {name.lower(): {"name": name} for name in names}.values(),
+        lambda group: group["name"].lower(),
+        kept_columns=["name"],
+    )
+    await apply_catalog_merge(request, groups)
+
+    def link_group(store: JsonObject) -> JsonObject:
+        name = store.pop("group")
+        return {**store, "group_id": name and groups.ids[name.lower()]}
+
+    stores = await plan_merge(
+        request.scope,
+        Store,
+        map(link_group, request.iterate_records(ImportKind.STORES)),
+        lambda store: store["code"].lower(),
+        kept_columns=["code"],
+    )
+    return await apply_catalog_merge(request, stores)
+
+
+async def write_products(request: WriteRequest) -> WriteOutcome:
+    await request.lock_changes()
+    products = await plan_merge(
+        request.scope,
+        Product,
+        request.iterate_records(ImportKind.PRODUCTS),
+        lambda product: product["sku"].lower(),
+        kept_columns=["sku"],
+    )
+    return await apply_catalog_merge(request, products)
+
+
+async def write_assortments(request: WriteRequest) -> WriteOutcome:
+    group_ids = request.map_ids(kinds.GROUP_REFERENCE)
+    product_ids = request.map_ids(kinds.PRODUCT_REFERENCE)
+    records = (
+        {
+            "group_id": group_ids[group],
+            "product_id": product_ids[sku],
+            "suggested_price": price,
+            "min_stock": min_stock,
+        }
+        for group, sku, price, min_stock in request.rows
+    )
+    await request.lock_changes()
+    get_key = itemgetter("group_id", "product_id")
+    items = await plan_merge(request.scope, AssortmentItem, records, get_key)
+    return await apply_catalog_merge(request, items)
+
+
+async def write_visits(request: WriteRequest) -> WriteOutcome:
+    scope = request.scope
+    rep_ids = request.map_ids(kinds.REP_REFERENCE)
+    store_ids = request.map_ids(kinds.STORE_REFERENCE)
+    records = (
+        {
+            "rep_id": rep_ids[email],
+            "store_id": store_ids[code],
+            "date": date,
+            "status": VisitStatus.PLANNED,
+        }
+        for email, code, date in request.rows
+    )
+    await request.lock_changes()
+    visits = await plan_merge(
+        scope,
+        Visit,
+        records,
+        itemgetter("rep_id", "store_id", "date"),
+        kept_columns=["status"],
+        condition=Visit.date.in_({date for _email, _code, date in request.rows}),
+    )
+    if request.run:
+        await apply_merge(scope, visits)
+        new_visits = visits.list_new_records()
+        await copy_owned_rows(
+            scope,
+            VisitEvent,
+            ["id", "visit_id", "status", "submission_revision", "user_id"],
+            (
+                (uuid4(), visit["id"], visit["status"], 0, request.run.user_id)
+                for visit in new_visits
+            ),
+        )
+        scope.notify_reps(visit["rep_id"] for visit in new_visits + visits.changed_records)
+    return count_merge(visits)
+
+
+async def write_sales(request: WriteRequest) -> WriteOutcome:
+    scope, run, row_count = request.scope, request.run, len(request.rows)
+    store_ids = request.map_ids(kinds.STORE_REFERENCE)
+    product_ids = request.map_ids(kinds.PRODUCT_REFERENCE)
+    await stage_rows(
+        scope,
+        (
+            (store_ids[code], product_ids[sku], period_end, units_sold, stock)
+            for code, sku, period_end, units_sold, stock in request.rows
+        ),
+    )
+    stored_count, unchanged_count = await count_stored_rows(scope)
+    changes = await plan_missions(scope)
+    if run:
+        progress_span = STORED_PROGRESS_PCT - EVALUATED_PROGRESS_PCT
+        for start in range(0, row_count, SALES_BATCH_SIZE):
+            run.progress_pct = EVALUATED_PROGRESS_PCT + progress_span * start // row_count
+            await store_staged_rows(scope, run.id, range(start, start + SALES_BATCH_SIZE))
+        run.progress_pct = STORED_PROGRESS_PCT
+        await apply_mission_changes(scope, changes)
+    counts = ImportCounts(
+        created_count=row_count - stored_count,
+        updated_count=stored_count,
+        unchanged_count=unchanged_count,
+        mission_counts=changes.count_new_missions(),
+    )
+    return WriteOutcome(counts, changes.new_missions)
+
+
+WRITERS: dict[ImportKind, Callable[[WriteRequest], Awaitable[WriteOutcome]]] = {
+    ImportKind.STORES: write_stores,
+    ImportKind.PRODUCTS: write_products,
+    ImportKind.ASSORTMENTS: write_assortments,
+    ImportKind.VISITS: write_visits,
+    ImportKind.SALES: write_sales,
+}
