@@ -3,7 +3,6 @@ import { listMessages } from '../../mail/mailClient.mjs';
 import { MAIL_PATH } from '../proxyPaths.mjs';
 
 const POLL_INTERVAL_MS = 1500;
-const VISIBLE_MESSAGE_COUNT = 4;
 
 export function Inbox({ onSignInUrl }) {
   const [{ messages, error }, setResult] = useState({ messages: [] });
@@ -20,7 +19,7 @@ export function Inbox({ onSignInUrl }) {
   }, []);
 
   return (
-    <section>
+    <section className="inbox">
       <h2>
         Mail
         <a href={`${MAIL_PATH}/`} target="_blank" rel="noreferrer">
@@ -29,7 +28,7 @@ export function Inbox({ onSignInUrl }) {
       </h2>
       {error && <p role="alert">{error.message}</p>}
       {messages.length === 0 && <small>Sent mail appears here.</small>}
-      {messages.slice(0, VISIBLE_MESSAGE_COUNT).map(message => (
+      {messages.map(message => (
         <article key={message.id}>
           {message.subject}
           <small>To {message.to}</small>

@@ -46,7 +46,8 @@ export function PositionControls({ services, values }) {
       setResult({ stores: loaded });
       return loaded;
     } catch (failure) {
-      setResult({ stores: [], error: failure });
+      // A 401 only means that the phone has signed out.
+      setResult({ stores: [], error: failure.status === 401 ? null : failure });
       return [];
     }
   }

@@ -48,6 +48,11 @@ section {
   background: light-dark(#fff, #1a2028);
 }
 
+.inbox {
+  max-height: 480px;
+  overflow-y: auto;
+}
+
 article {
   gap: 2px;
   padding-top: 10px;
