@@ -24,6 +24,7 @@ export function createSyncRunner(context, onStatus) {
   const errorsByStep = new Map();
   const pullListeners = [];
   let isPullRequested = true;
+  let isUploading = false;
   let isRunRequested = false;
   let isRunning = false;
   let failureCount = 0;
@@ -48,18 +49,19 @@ export function createSyncRunner(context, onStatus) {
     return true;
   }
 
-  async function uploadPhotoThenPull() {
-    const hasWorked = await uploadNextPhoto(context, retryState);
+  async function uploadPhotosThenPull() {
+    const wasUploading = isUploading;
+    isUploading = await uploadNextPhoto(context, retryState);
     // The last photo of a visit changes its status to synced.
-    isPullRequested ||= hasWorked;
-    return hasWorked;
+    isPullRequested ||= wasUploading && !isUploading;
+    return wasUploading || isUploading;
   }
 
   // In order of priority. Each returns whether it did any work.
   const steps = [
     () => pushNextBatch(context, retryState),
     pullIfRequested,
-    uploadPhotoThenPull,
+    uploadPhotosThenPull,
     () => storeNextReferenceImage(context, retryState),
   ];
 

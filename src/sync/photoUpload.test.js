@@ -1,0 +1,116 @@
+import { buildPlanogramItem } from '../../dev/testing/records';
+import { startRepStore } from '../../dev/testing/startTestStore';
+import { getPhotoPath } from '../domain/filePaths';
+import { giveUpPhoto, removeVisitPhoto } from '../store/captureThunks';
+import { syncNow } from '../store/sessionThunks';
+import {
+  selectFailedItems,
+  selectPendingUploadCount,
+} from '../store/syncSlice';
+import { selectVisit, selectVisitDocument } from '../store/visitSelectors';
+import { checkIn, checkOut, submitVisit } from '../store/visitThunks';
+
+const getStatus = app => app.select(selectVisit, app.visitId).status;
+
+async function takeOfflinePhotos() {
+  const app = await startRepStore();
+  await app.setOnline(false);
+  await app.run(checkIn(app.visitId, { lat: 1, lng: 2 }));
+  return { app, photos: [await app.takePhoto(), await app.takePhoto()] };
+}
+
+async function submitOfflinePhotos() {
+  const { app, photos } = await takeOfflinePhotos();
+  await app.run(checkOut(app.visitId));
+  await app.run(submitVisit(app.visitId));
+  return { app, photos };
+}
+
+test('a photo is stamped with the position of the check-in', async () => {
+  const { app } = await takeOfflinePhotos();
+
+  const [photo] = app.select(selectVisitDocument, app.visitId).photos;
+
+  expect(photo).toMatchObject({ lat: 1, lng: 2 });
+});
+
+test('answers are sent before photos', async () => {
+  const { app } = await submitOfflinePhotos();
+
+  await app.setOnline(true);
+
+  expect(app.api.listRequests(/^POST/)[0].line).toMatch(/submit$/);
+});
+
+test('a removed photo leaves the queue and the disk', async () => {
+  const { app, photos } = await takeOfflinePhotos();
+
+  await app.run(removeVisitPhoto(app.visitId, photos[0].id));
+
+  expect(app.select(selectPendingUploadCount)).toBe(1);
+  expect(await app.services.files.exists(photos[0].path)).toBe(false);
+});
+
+test('fault 4: a visit with a refused photo is not synced', async () => {
+  const { app } = await submitOfflinePhotos();
+  app.api.refuse(/POST \/photos/, { message: 'The photo is incomplete.' });
+
+  await app.setOnline(true);
+
+  expect(getStatus(app)).toBe('submitted');
+});
+
+test('fault 4: a refused photo is retried', async () => {
+  const { app } = await submitOfflinePhotos();
+  app.api.refuse(/POST \/photos/, { message: 'The photo is incomplete.' });
+  await app.setOnline(true);
+
+  await app.run(syncNow());
+
+  expect(getStatus(app)).toBe('synced');
+});
+
+test('fault 5: a photo whose file is gone holds up no other', async () => {
+  const { app, photos } = await submitOfflinePhotos();
+  await app.services.files.remove(photos[0].path);
+
+  await app.setOnline(true);
+
+  expect(app.api.listPhotoIds()).toEqual([photos[1].id]);
+});
+
+test('fault 5: giving up a lost photo lets the visit sync', async () => {
+  const { app, photos } = await submitOfflinePhotos();
+  await app.services.files.remove(photos[0].path);
+  await app.setOnline(true);
+
+  await app.run(giveUpPhoto(app.select(selectFailedItems)[0]));
+
+  expect(getStatus(app)).toBe('synced');
+});
+
+test('giving up a photo of an editable visit removes it from the visit', async () => {
+  const { app, photos } = await takeOfflinePhotos();
+  await app.services.files.remove(photos[0].path);
+  await app.setOnline(true);
+
+  await app.run(giveUpPhoto(app.select(selectFailedItems)[0]));
+
+  expect(app.select(selectVisitDocument, app.visitId).photos).toMatchObject([
+    { id: photos[1].id },
+  ]);
+});
+
+test('a reference image is stored once the supervisor has uploaded it', async () => {
+  const { id } = buildPlanogramItem();
+  const app = await startRepStore({
+    planogramItems: [buildPlanogramItem({ groupId: id, refImageKey: id })],
+  });
+  await app.api.savePhoto(id, 'JPEG');
+
+  await app.run(syncNow());
+
+  expect(await app.services.files.exists(getPhotoPath(app.user.id, id))).toBe(
+    true,
+  );
+});
