@@ -40,7 +40,7 @@ function scoreAvailability({ products, shelfEntries }) {
   return calculatePercentage(availableCount, products.length);
 }
 
-function scoreStock({ products, stockEntries }) {
+export function scoreStock({ products, stockEntries }) {
   const entries = indexBy(stockEntries, 'productId');
   const mustStockProducts = products.filter(product => product.minStock > 0);
   const compliantCount = countWhere(
@@ -55,7 +55,7 @@ function scorePlanogram({ planogramAnswers }) {
   return calculatePercentage(compliantCount, planogramAnswers.length);
 }
 
-function scorePrices({ products, priceEntries }) {
+export function scorePrices({ products, priceEntries }) {
   const productsById = indexBy(products, 'id');
   const inRangeCount = countWhere(
     priceEntries,

@@ -14,7 +14,7 @@ import { findEntry, hasPhoto } from './visitDocument';
 
 const TAKE_PHOTO = 'Take a photo to finish this task';
 
-function describeRemainder(count, noun, verb) {
+export function describeRemainder(count, noun, verb) {
   return count === 0
     ? null
     : `${count} ${noun}${count === 1 ? '' : 's'} left to ${verb}`;
@@ -38,7 +38,7 @@ function getShelfProblem(visitDocument) {
   );
 }
 
-function getStockProblem({ configSnapshot, stockEntries }) {
+export function getStockProblem({ configSnapshot, stockEntries }) {
   const uncountedCount =
     listMustStockProducts(configSnapshot).length - stockEntries.length;
   return describeRemainder(uncountedCount, 'product', 'count');
@@ -64,7 +64,7 @@ export function listProductsWithoutPrice(visitDocument) {
   );
 }
 
-function getPriceProblem(visitDocument) {
+export function getPriceProblem(visitDocument) {
   const missingCount = listProductsWithoutPrice(visitDocument).length;
   return describeRemainder(missingCount, 'price', 'enter');
 }

@@ -1,4 +1,12 @@
+import { PriceCheckScreen } from '../screens/priceCheck/PriceCheckScreen';
+import { ShelfScreen } from '../screens/shelf/ShelfScreen';
+import { StockScreen } from '../screens/stock/StockScreen';
+
 export const repRoutes = {
   tabs: [],
-  screens: {},
+  screens: {
+    Shelf: ShelfScreen,
+    Stock: StockScreen,
+    PriceCheck: PriceCheckScreen,
+  },
 };

@@ -3,6 +3,7 @@ import { serverApi } from '../api/serverApi';
 import { signedOut } from './actions';
 import { deviceSlice } from './deviceSlice';
 import { createLiveRefetchListener } from './liveRefetch';
+import { numberEntrySlice } from './numberEntrySlice';
 import { reduceRecords } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';
 import { syncSlice } from './syncSlice';
@@ -10,6 +11,7 @@ import { visitsSlice } from './visitsSlice';
 
 const reduceSlices = combineSlices(
   deviceSlice,
+  numberEntrySlice,
   sessionSlice,
   syncSlice,
   visitsSlice,

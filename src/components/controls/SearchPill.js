@@ -15,6 +15,7 @@ export function SearchPill({
   label = 'Search',
   value,
   onChange,
+  onFocus,
   autoFocus,
   style,
 }) {
@@ -28,6 +29,7 @@ export function SearchPill({
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -24,9 +24,18 @@ function StepButton({ icon, label, isDisabled, onPress }) {
   );
 }
 
-/** A typeable count between minus and plus; from a null `value`, minus gives 0 and plus gives 1. */
+/**
+ * A typeable count between minus and plus; from a null `value`, minus gives 0 and plus gives 1.
+ * A step goes to `onStep` when that is given, else to `onChange`.
+ */
 export function Stepper({ isDanger = false, ...props }) {
-  const { label, value = null, onChange, isDisabled } = props;
+  const {
+    label,
+    value = null,
+    onChange,
+    onStep = onChange,
+    isDisabled,
+  } = props;
   const styles = useStyles();
   const { inputProps, isFocused, isInvalid, clearDraft } =
     useNumberDraft(props);
@@ -38,7 +47,7 @@ export function Stepper({ isDanger = false, ...props }) {
 
   const stepTo = count => {
     clearDraft();
-    onChange(count);
+    onStep(count);
   };
 
   return (

@@ -5,11 +5,13 @@ import { NUMBER_KINDS } from './numberKinds';
 
 /**
  * Holds the typed text of a table input while it has focus; afterwards the input shows `value`.
+ * `fieldId` identifies the edited field in a recycled row, where labels can repeat.
  * Valid and blank text goes to `onChange(value)`, other text to `onInvalid(message)`.
  */
 export function useNumberDraft({
   ref,
   label,
+  fieldId = label,
   kind = 'count',
   value,
   onChange,
@@ -20,7 +22,8 @@ export function useNumberDraft({
 }) {
   const { parseText, keyboardType } = NUMBER_KINDS[kind];
   const inputRef = useRef(null);
-  const [draft, setDraft] = useState(null);
+  const [lastDraft, setDraft] = useState(null);
+  const draft = lastDraft?.fieldId === fieldId ? lastDraft : null;
   const [isFocused, setIsFocused] = useState(false);
 
   useImperativeHandle(
@@ -29,16 +32,17 @@ export function useNumberDraft({
     [],
   );
 
-  // A new `label` means that FlashList recycled the row: typing must not reach the new record.
+  // A new `fieldId` means that FlashList recycled the row: typing must not reach the new record.
   useEffect(() => {
     if (inputRef.current.isFocused()) {
       inputRef.current.blur();
     }
-  }, [label]);
+  }, [fieldId]);
 
   const changeText = text => {
-    const parsed = parseText(text);
-    setDraft({ text, error: parsed.error });
+    // A lone separator is the start of a value such as ".99".
+    const parsed = parseText(text.replace(/^[.,]$/, ''));
+    setDraft({ fieldId, text, error: parsed.error });
     if (parsed.error) {
       onInvalid?.(parsed.error);
     } else {

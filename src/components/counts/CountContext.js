@@ -1,0 +1,32 @@
+import { createContext, useContext } from 'react';
+import { useSelector } from 'react-redux';
+import { selectVisitDocument } from '../../store/visitSelectors';
+
+/** `{ visitId, previousDocument }`. It does not change with an answer. */
+export const VisitContext = createContext(null);
+
+/** The result of `useKeypad`. It does not change with an answer. */
+export const KeypadContext = createContext(null);
+
+export function useVisitId() {
+  return useContext(VisitContext).visitId;
+}
+
+/** Returns `select(visitDocument)` for the open visit, and renders again only when that changes. */
+export function useDocumentSelector(select, isEqual) {
+  const visitId = useVisitId();
+  return useSelector(
+    state => select(selectVisitDocument(state, visitId)),
+    isEqual,
+  );
+}
+
+/** Returns the document of the rep's last visit to this store, or null. */
+export function usePreviousDocument() {
+  return useContext(VisitContext).previousDocument;
+}
+
+/** Returns the function that settles the typed value and closes the keypad. */
+export function useCloseKeypad() {
+  return useContext(KeypadContext).closeKeypad;
+}

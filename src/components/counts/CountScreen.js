@@ -1,0 +1,129 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { listCategories } from '../../domain/configSnapshot';
+import { formatCategory } from '../../domain/labels';
+import { selectRecord } from '../../store/recordSelectors';
+import { selectVisit } from '../../store/visitSelectors';
+import { useSearch } from '../base/useSearch';
+import { CardRow } from '../layout/CardRow';
+import { Header } from '../layout/Header';
+import { ListBody } from '../layout/ListBody';
+import { Screen } from '../layout/Screen';
+import { SectionTitle } from '../layout/SectionTitle';
+import { EmptyState } from '../states/EmptyState';
+import { SaveFailureBanner } from '../sync/SaveFailureBanner';
+import { KeypadContext, useVisitId } from './CountContext';
+import { CountFooter } from './CountFooter';
+import { FieldKeypadBar } from './FieldKeypadBar';
+import { buildProductRows, listKeypadFields } from './productRows';
+import { useKeypad } from './useKeypad';
+
+const getSearchTexts = ({ name, brand, sku }) => [name, brand, sku];
+const getRowId = row => row.id;
+const getRowType = row => row.type;
+
+const NO_MATCHES = (
+  <EmptyState
+    icon="magnify"
+    title="No products match"
+    message="Try part of a name, brand or SKU."
+  />
+);
+
+/**
+ * A searchable list of `products`, each a `RowComponent` with the number field `createField(product)`.
+ * `page` is what shows without a search: `{ key?, products?, tabs?, header, headerField?, footer?,
+ * describeRemainder, action? }`. Its products default to all. This component must not render on an answer.
+ */
+export function CountScreen({
+  title,
+  products,
+  createField,
+  RowComponent,
+  page,
+}) {
+  const visitId = useVisitId();
+  const storeName = useSelector(
+    state =>
+      selectRecord(state, 'stores', selectVisit(state, visitId).storeId)?.name,
+  );
+  const listRef = useRef(null);
+  const keypad = useKeypad(listRef);
+  const [query, setQuery] = useState('');
+  const matches = useSearch(products, getSearchTexts, query);
+  const visiblePage = query.trim() === '' ? page : null;
+  const visibleProducts = visiblePage?.products ?? matches;
+  const hasHeadings = useMemo(
+    () => !visiblePage?.tabs && listCategories({ products }).length > 1,
+    [visiblePage, products],
+  );
+  const rows = useMemo(
+    () => buildProductRows(visibleProducts, hasHeadings),
+    [visibleProducts, hasHeadings],
+  );
+  const fields = listKeypadFields(rows, createField, visiblePage?.headerField);
+
+  const renderRow = useCallback(
+    ({ item: row }) =>
+      row.type === 'heading' ? (
+        <SectionTitle isInList title={formatCategory(row.category)} />
+      ) : (
+        <CardRow isFirst={row.isFirst} isLast={row.isLast}>
+          <RowComponent product={row.product} />
+        </CardRow>
+      ),
+    [],
+  );
+
+  const search = {
+    label: 'Search products',
+    value: query,
+    onFocus: keypad.deactivateField,
+    onChange(text) {
+      keypad.deactivateField();
+      setQuery(text);
+      listRef.current.scrollToTop();
+    },
+  };
+
+  return (
+    <KeypadContext value={keypad}>
+      <Screen
+        header={
+          <>
+            <Header title={title} subtitle={storeName} search={search} />
+            <SaveFailureBanner visitId={visitId} />
+            {visiblePage?.tabs}
+          </>
+        }
+        footer={
+          <FieldKeypadBar fields={fields}>
+            {visiblePage && (
+              <CountFooter
+                fields={fields}
+                describeRemainder={page.describeRemainder}
+                action={page.action}
+              />
+            )}
+          </FieldKeypadBar>
+        }
+      >
+        <ListBody
+          key={page.key}
+          ref={listRef}
+          data={rows}
+          keyExtractor={getRowId}
+          getItemType={getRowType}
+          renderItem={renderRow}
+          ListHeaderComponent={visiblePage?.header}
+          ListHeaderComponentStyle={hasHeadings ? null : styles.listHeader}
+          ListFooterComponent={visiblePage?.footer}
+          ListEmptyComponent={NO_MATCHES}
+        />
+      </Screen>
+    </KeypadContext>
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { marginBottom: 10 } });

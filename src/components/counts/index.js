@@ -1,0 +1,12 @@
+export { ComplianceCard } from './ComplianceCard';
+export {
+  useCloseKeypad,
+  useDocumentSelector,
+  usePreviousDocument,
+  useVisitId,
+} from './CountContext';
+export { CountProvider } from './CountProvider';
+export { CountScreen } from './CountScreen';
+export { ProductRow } from './ProductRow';
+export { useNumberField } from './useNumberField';
+export { WarningFlag } from './WarningFlag';

@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
+import {
+  CountProvider,
+  CountScreen,
+  useDocumentSelector,
+} from '../../components/counts';
+import { listCategories } from '../../domain/configSnapshot';
+import {
+  describeShelfRemainder,
+  findOpenCategory,
+} from '../../domain/countProgress';
+import {
+  createFacingsField,
+  createTotalField,
+} from '../../domain/numberFields';
+import { selectVisitDocument } from '../../store/visitSelectors';
+import { CategoryTabs } from './components/CategoryTabs';
+import { ColumnTitles } from './components/ColumnTitles';
+import { ShareCard } from './components/ShareCard';
+import { ShelfPhotos } from './components/ShelfPhotos';
+import { ShelfRow } from './components/ShelfRow';
+
+function ShelfList({ visitId }) {
+  const store = useStore();
+  const snapshot = useDocumentSelector(({ configSnapshot }) => configSnapshot);
+  const categories = useMemo(() => listCategories(snapshot), [snapshot]);
+  const [category, setCategory] = useState(
+    () =>
+      findOpenCategory(selectVisitDocument(store.getState(), visitId)) ??
+      categories[0],
+  );
+  const nextCategory = categories[categories.indexOf(category) + 1];
+
+  const page = {
+    key: category,
+    products: snapshot.products.filter(
+      product => product.category === category,
+    ),
+    tabs: (
+      <CategoryTabs
+        categories={categories}
+        value={category}
+        onChange={setCategory}
+      />
+    ),
+    header: (
+      <>
+        <ShareCard category={category} />
+        <ColumnTitles />
+      </>
+    ),
+    headerField: createTotalField(category),
+    footer: <ShelfPhotos visitId={visitId} category={category} />,
+    describeRemainder: visitDocument =>
+      describeShelfRemainder(visitDocument, category),
+    action:
+      nextCategory === undefined
+        ? undefined
+        : { title: 'Next category', onPress: () => setCategory(nextCategory) },
+  };
+
+  return (
+    <CountScreen
+      title="Shelf Share & Availability"
+      products={snapshot.products}
+      createField={createFacingsField}
+      RowComponent={ShelfRow}
+      page={page}
+    />
+  );
+}
+
+export function ShelfScreen({ route }) {
+  const { visitId } = route.params;
+  return (
+    <CountProvider visitId={visitId}>
+      <ShelfList visitId={visitId} />
+    </CountProvider>
+  );
+}

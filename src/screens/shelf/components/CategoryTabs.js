@@ -1,0 +1,34 @@
+import { shallowEqual } from 'react-redux';
+import { Tabs } from '../../../components';
+import {
+  useDocumentSelector,
+  useCloseKeypad,
+} from '../../../components/counts';
+import { countCategoryProducts } from '../../../domain/countProgress';
+import { formatCategory } from '../../../domain/labels';
+
+export function CategoryTabs({ categories, value, onChange }) {
+  const closeKeypad = useCloseKeypad();
+  const counts = useDocumentSelector(visitDocument => {
+    const progress = countCategoryProducts(visitDocument);
+    return categories.map(category => {
+      const { countedCount, listedCount } = progress.get(category);
+      return `${countedCount}/${listedCount}`;
+    });
+  }, shallowEqual);
+
+  return (
+    <Tabs
+      options={categories.map((category, index) => ({
+        value: category,
+        label: formatCategory(category),
+        count: counts[index],
+      }))}
+      value={value}
+      onChange={category => {
+        closeKeypad();
+        onChange(category);
+      }}
+    />
+  );
+}

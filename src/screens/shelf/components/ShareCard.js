@@ -1,0 +1,89 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import {
+  Card,
+  FieldError,
+  NumberInput,
+  ProgressRing,
+  Text,
+} from '../../../components';
+import {
+  useDocumentSelector,
+  useNumberField,
+  usePreviousDocument,
+} from '../../../components/counts';
+import {
+  formatCount,
+  formatNumber,
+  formatPercent,
+} from '../../../domain/formatting';
+import { createTotalField } from '../../../domain/numberFields';
+import { getCategoryShare } from '../../../domain/shelf';
+import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
+
+const MINIMUM_TEXT_WIDTH = 104;
+
+/** A category's live share of shelf, with its total field and that field's error. */
+export function ShareCard({ category }) {
+  const { fontScale } = useWindowDimensions();
+  const { error, previousValue, inputProps } = useNumberField(
+    createTotalField(category),
+  );
+  const { ownFacings, totalFacings, sharePct } = useDocumentSelector(
+    visitDocument => getCategoryShare(visitDocument, category),
+    shallowEqual,
+  );
+  const previousDocument = usePreviousDocument();
+  const isTotalBlank = totalFacings === null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.figures}>
+        <ProgressRing
+          label="Share of shelf"
+          value={sharePct}
+          text={isTotalBlank ? '–' : formatPercent(sharePct)}
+        />
+        <View
+          style={[styles.texts, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
+        >
+          <Text variant="rowTitle">Share of shelf</Text>
+          <Text variant="caption">
+            {formatCount(ownFacings, 'own facing')}
+            {isTotalBlank ? '' : ` of ${formatNumber(totalFacings)}`}
+          </Text>
+          {previousValue !== null && (
+            <Text variant="caption">
+              {`Last visit ${formatPercent(getCategoryShare(previousDocument, category).sharePct)}`}
+            </Text>
+          )}
+        </View>
+        <View style={styles.total}>
+          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            Total facings
+          </Text>
+          <NumberInput
+            {...inputProps}
+            align="center"
+            width={88}
+            isDanger={error !== null}
+          />
+        </View>
+      </View>
+      <FieldError message={error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+  },
+  texts: { flexGrow: 1, gap: spacing.xs },
+  total: { alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,5 @@
+import { SectionTitle } from '../../../components';
+
+export function ShelfPhotos() {
+  return <SectionTitle isInList title="Shelf photos" />;
+}
