@@ -1,3 +1,4 @@
+import { formatNumber } from './formatting';
 import { findEntry, hasPhoto, setEntry } from './visitDocument';
 
 const NO_ANSWERS = {};
@@ -42,7 +43,20 @@ export function isBlankAnswer(value) {
   return value === undefined || String(value).trim() === '';
 }
 
+/** Returns the hint for a number field's limits, or undefined when it has none. */
+export function describeRange({ minimum, maximum }) {
+  if (minimum === null) {
+    return maximum === null ? undefined : `${formatNumber(maximum)} or less`;
+  }
+  return maximum === null
+    ? `${formatNumber(minimum)} or more`
+    : `From ${formatNumber(minimum)} to ${formatNumber(maximum)}`;
+}
+
 function getRangeError({ minimum, maximum }, value) {
+  if (Number.isNaN(value)) {
+    return 'Enter a number.';
+  }
   if (minimum !== null && value < minimum) {
     return `Enter ${minimum} or more.`;
   }

@@ -1,4 +1,10 @@
+import { CameraScreen } from '../screens/camera/CameraScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+
 export const supervisorRoutes = {
   tabs: [],
-  screens: {},
+  screens: {
+    Camera: CameraScreen,
+    PhotoViewer: PhotoViewerScreen,
+  },
 };

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { getDocumentFlags } from '../domain/flags';
 import { isPhotoItem, SUBMISSION_TABLE } from '../domain/queue';
 import { calculateVisitScores } from '../domain/scoring';
-import { isVisitDone } from '../domain/visitStatus';
+import { isVisitDone, isVisitEditable } from '../domain/visitStatus';
 import { selectRecord, selectRecordsById } from './recordSelectors';
 import { selectUser } from './sessionSlice';
 import { selectQueueItems } from './syncSlice';
@@ -42,6 +42,11 @@ export function selectVisit(state, visitId) {
   const record = selectRecord(state, 'visits', visitId);
   const draft = state.visits.drafts[visitId];
   return draft ? mergeDraft(record, draft) : record;
+}
+
+export function selectIsVisitEditable(state, visitId) {
+  const visit = selectVisit(state, visitId);
+  return visit !== undefined && isVisitEditable(visit);
 }
 
 /** Returns the signed-in user's visits that are not deleted, newest date first. */

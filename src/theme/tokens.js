@@ -6,6 +6,9 @@ const sharedColors = {
   targetMet: '#23984B',
   targetMissed: '#E39A0B',
   switchThumb: '#FFFFFF',
+  photoBackground: '#000000',
+  onPhoto: '#FFFFFF',
+  onPhotoSecondary: '#C3CAD4',
 };
 
 export const lightColors = {

@@ -11,28 +11,34 @@ import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
-/** A photo tile named `label`; it shows a placeholder while `uri` is null or loading, and when it fails. */
-export function PhotoThumbnail({ uri, label, onPress, style }) {
+const FAILURE_NOTICE = { icon: 'image-off-outline', title: 'Unavailable' };
+
+/** A photo tile named `label`; it shows a placeholder while `uri` is null or loading, or a `notice` (`{ icon, title }`). */
+export function PhotoThumbnail({ uri, notice, label, onPress, style }) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState();
   const hasFailed = Boolean(uri) && failedUri === uri;
+  const shownNotice = hasFailed ? FAILURE_NOTICE : notice;
   const Container = onPress ? Touchable : View;
   return (
     <Container
       accessible
       role={onPress ? 'button' : 'img'}
-      aria-label={hasFailed ? `${label}, unavailable` : label}
+      aria-label={
+        shownNotice ? `${label}, ${shownNotice.title.toLowerCase()}` : label
+      }
       onPress={onPress}
       style={[styles.tile, style]}
     >
-      <Icon name={hasFailed ? 'image-off-outline' : 'image-outline'} />
-      {hasFailed && (
+      <Icon name={shownNotice?.icon ?? 'image-outline'} />
+      {shownNotice && (
         <Text
           variant="small"
-          numberOfLines={1}
+          align="center"
+          numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          Unavailable
+          {shownNotice.title}
         </Text>
       )}
       {uri && !hasFailed ? (

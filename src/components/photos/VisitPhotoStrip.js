@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { describePhotoOwner } from '../../domain/photos';
+import { listPhotos } from '../../domain/visitDocument';
+import {
+  selectIsVisitEditable,
+  selectVisitDocument,
+} from '../../store/visitSelectors';
+import { TakePhotoTile } from '../display/TakePhotoTile';
+import { PhotoStrip } from './PhotoStrip';
+
+/**
+ * The photos of `owner`, `{ ownerType, ownerId?, ownerKey? }`, and "Take photo" while the visit
+ * is editable. `instruction` replaces the camera's default for the owner type.
+ */
+export function VisitPhotoStrip({ visitId, owner, instruction, isDanger }) {
+  const navigation = useNavigation();
+  const isEditable = useSelector(state =>
+    selectIsVisitEditable(state, visitId),
+  );
+  const label = useSelector(state =>
+    describePhotoOwner(owner, selectVisitDocument(state, visitId)),
+  );
+  const photos = useSelector(state => {
+    const visitDocument = selectVisitDocument(state, visitId);
+    return visitDocument ? listPhotos(visitDocument, owner) : [];
+  }, shallowEqual);
+
+  const openCamera = () => {
+    Keyboard.dismiss();
+    navigation.navigate('Camera', {
+      visitId,
+      owner,
+      title: label,
+      instruction,
+    });
+  };
+
+  return (
+    <PhotoStrip
+      photos={photos.map(photo => ({ ...photo, label }))}
+      visitId={visitId}
+    >
+      {isEditable && (
+        <TakePhotoTile
+          label={`Take photo, ${label}`}
+          isDanger={isDanger}
+          onPress={openCamera}
+        />
+      )}
+    </PhotoStrip>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatCategory, PLACEMENT_TYPE_LABELS } from './labels';
+
+const OWNER_TYPE_LABELS = {
+  shelf: 'Shelf',
+  planogram: 'Planogram',
+  pop: 'POP',
+  placement: 'Placement',
+  mission: 'Mission',
+  form: 'Form',
+};
+
+const COORDINATE_DECIMALS = 5;
+
+function getOwnerName({ ownerType, ownerId, ownerKey = null }, visitDocument) {
+  const snapshot = visitDocument?.configSnapshot;
+  const findOwner = items => items?.find(item => item.id === ownerId);
+  switch (ownerType) {
+    case 'shelf':
+      return ownerKey === null ? undefined : formatCategory(ownerKey);
+    case 'pop':
+      return findOwner(snapshot?.popMaterials)?.name;
+    case 'placement':
+      return PLACEMENT_TYPE_LABELS[findOwner(visitDocument?.placements)?.type];
+    case 'mission':
+      return findOwner(snapshot?.missions)?.title;
+    case 'form':
+      return findOwner(snapshot?.forms)?.fields.find(
+        field => field.id === ownerKey,
+      )?.label;
+    default:
+      return undefined;
+  }
+}
+
+/** Says what the photos of `owner` show: "POP: Shelf strip", or "POP" without `visitDocument`. */
+export function describePhotoOwner(owner, visitDocument) {
+  return [
+    OWNER_TYPE_LABELS[owner.ownerType],
+    getOwnerName(owner, visitDocument),
+  ]
+    .filter(Boolean)
+    .join(': ');
+}
+
+/** Returns `photos`, each with the `label` that thumbnails and the viewer show. */
+export function labelPhotos(photos, visitDocument) {
+  return photos.map(photo => ({
+    ...photo,
+    label: describePhotoOwner(photo, visitDocument),
+  }));
+}
+
+/** Formats a photo's GPS stamp: "45.52310, -122.67650". */
+export function formatPhotoPosition({ lat, lng }) {
+  return lat === null
+    ? 'No location recorded'
+    : [lat, lng].map(value => value.toFixed(COORDINATE_DECIMALS)).join(', ');
+}
