@@ -60,3 +60,19 @@ async def supervisor(tenant):
 @pytest.fixture
 async def rep(tenant):
     return await tenant.create_user("rep")
+
+
+@pytest.fixture
+async def store_id(tenant):
+    return await tenant.create_store()
+
+
+@pytest.fixture
+async def product_id(tenant):
+    return await tenant.create_product()
+
+
+@pytest.fixture
+async def visit_id(tenant, store_id, rep):
+    """A visit that is planned for rep today."""
+    return await tenant.create_visit(store_id, rep.user_id)

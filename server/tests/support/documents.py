@@ -10,9 +10,8 @@ CHECK_OUT_AT = CHECK_IN_AT + dt.timedelta(minutes=20)
 VISIT_DATE = CHECK_IN_AT.date().isoformat()
 
 
-def build_listed_product(product_id, **fields):
+def build_product_input(**fields):
     return {
-        "id": str(product_id),
         "sku": "COLA-600",
         "name": "Cola 600 ml",
         "brand": "Fizzwell",
@@ -23,6 +22,10 @@ def build_listed_product(product_id, **fields):
         "minStock": 6,
         **fields,
     }
+
+
+def build_listed_product(product_id, **fields):
+    return build_product_input(id=str(product_id), **fields)
 
 
 def build_listed_mission(mission_id):

@@ -61,6 +61,10 @@ async def push_item(client, item):
     return (await push_items(client, item))["results"][0]
 
 
+def get_failure(result):
+    return result["outcome"], result["code"]
+
+
 async def pull_page(client, since=None):
     response = await client.get("/sync", params={"since": since} if since else {})
     return response.raise_for_status().json()
@@ -71,6 +75,11 @@ async def pull_pages(client, since=None):
     while pages[-1]["hasMore"]:
         pages.append(await pull_page(client, pages[-1]["since"]))
     return pages
+
+
+async def pull_cursor(client):
+    """Pulls everything, and returns the cursor for later changes."""
+    return (await pull_pages(client))[-1]["since"]
 
 
 async def pull_table(client, table, since=None):

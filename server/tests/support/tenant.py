@@ -66,6 +66,10 @@ class Tenant:
         async with self.open_scope() as scope:
             return (await scope.connection.execute(scope.select(model).where(*conditions))).all()
 
+    async def fetch_row(self, model, row_id):
+        [row] = await self.fetch_rows(model, model.id == row_id)
+        return row
+
     async def create_user(self, role, **values):
         """Inserts a user and returns a client that is signed in as that user."""
         values = {"email": f"{uuid4().hex}@example.com", "display_name": f"Test {role}", **values}

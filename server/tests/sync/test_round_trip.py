@@ -1,14 +1,22 @@
 from uuid import uuid4
 
-from tests.support.documents import VISIT_DATE, build_product_document
-from tests.support.sync import build_item, build_progress_item, pull_table, push_item, submit_visit
+from tests.support.documents import build_product_document
+from tests.support.inputs import build_plan_input
+from tests.support.sync import (
+    build_item,
+    build_progress_item,
+    pull_cursor,
+    pull_table,
+    push_item,
+    submit_visit,
+)
 
 
 async def test_a_visit_goes_from_the_plan_to_the_supervisors_scores(tenant, supervisor, rep):
     store_id, product_id = await tenant.create_store(), await tenant.create_product()
-    plan = {"storeId": str(store_id), "repId": str(rep.user_id), "date": VISIT_DATE}
+    plan = build_plan_input(store_id, rep.user_id)
     await push_item(supervisor, build_item("visits", uuid4(), plan))
-    since = (await supervisor.get("/sync")).json()["since"]
+    since = await pull_cursor(supervisor)
     [visit] = await pull_table(rep, "visits")
     document = build_product_document(product_id)
 
