@@ -98,7 +98,11 @@ def upgrade() -> None:
         op.f("ix_product_org_id_updated_at"), "product", ["org_id", "updated_at"], unique=False
     )
     op.create_index(
-        "uq_product_sku", "product", ["org_id", sa.literal_column("lower(sku)")], unique=True
+        "uq_product_sku",
+        "product",
+        ["org_id", sa.literal_column("lower(sku)")],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
         "store_group",
@@ -398,7 +402,11 @@ def upgrade() -> None:
         op.f("ix_store_org_id_updated_at"), "store", ["org_id", "updated_at"], unique=False
     )
     op.create_index(
-        "uq_store_code", "store", ["org_id", sa.literal_column("lower(code)")], unique=True
+        "uq_store_code",
+        "store",
+        ["org_id", sa.literal_column("lower(code)")],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
         "user_session",
@@ -895,7 +903,9 @@ def downgrade() -> None:
     op.drop_table("sales_row")
     op.drop_index(op.f("ix_user_session_org_id_user_id"), table_name="user_session")
     op.drop_table("user_session")
-    op.drop_index("uq_store_code", table_name="store")
+    op.drop_index(
+        "uq_store_code", table_name="store", postgresql_where=sa.text("deleted_at IS NULL")
+    )
     op.drop_index(op.f("ix_store_org_id_updated_at"), table_name="store")
     op.drop_table("store")
     op.drop_index(op.f("ix_sign_in_token_org_id_user_id"), table_name="sign_in_token")
@@ -919,7 +929,9 @@ def downgrade() -> None:
     op.drop_table("user_account")
     op.drop_index(op.f("ix_store_group_org_id_updated_at"), table_name="store_group")
     op.drop_table("store_group")
-    op.drop_index("uq_product_sku", table_name="product")
+    op.drop_index(
+        "uq_product_sku", table_name="product", postgresql_where=sa.text("deleted_at IS NULL")
+    )
     op.drop_index(op.f("ix_product_org_id_updated_at"), table_name="product")
     op.drop_table("product")
     op.drop_index(op.f("ix_form_definition_org_id_updated_at"), table_name="form_definition")

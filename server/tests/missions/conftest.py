@@ -6,11 +6,6 @@ from aislemark.missions.models import Mission
 
 
 @pytest.fixture
-async def store_id(tenant):
-    return await tenant.create_store()
-
-
-@pytest.fixture
 def create_mission(tenant, store_id):
     """Inserts a suggested mission, or an assigned one when values has a visit_id."""
 

@@ -4,11 +4,6 @@ import pytest
 
 
 @pytest.fixture
-async def store_id(tenant):
-    return await tenant.create_store()
-
-
-@pytest.fixture
 def create_visit(tenant, rep, store_id):
     """Inserts a synced visit on 10 March 2026, unless values say otherwise."""
 

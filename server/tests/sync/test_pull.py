@@ -74,7 +74,7 @@ async def test_a_rep_pulls_only_their_own_visits(tenant, rep, store_id, visit_id
 
 
 async def test_only_the_visits_own_rep_pulls_its_document(supervisor, rep, visit_id):
-    await submit_visit(rep, visit_id, build_document())
+    await submit_visit(rep, visit_id, build_document(), date=str(get_past_date(0)))
 
     [own_visit] = await pull_table(rep, "visits")
     [supervised_visit] = await pull_table(supervisor, "visits")
@@ -85,7 +85,7 @@ async def test_only_the_visits_own_rep_pulls_its_document(supervisor, rep, visit
 
 async def test_a_supervisor_pulls_the_document_of_their_own_visit(tenant, supervisor, store_id):
     visit_id = await tenant.create_visit(store_id, supervisor.user_id)
-    await submit_visit(supervisor, visit_id, build_document())
+    await submit_visit(supervisor, visit_id, build_document(), date=str(get_past_date(0)))
 
     [visit] = await pull_table(supervisor, "visits")
 

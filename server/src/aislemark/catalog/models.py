@@ -22,7 +22,13 @@ class Store(SyncedEntity):
     __tablename__ = "store"
     __table_args__ = (
         create_foreign_key("group_id", "store_group"),
-        Index("uq_store_code", "org_id", text("lower(code)"), unique=True),
+        Index(
+            "uq_store_code",
+            "org_id",
+            text("lower(code)"),
+            unique=True,
+            postgresql_where=IS_NOT_DELETED,
+        ),
         Index(None, "org_id", "updated_at"),
     )
 
@@ -40,7 +46,13 @@ class Store(SyncedEntity):
 class Product(SyncedEntity):
     __tablename__ = "product"
     __table_args__ = (
-        Index("uq_product_sku", "org_id", text("lower(sku)"), unique=True),
+        Index(
+            "uq_product_sku",
+            "org_id",
+            text("lower(sku)"),
+            unique=True,
+            postgresql_where=IS_NOT_DELETED,
+        ),
         Index(None, "org_id", "updated_at"),
     )
 
