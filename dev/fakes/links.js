@@ -1,5 +1,6 @@
 export function createLinks(state) {
   const listeners = new Set();
+  const externalUrls = [];
 
   return {
     async getInitialUrl() {
@@ -7,6 +8,10 @@ export function createLinks(state) {
       state.update({ pendingUrl: null });
       return pendingUrl;
     },
+    async openExternalUrl(url) {
+      externalUrls.push(url);
+    },
+    externalUrls,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -17,7 +17,9 @@ export function getDocumentFlags({ checkIn, checkOutAt, configSnapshot }) {
     short_visit:
       checkOutAt !== null &&
       getVisitDurationS(checkIn, checkOutAt) < MINIMUM_VISIT_DURATION_S,
-    location_unverified: checkIn.distanceM === null,
+    location_unverified:
+      checkIn.distanceM === null ||
+      checkIn.accuracyM > configSnapshot.geofenceM,
     mock_location: checkIn.isMocked,
   };
   return Object.keys(conditions).filter(flag => conditions[flag]);

@@ -31,7 +31,10 @@ def derive_flags(document: VisitDocument, sent_at: dt.datetime, now: dt.datetime
         VisitFlag.SHORT_VISIT: (
             check_out_at is not None and check_out_at - check_in.at < MINIMUM_VISIT_DURATION
         ),
-        VisitFlag.LOCATION_UNVERIFIED: check_in.distance_m is None,
+        VisitFlag.LOCATION_UNVERIFIED: (
+            check_in.distance_m is None
+            or (check_in.accuracy_m or 0) > document.config_snapshot.geofence_m
+        ),
         VisitFlag.MOCK_LOCATION: check_in.is_mocked,
         VisitFlag.CLOCK_SKEW: has_clock_skew(document, sent_at, now),
     }

@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
+
+const POSITION_TIMEOUT_MS = 10_000;
+
+/**
+ * Returns `{ position, refreshPosition }`, refreshed whenever the screen gains focus. It never
+ * prompts: `position` is null without the location permission or a fix.
+ */
+export function useGrantedPosition() {
+  const { location, permissions } = useServices();
+  const [position, setPosition] = useState(null);
+
+  const refreshPosition = useCallback(async () => {
+    const isGranted = (await permissions.check('location')) === 'granted';
+    setPosition(
+      isGranted
+        ? await location.getCurrentPosition({ timeoutMs: POSITION_TIMEOUT_MS })
+        : null,
+    );
+  }, [location, permissions]);
+
+  useFocusEffect(
+    useCallback(() => {
+      refreshPosition();
+    }, [refreshPosition]),
+  );
+
+  return { position, refreshPosition };
+}

@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  EmptyState,
+  FirstSyncGate,
+  ListBody,
+  Screen,
+  SectionTitle,
+  SyncBanner,
+  useGrantedPosition,
+  useSyncRefresh,
+} from '../../components';
+import { countRouteProgress, listRouteSections } from '../../domain/route';
+import { selectToday } from '../../store/deviceSlice';
+import { selectVisitsWithStores } from '../../store/repVisitSelectors';
+import { RouteHeader } from './components/RouteHeader';
+import { VisitCard } from './components/VisitCard';
+
+const SECTION_TITLES = {
+  unfinished: 'Left to finish',
+  upcoming: 'Up next',
+  done: 'Done',
+  skipped: 'Skipped',
+  missed: 'Missed on earlier days',
+};
+
+function listRows(visits, today) {
+  return listRouteSections(visits, today).flatMap(section =>
+    section.visits.map((visit, index) => ({
+      visit,
+      title: index === 0 ? SECTION_TITLES[section.key] : undefined,
+    })),
+  );
+}
+
+export function RouteScreen() {
+  const today = useSelector(selectToday);
+  const visits = useSelector(selectVisitsWithStores);
+  const { position, refreshPosition } = useGrantedPosition();
+  const { isRefreshing, onRefresh } = useSyncRefresh();
+  const rows = useMemo(() => listRows(visits, today), [visits, today]);
+  const progress = countRouteProgress(visits, today);
+
+  function refreshRoute() {
+    refreshPosition();
+    onRefresh();
+  }
+
+  const renderRow = ({ item: { visit, title }, index }) => (
+    <View style={[styles.row, index > 0 && styles.laterRow]}>
+      {title ? <SectionTitle title={title} /> : null}
+      <VisitCard visit={visit} position={position} />
+    </View>
+  );
+
+  return (
+    <Screen header={<RouteHeader today={today} {...progress} />}>
+      <SyncBanner />
+      <FirstSyncGate>
+        <ListBody
+          data={rows}
+          extraData={position}
+          keyExtractor={row => row.visit.id}
+          renderItem={renderRow}
+          isRefreshing={isRefreshing}
+          onRefresh={refreshRoute}
+          ListHeaderComponent={
+            progress.visitCount === 0 ? (
+              <EmptyState
+                icon="map-marker-path"
+                title="No visits assigned today."
+                message="Visits appear here as soon as your supervisor plans them."
+                action={{
+                  title: 'Check again',
+                  variant: 'secondary',
+                  icon: 'refresh',
+                  isLoading: isRefreshing,
+                  onPress: refreshRoute,
+                }}
+              />
+            ) : null
+          }
+        />
+      </FirstSyncGate>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 10 },
+  laterRow: { paddingTop: 10 },
+});

@@ -1,0 +1,105 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  Card,
+  ChipRow,
+  FlagChips,
+  ProgressBar,
+  Text,
+  VisitStatusChip,
+} from '../../../components';
+import { toCalendarDate } from '../../../domain/dates';
+import { getVisitDurationS } from '../../../domain/flags';
+import {
+  formatDistance,
+  formatDuration,
+  formatShortDate,
+  formatTime,
+} from '../../../domain/formatting';
+import { countRequiredTasks } from '../../../domain/taskResults';
+import { useServices } from '../../../services/ServicesContext';
+import { selectToday } from '../../../store/deviceSlice';
+import { spacing } from '../../../theme';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+/** Returns the time, which advances while the screen has focus. */
+function useCurrentTime() {
+  const { clock } = useServices();
+  const [time, setTime] = useState(() => clock.now());
+  useFocusEffect(
+    useCallback(() => {
+      const updateTime = () => setTime(clock.now());
+      updateTime();
+      const timer = setInterval(updateTime, CLOCK_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [clock]),
+  );
+  return time;
+}
+
+export function CheckInCard({ visit, visitDocument, tasks }) {
+  const { checkIn, checkOutAt } = visitDocument;
+  const today = useSelector(selectToday);
+  const currentTime = useCurrentTime();
+  const { doneCount, requiredCount } = countRequiredTasks(tasks);
+  const checkInDate = toCalendarDate(new Date(checkIn.at));
+  const dateText =
+    checkInDate === today ? '' : ` ${formatShortDate(checkInDate)}`;
+  const durationS = getVisitDurationS(checkIn, checkOutAt ?? currentTime);
+  const details = [
+    durationS < 60
+      ? 'Under 1 min in store'
+      : `${formatDuration(durationS)} in store`,
+    checkIn.distanceM !== null &&
+      `${formatDistance(checkIn.distanceM)} from the store`,
+  ];
+
+  return (
+    <Card>
+      <View>
+        <View style={styles.titleRow}>
+          <Text variant="rowTitle">
+            Checked in{dateText} at {formatTime(checkIn.at)}
+          </Text>
+          <VisitStatusChip visit={visit} />
+        </View>
+        <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+      </View>
+      {visit.flags.length > 0 && (
+        <ChipRow>
+          <FlagChips flags={visit.flags} />
+        </ChipRow>
+      )}
+      {requiredCount > 0 && (
+        <View style={styles.progressRow}>
+          <ProgressBar
+            label="Required tasks done"
+            value={doneCount}
+            max={requiredCount}
+            style={styles.bar}
+          />
+          <Text variant="captionStrong">
+            {doneCount} of {requiredCount} required
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginBottom: 2,
+  },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bar: { flex: 1 },
+});

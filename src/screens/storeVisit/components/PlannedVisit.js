@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import {
+  Button,
+  Card,
+  Footer,
+  Header,
+  Screen,
+  ScrollBody,
+  showSaveFailure,
+  SyncBanner,
+  useExclusiveAction,
+  VisitNotices,
+} from '../../../components';
+import { createVisitDocument } from '../../../domain/visitDocument';
+import { useVisitDocument } from '../../../store/useVisitDocument';
+import { checkIn, selectCurrentSnapshot } from '../../../store/visitThunks';
+import { listTaskRows } from '../taskRows';
+import { POSITION_TIMEOUT_S, useCheckIn } from '../useCheckIn';
+import { SkipSheet } from './SkipSheet';
+import { StoreDetails } from './StoreDetails';
+import { TaskSections } from './TaskSections';
+
+const areRowsEqual = (a, b) =>
+  a.length === b.length && a.every((row, index) => shallowEqual(row, b[index]));
+
+function CheckInFooter({ visit, store, onSkip }) {
+  const { startCheckIn, cancelCheckIn, isLocating } = useCheckIn(
+    visit.id,
+    store,
+  );
+  return isLocating ? (
+    <Footer hint={`This can take up to ${POSITION_TIMEOUT_S} seconds indoors.`}>
+      <Button title="Finding your location…" isLoading />
+      <Button variant="text" title="Cancel" onPress={cancelCheckIn} />
+    </Footer>
+  ) : (
+    <Footer>
+      <Button title="Check in" icon="map-marker-check" onPress={startCheckIn} />
+      {visit.status === 'planned' && (
+        <Button variant="text" title="Can’t visit" onPress={onSkip} />
+      )}
+    </Footer>
+  );
+}
+
+function ResumeFooter({ visit }) {
+  const dispatch = useDispatch();
+  const resumeVisit = useExclusiveAction(() =>
+    dispatch(checkIn(visit.id, null)).catch(showSaveFailure),
+  );
+  return (
+    <Footer hint="Your first check-in and your answers are kept.">
+      <Button title="Resume visit" onPress={resumeVisit} />
+    </Footer>
+  );
+}
+
+/** A visit that is planned or skipped: the store, a preview of the tasks, and check-in. */
+export function PlannedVisit({ visit, store }) {
+  const [isSkipOpen, setIsSkipOpen] = useState(false);
+  const { visitDocument } = useVisitDocument(visit.id);
+  const rows = useSelector(
+    state =>
+      listTaskRows(
+        visitDocument ??
+          createVisitDocument(selectCurrentSnapshot(state, visit.id), null),
+      ),
+    areRowsEqual,
+  );
+
+  return (
+    <Screen
+      header={<Header title={store.name} subtitle={store.address} />}
+      footer={
+        visitDocument ? (
+          <ResumeFooter visit={visit} />
+        ) : (
+          <CheckInFooter
+            visit={visit}
+            store={store}
+            onSkip={() => setIsSkipOpen(true)}
+          />
+        )
+      }
+    >
+      <SyncBanner />
+      <ScrollBody>
+        <VisitNotices visit={visit} />
+        <Card>
+          <StoreDetails store={store} visit={visit} />
+        </Card>
+        <TaskSections rows={rows} />
+      </ScrollBody>
+      {isSkipOpen && (
+        <SkipSheet visitId={visit.id} onClose={() => setIsSkipOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { showSaveFailure, useConfirm } from '../../components';
+import { getDocumentFlags } from '../../domain/flags';
+import { formatDistance } from '../../domain/formatting';
+import { createCheckIn } from '../../domain/geofence';
+import { FLAG_LABELS } from '../../domain/labels';
+import { useServices } from '../../services/ServicesContext';
+import { checkIn } from '../../store/visitThunks';
+
+export const POSITION_TIMEOUT_S = 15;
+
+/** Returns the `confirm` options for a check-in that will raise `flags`, or null to ask nothing. */
+function createWarning(store, { lat, distanceM, accuracyM }, flags) {
+  const flagNames = flags.map(flag => `“${FLAG_LABELS[flag].label}”`);
+  const consequence = `If you check in now, the visit is flagged ${flagNames.join(' and ')}.`;
+  if (lat === null) {
+    return {
+      title: 'Your location wasn’t found',
+      message: `Check that location is on, or try near a door or window. ${consequence}`,
+      confirmLabel: 'Check in without location',
+    };
+  }
+  if (distanceM === null) {
+    return null;
+  }
+  const distance = formatDistance(distanceM);
+  const confirmLabel = 'Check in anyway';
+  if (flags.includes('location_unverified')) {
+    return {
+      title: 'Your location isn’t precise enough',
+      message: `You’re about ${distance} from the store, give or take ${formatDistance(accuracyM)}. Check that precise location is on. ${consequence}`,
+      confirmLabel,
+    };
+  }
+  return flags.includes('outside_geofence')
+    ? {
+        title: `You’re ${distance} from the store`,
+        message: `The area of ${store.name} ends at ${formatDistance(store.geofenceM)}. ${consequence}`,
+        confirmLabel,
+      }
+    : null;
+}
+
+/** Returns `{ startCheckIn, cancelCheckIn, isLocating }`. Leaving the screen cancels a check-in. */
+export function useCheckIn(visitId, store) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { clock, haptics, location, permissions } = useServices();
+  const [isLocating, setIsLocating] = useState(false);
+  const attemptRef = useRef(null);
+
+  useEffect(() => () => attemptRef.current?.abort(), []);
+
+  async function requestPermission() {
+    if ((await permissions.request('location')) === 'granted') {
+      return true;
+    }
+    const shouldOpenSettings = await confirm({
+      title: 'Allow location to check in',
+      message:
+        'Your location shows that you were at the store. Aislemark records it only at check-in and on photos, never in the background.',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    });
+    if (shouldOpenSettings) {
+      await permissions.openSettings();
+    }
+    return false;
+  }
+
+  async function checkInAt(position) {
+    const expectedCheckIn = createCheckIn(store, position, clock.now());
+    const flags = getDocumentFlags({
+      checkIn: expectedCheckIn,
+      checkOutAt: null,
+      configSnapshot: { geofenceM: store.geofenceM },
+    });
+    const warning = createWarning(store, expectedCheckIn, flags);
+    if (flags.length > 0) {
+      haptics.triggerWarning();
+    } else {
+      haptics.triggerSuccess();
+    }
+    if (!warning || (await confirm({ ...warning, cancelLabel: 'Not now' }))) {
+      await dispatch(checkIn(visitId, position)).catch(showSaveFailure);
+    }
+  }
+
+  async function runAttempt(signal) {
+    if (!(await requestPermission())) {
+      return;
+    }
+    setIsLocating(true);
+    const position = await location.getCurrentPosition({
+      timeoutMs: POSITION_TIMEOUT_S * 1000,
+    });
+    if (!signal.aborted) {
+      setIsLocating(false);
+      await checkInAt(position);
+    }
+  }
+
+  async function startCheckIn() {
+    if (attemptRef.current?.signal.aborted === false) {
+      return;
+    }
+    const attempt = new AbortController();
+    attemptRef.current = attempt;
+    try {
+      await runAttempt(attempt.signal);
+    } finally {
+      attempt.abort();
+    }
+  }
+
+  function cancelCheckIn() {
+    attemptRef.current.abort();
+    setIsLocating(false);
+  }
+
+  return { startCheckIn, cancelCheckIn, isLocating };
+}

@@ -1,0 +1,79 @@
+import { useSelector } from 'react-redux';
+import {
+  ErrorState,
+  Header,
+  RemovedVisitScreen,
+  SaveFailureBanner,
+  Screen,
+  ScrollBody,
+  SkeletonList,
+  VisitNotices,
+} from '../../components';
+import { formatShortDate } from '../../domain/formatting';
+import { isVisitDone } from '../../domain/visitStatus';
+import { selectToday } from '../../store/deviceSlice';
+import { useVisitDocument } from '../../store/useVisitDocument';
+import { selectVisitStore } from '../../store/repVisitSelectors';
+import { selectVisit } from '../../store/visitSelectors';
+import { SkippedVisit } from './components/SkippedVisit';
+import { SubmissionStatus } from './components/SubmissionStatus';
+import { SummaryFooter } from './components/SummaryFooter';
+import { VisitResults } from './components/VisitResults';
+
+const TITLE = 'Visit Summary';
+
+export function VisitSummaryScreen({ route }) {
+  const { visitId } = route.params;
+  const today = useSelector(selectToday);
+  const visit = useSelector(state => selectVisit(state, visitId));
+  const store = useSelector(state => selectVisitStore(state, visit));
+  const { visitDocument, hasFailed, retry } = useVisitDocument(visitId);
+
+  if (!visit || visit.deletedAt !== null) {
+    return <RemovedVisitScreen title={TITLE} />;
+  }
+
+  function renderResults() {
+    if (hasFailed) {
+      return (
+        <ErrorState
+          message="This visit’s answers couldn’t be read from the phone."
+          onRetry={retry}
+        />
+      );
+    }
+    if (visit.status === 'skipped') {
+      return (
+        <SkippedVisit
+          visit={visit}
+          store={store}
+          visitDocument={visitDocument}
+        />
+      );
+    }
+    return visitDocument ? (
+      <VisitResults visit={visit} visitDocument={visitDocument} />
+    ) : (
+      <SkeletonList />
+    );
+  }
+
+  const subtitle =
+    visit.date === today
+      ? store.name
+      : `${formatShortDate(visit.date)} · ${store.name}`;
+
+  return (
+    <Screen
+      header={<Header title={TITLE} subtitle={subtitle} />}
+      footer={<SummaryFooter visit={visit} visitDocument={visitDocument} />}
+    >
+      {isVisitDone(visit) && <SubmissionStatus visit={visit} />}
+      <SaveFailureBanner visitId={visitId} />
+      <ScrollBody>
+        <VisitNotices visit={visit} />
+        {renderResults()}
+      </ScrollBody>
+    </Screen>
+  );
+}
