@@ -9,6 +9,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # For text_search.py. Autogenerate does not detect extensions.
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "organization",
         sa.Column("id", sa.Uuid(), nullable=False),
