@@ -2,7 +2,7 @@
 
 from typing import Annotated, Any
 
-from sqlalchemy import ColumnElement, and_, func, true
+from sqlalchemy import ColumnElement, func, select
 
 from aislemark.schemas import Storable, constrain_text
 
@@ -13,9 +13,8 @@ def fold_text(text: Any) -> ColumnElement[str]:
     return func.lower(func.unaccent(text))
 
 
-def match_search(search: str, *columns: Any) -> ColumnElement[bool]:
-    """Matches the rows in which every word of search occurs in one of columns."""
-    searched_text = fold_text(func.concat_ws(" ", *columns))
-    return and_(
-        true(), *(func.strpos(searched_text, fold_text(word)) > 0 for word in search.split())
-    )
+def match_word(word: str, *columns: Any) -> ColumnElement[bool]:
+    """Matches the rows in which word occurs in one of columns."""
+    # As a subquery, the word is folded once instead of for each row.
+    folded_word = select(fold_text(word)).scalar_subquery()
+    return func.strpos(fold_text(func.concat_ws(" ", *columns)), folded_word) > 0

@@ -4,6 +4,8 @@ import datetime as dt
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy.dialects.postgresql import distinct_on
+
 from aislemark.catalog.models import Store
 from aislemark.errors import ConflictError
 from aislemark.missions.bulk import Decision, SelectedMission, change_missions
@@ -45,7 +47,7 @@ async def fetch_next_visits(scope: OrganizationScope) -> dict[UUID, UUID]:
     result = await scope.connection.execute(
         scope.select(Visit, Visit.store_id, Visit.id)
         .where(Visit.status == VisitStatus.PLANNED, Visit.date >= today, Visit.deleted_at.is_(None))
-        .distinct(Visit.store_id)
+        .ext(distinct_on(Visit.store_id))
         .order_by(Visit.store_id, Visit.date, Visit.id)
     )
     return {visit.store_id: visit.id for visit in result}

@@ -21,7 +21,7 @@ from aislemark.missions.schemas import (
 from aislemark.reports.photos import fetch_report_photos
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
-from aislemark.text_search import match_search
+from aislemark.text_search import match_word
 from aislemark.users.models import User
 from aislemark.visits.document import VisitPhoto
 from aislemark.visits.entry_models import MissionAnswerRow, PhotoOwnerType, VisitPhotoRow
@@ -48,16 +48,19 @@ def select_missions(
         (Mission.rule, mission_filter.rule),
         (Mission.store_id, mission_filter.store_id),
         (Mission.visit_id, mission_filter.visit_id),
-        (Store.group_id, mission_filter.group_id),
     ):
         if value is not None:
             statement = statement.where(column == value)
-    if mission_filter.group_id or mission_filter.search:
-        statement = statement.join_from(Mission, Store)
-    if mission_filter.search:
-        searched_columns = (Mission.title, Store.name, Store.code, Product.name, Product.sku)
-        statement = statement.outerjoin_from(Mission, Product).where(
-            match_search(mission_filter.search, *searched_columns)
+    store_ids, product_ids = scope.select(Store, Store.id), scope.select(Product, Product.id)
+    if mission_filter.group_id:
+        statement = statement.where(
+            Mission.store_id.in_(store_ids.where(Store.group_id == mission_filter.group_id))
+        )
+    for word in mission_filter.search.split():
+        statement = statement.where(
+            Mission.store_id.in_(store_ids.where(match_word(word, Store.name, Store.code)))
+            | Mission.product_id.in_(product_ids.where(match_word(word, Product.name, Product.sku)))
+            | match_word(word, Mission.title)
         )
     return statement
 

@@ -5,35 +5,43 @@ from collections.abc import Sequence
 
 from sqlalchemy import RowMapping, func
 
-from aislemark.reports.filters import IS_DONE, IS_FLAGGED, IS_SKIPPED
+from aislemark.reports.filters import HAS_FLAG
 from aislemark.reports.schemas import VisitSummary
-from aislemark.visits.models import Visit
+from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.schemas import VisitScores
 
 SCORE_COLUMNS = [getattr(Visit, score_name) for score_name in VisitScores.model_fields]
 
-COUNT_AGGREGATES = [
-    func.count().label("planned_count"),
-    func.count().filter(IS_DONE).label("done_count"),
-    func.count().filter(IS_SKIPPED).label("skipped_count"),
-    func.count().filter(IS_FLAGGED).label("flagged_count"),
+# Grouping by status is several times faster than a status FILTER on each aggregate.
+STATUS_AGGREGATES = [
+    Visit.status,
+    func.count().label("visit_count"),
+    func.count().filter(HAS_FLAG).label("flagged_count"),
+    *(func.sum(column).label(f"{column.key}_sum") for column in SCORE_COLUMNS),
+    *(func.count(column).label(f"{column.key}_count") for column in SCORE_COLUMNS),
 ]
-SUMMARY_AGGREGATES = [
-    *COUNT_AGGREGATES,
-    *(func.sum(column).filter(IS_DONE).label(f"{column.key}_sum") for column in SCORE_COLUMNS),
-    *(func.count(column).filter(IS_DONE).label(f"{column.key}_count") for column in SCORE_COLUMNS),
-]
+
+
+def sum_counts(rows: Sequence[RowMapping], column_name: str) -> int:
+    return sum(row[column_name] for row in rows)
 
 
 def compute_mean(rows: Sequence[RowMapping], score_name: str) -> float | None:
-    score_count: int = sum(row[f"{score_name}_count"] for row in rows)
+    score_count = sum_counts(rows, f"{score_name}_count")
     if score_count == 0:
         return None
     return math.fsum(row[f"{score_name}_sum"] or 0 for row in rows) / score_count
 
 
 def summarize_rows(rows: Sequence[RowMapping]) -> VisitSummary:
-    """Combines rows of SUMMARY_AGGREGATES."""
-    scores = {name: compute_mean(rows, name) for name in VisitScores.model_fields}
-    counts = {count.name: sum(row[count.name] for row in rows) for count in COUNT_AGGREGATES}
-    return VisitSummary(scores=VisitScores(**scores), **counts)
+    """Combines rows of STATUS_AGGREGATES."""
+    done_rows = [row for row in rows if row["status"] in DONE_STATUSES]
+    skipped_rows = [row for row in rows if row["status"] is VisitStatus.SKIPPED]
+    scores = {name: compute_mean(done_rows, name) for name in VisitScores.model_fields}
+    return VisitSummary(
+        scores=VisitScores(**scores),
+        planned_count=sum_counts(rows, "visit_count"),
+        done_count=sum_counts(done_rows, "visit_count"),
+        skipped_count=sum_counts(skipped_rows, "visit_count"),
+        flagged_count=sum_counts(done_rows, "flagged_count"),
+    )

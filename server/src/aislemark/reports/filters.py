@@ -12,14 +12,14 @@ from aislemark.paging import PageQuery
 from aislemark.schemas import ApiModel
 from aislemark.scope import OrganizationScope
 from aislemark.text_search import SearchText
-from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
+from aislemark.visits.models import DONE_STATUSES, Visit
 
 MAXIMUM_PERIOD_YEARS = 10
 ONE_DAY = dt.timedelta(days=1)
 
 IS_DONE = Visit.status.in_(DONE_STATUSES)
-IS_SKIPPED = Visit.status == VisitStatus.SKIPPED
-IS_FLAGGED = and_(IS_DONE, func.cardinality(Visit.flags) > 0)
+HAS_FLAG = func.cardinality(Visit.flags) > 0
+IS_FLAGGED = and_(IS_DONE, HAS_FLAG)
 
 PeriodDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1), le=dt.date(2999, 12, 31))]
 

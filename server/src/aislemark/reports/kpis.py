@@ -1,13 +1,14 @@
 """The KPIs of a period, of the period before it, and their trend."""
 
 import datetime as dt
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from itertools import groupby
 
 from sqlalchemy import RowMapping
 
 from aislemark.organizations.service import fetch_organization
-from aislemark.reports.aggregates import SUMMARY_AGGREGATES, summarize_rows
+from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
 from aislemark.reports.filters import ONE_DAY, PeriodFilter, select_visits
 from aislemark.reports.schemas import KpiReport, PeriodSummary, TrendInterval
 from aislemark.scope import OrganizationScope
@@ -27,9 +28,9 @@ def split_dates(dates: Sequence[dt.date], interval: TrendInterval) -> list[list[
 
 
 def summarize_period(
-    rows_by_date: Mapping[dt.date, RowMapping], dates: Sequence[dt.date]
+    rows_by_date: Mapping[dt.date, list[RowMapping]], dates: Sequence[dt.date]
 ) -> PeriodSummary:
-    summary = summarize_rows([rows_by_date[date] for date in dates if date in rows_by_date])
+    summary = summarize_rows([row for date in dates for row in rows_by_date.get(date, [])])
     return PeriodSummary(start_date=dates[0], end_date=dates[-1], **dict(summary))
 
 
@@ -38,9 +39,13 @@ async def fetch_kpi_report(scope: OrganizationScope, period: PeriodFilter) -> Kp
     previous_dates = list_dates(period.start_date - ONE_DAY * period.day_count, period.day_count)
     both_periods = period.model_copy(update={"start_date": previous_dates[0]})
     result = await scope.connection.execute(
-        select_visits(scope, both_periods, Visit.date, *SUMMARY_AGGREGATES).group_by(Visit.date)
+        select_visits(scope, both_periods, Visit.date, *STATUS_AGGREGATES).group_by(
+            Visit.date, Visit.status
+        )
     )
-    rows_by_date = {row["date"]: row for row in result.mappings()}
+    rows_by_date = defaultdict(list)
+    for row in result.mappings():
+        rows_by_date[row["date"]].append(row)
     organization = await fetch_organization(scope)
 
     is_daily = period.day_count <= MAXIMUM_DAILY_POINT_COUNT

@@ -1,5 +1,6 @@
 """Reports by store."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
@@ -9,7 +10,7 @@ from sqlalchemy import RowMapping, Select, func
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.catalog.schemas import StoreRecord
 from aislemark.errors import NotFoundError
-from aislemark.reports.aggregates import SUMMARY_AGGREGATES, summarize_rows
+from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
 from aislemark.reports.filters import (
     IS_DONE,
     IS_FLAGGED,
@@ -21,7 +22,7 @@ from aislemark.reports.filters import (
 from aislemark.reports.kpis import fetch_kpi_report
 from aislemark.reports.schemas import StoreReport, StoreSummary, StoreSummaryPage
 from aislemark.scope import OrganizationScope
-from aislemark.text_search import match_search
+from aislemark.text_search import match_word
 from aislemark.visits.models import Visit, VisitFlag
 
 GROUP_NAME = StoreGroup.name.label("group_name")
@@ -44,10 +45,12 @@ def select_ranked_store_ids(
     )
 
 
-def build_store_summary(row: RowMapping) -> StoreSummary:
-    flags = {flag for visit_flags in row["flag_lists"] or [] for flag in visit_flags}
+def build_store_summary(rows: Sequence[RowMapping]) -> StoreSummary:
+    """Combines one store's rows, of which there is one for each status."""
+    used_flags = {flag for row in rows for flags in row["flag_lists"] or [] for flag in flags}
+    ordered_flags = [flag for flag in VisitFlag if flag in used_flags]
     return StoreSummary.model_validate(
-        {**row, **dict(summarize_rows([row])), "flags": [f for f in VisitFlag if f in flags]}
+        {**rows[0], **dict(summarize_rows(rows)), "flags": ordered_flags}
     )
 
 
@@ -64,14 +67,20 @@ async def fetch_store_summaries(
     ]
     flag_lists = func.jsonb_agg(Visit.flags.distinct()).filter(IS_FLAGGED).label("flag_lists")
     result = await scope.connection.execute(
-        select_visits(scope, report_filter, *store_columns, *SUMMARY_AGGREGATES, flag_lists)
+        select_visits(scope, report_filter, *store_columns, *STATUS_AGGREGATES, flag_lists)
         .join(Store)
         .outerjoin(StoreGroup)
         .where(Visit.store_id.in_(store_ids))
-        .group_by(*store_columns)
+        .group_by(*store_columns, Visit.status)
     )
-    summaries = [build_store_summary(row) for row in result.mappings()]
-    return sorted(summaries, key=lambda summary: store_ids.index(summary.id))
+    rows_by_store = defaultdict(list)
+    for row in result.mappings():
+        rows_by_store[row["id"]].append(row)
+    return [
+        build_store_summary(rows_by_store[store_id])
+        for store_id in store_ids
+        if store_id in rows_by_store
+    ]
 
 
 async def fetch_lowest_scoring_stores(
@@ -89,7 +98,7 @@ async def fetch_lowest_scoring_stores(
 async def fetch_store_page(scope: OrganizationScope, query: StoreListQuery) -> StoreSummaryPage:
     result = await scope.connection.scalars(
         select_ranked_store_ids(scope, query).where(
-            match_search(query.search, Store.name, Store.code)
+            *(match_word(word, Store.name, Store.code) for word in query.search.split())
         )
     )
     # Ranking aggregates every store anyway, so one pass yields both the page and the count.
