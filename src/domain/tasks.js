@@ -10,6 +10,7 @@ import {
   listVisibleFields,
   validateAnswers,
 } from './formAnswers';
+import { listMissingParts } from './placements';
 import { findEntry, hasPhoto } from './visitDocument';
 
 const TAKE_PHOTO = 'Take a photo to finish this task';
@@ -44,7 +45,7 @@ export function getStockProblem({ configSnapshot, stockEntries }) {
   return describeRemainder(uncountedCount, 'product', 'count');
 }
 
-function getPlanogramProblem(visitDocument) {
+export function getPlanogramProblem(visitDocument) {
   const { configSnapshot, planogramAnswers } = visitDocument;
   const unansweredCount =
     configSnapshot.planogramItems.length - planogramAnswers.length;
@@ -69,7 +70,7 @@ export function getPriceProblem(visitDocument) {
   return describeRemainder(missingCount, 'price', 'enter');
 }
 
-function getPopProblem(visitDocument) {
+export function getPopProblem(visitDocument) {
   const { configSnapshot, popAnswers } = visitDocument;
   const unansweredCount =
     configSnapshot.popMaterials.length -
@@ -85,15 +86,10 @@ function getPopProblem(visitDocument) {
 }
 
 export function isPlacementComplete(visitDocument, placement) {
-  return (
-    placement.type !== null &&
-    placement.productIds.length > 0 &&
-    placement.facings !== null &&
-    hasPhoto(visitDocument, { ownerId: placement.id })
-  );
+  return listMissingParts(visitDocument, placement).length === 0;
 }
 
-function getPlacementsProblem(visitDocument) {
+export function getPlacementsProblem(visitDocument) {
   const incompleteCount = countWhere(
     visitDocument.placements,
     placement => !isPlacementComplete(visitDocument, placement),
@@ -164,7 +160,7 @@ function createPlacementTask(visitDocument) {
   };
 }
 
-function getMissionProblem(visitDocument, mission, answer) {
+export function getMissionProblem(visitDocument, mission, answer) {
   if (!answer?.done) {
     return answer?.note.trim() ? null : 'Mark it done, or note why not';
   }

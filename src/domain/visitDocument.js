@@ -82,12 +82,12 @@ export function setPopCorrect(visitDocument, materialId, correct) {
   });
 }
 
+export const BLANK_PLACEMENT = { type: null, productIds: [], facings: null };
+
 /** Creates the placement or applies `changes` to it. */
 export function updatePlacement(visitDocument, placementId, changes) {
   return setEntry(visitDocument, 'placements', placementId, {
-    type: null,
-    productIds: [],
-    facings: null,
+    ...BLANK_PLACEMENT,
     ...findEntry(visitDocument, 'placements', placementId),
     ...changes,
   });
@@ -107,6 +107,14 @@ export function updateMissionAnswer(visitDocument, missionId, changes) {
     ...findEntry(visitDocument, 'missionAnswers', missionId),
     ...changes,
   });
+}
+
+/** The photo of a new placement creates it, so that no photo lacks its owner. */
+export function addPhoto(visitDocument, photoId, photo) {
+  const editedDocument = setEntry(visitDocument, 'photos', photoId, photo);
+  return photo.ownerType === 'placement'
+    ? updatePlacement(editedDocument, photo.ownerId, {})
+    : editedDocument;
 }
 
 /** Returns the photos that match each given field of `{ ownerType, ownerId, ownerKey }`. */

@@ -1,6 +1,12 @@
 import { CameraScreen } from '../screens/camera/CameraScreen';
+import { FormFillScreen } from '../screens/formFill/FormFillScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { MissionScreen } from '../screens/mission/MissionScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { PlacementEditorScreen } from '../screens/placements/PlacementEditorScreen';
+import { PlacementsScreen } from '../screens/placements/PlacementsScreen';
+import { PlanogramScreen } from '../screens/planogram/PlanogramScreen';
+import { PopScreen } from '../screens/pop/PopScreen';
 import { PriceCheckScreen } from '../screens/priceCheck/PriceCheckScreen';
 import { RouteScreen } from '../screens/route/RouteScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
@@ -14,6 +20,12 @@ export const repRoutes = {
     { name: 'History', icon: 'history', component: HistoryScreen },
   ],
   screens: {
+    Planogram: PlanogramScreen,
+    Pop: PopScreen,
+    Placements: PlacementsScreen,
+    PlacementEditor: PlacementEditorScreen,
+    Mission: MissionScreen,
+    FormFill: FormFillScreen,
     StoreVisit: StoreVisitScreen,
     VisitSummary: VisitSummaryScreen,
     Camera: CameraScreen,

@@ -4,7 +4,7 @@ import { saveDraftAnswers } from '../database/visitDrafts';
 import { indexBy } from '../domain/collections';
 import { getPhotoPath } from '../domain/filePaths';
 import { LOST_PHOTO_TABLE, PHOTO_TABLE } from '../domain/queue';
-import { setEntry } from '../domain/visitDocument';
+import { addPhoto, setEntry } from '../domain/visitDocument';
 import { isVisitEditable } from '../domain/visitStatus';
 import { enqueueEdit } from '../sync/enqueue';
 import { selectUser } from './sessionSlice';
@@ -128,9 +128,7 @@ export const addVisitPhoto =
     // The upload is queued first: a document that lists an unqueued photo would never sync.
     await dispatch(queuePhotoUpload(id, visitId));
     await dispatch(
-      editVisit(visitId, visitDocument =>
-        setEntry(visitDocument, 'photos', id, photo),
-      ),
+      editVisit(visitId, visitDocument => addPhoto(visitDocument, id, photo)),
     );
   };
 

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { isVisitEditable } from '../../domain/visitStatus';
 import {
   numberEntryClosed,
   selectRefusals,
 } from '../../store/numberEntrySlice';
 import { useVisitDocument } from '../../store/useVisitDocument';
-import { selectPreviousVisit, selectVisit } from '../../store/visitSelectors';
+import { selectPreviousVisit } from '../../store/visitSelectors';
 import { showToast } from '../overlays/ToastHost';
+import { useLeaveWhenLocked } from '../visits/useLeaveWhenLocked';
 import { VisitContext } from './CountContext';
 
 // The rep can leave while an error is pending, or out of view.
@@ -27,11 +26,7 @@ function closeNumberEntry(store) {
 /** Gives a count screen its visit and the last visit's answers, and leaves once the visit is locked. */
 export function CountProvider({ visitId, children }) {
   const store = useStore();
-  const navigation = useNavigation();
-  const isEditable = useSelector(state => {
-    const visit = selectVisit(state, visitId);
-    return visit !== undefined && isVisitEditable(visit);
-  });
+  const isLocked = useLeaveWhenLocked(visitId);
   const previousVisitId = useSelector(
     state => selectPreviousVisit(state, visitId)?.id,
   );
@@ -41,13 +36,7 @@ export function CountProvider({ visitId, children }) {
     [visitId, previousDocument],
   );
 
-  useEffect(() => {
-    if (!isEditable) {
-      navigation.goBack();
-    }
-  }, [isEditable, navigation]);
-
   useEffect(() => () => closeNumberEntry(store), [store]);
 
-  return isEditable && <VisitContext value={context}>{children}</VisitContext>;
+  return !isLocked && <VisitContext value={context}>{children}</VisitContext>;
 }

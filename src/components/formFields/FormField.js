@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeRange } from '../../domain/formAnswers';
 import { spacing } from '../../theme';
@@ -21,6 +22,23 @@ function ClearButton({ label, isRequired, value, onChange }) {
   );
 }
 
+// "1" on the way to "15" is not an error yet, so a typed number is judged when it loses focus.
+function NumberAnswerField({ field, error, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+  const canBeNegative = field.minimum === null || field.minimum < 0;
+  return (
+    <NumberField
+      {...props}
+      kind={canBeNegative ? 'signedDecimal' : 'decimal'}
+      hint={describeRange(field)}
+      error={isFocused && props.value !== null ? undefined : error}
+      returnKeyType="done"
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+    />
+  );
+}
+
 /** One field of a form. `value` is null when unanswered; `photos` is a photo field's control. */
 export function FormField({ field, value, error, onChange, photos }) {
   const { label } = field;
@@ -31,18 +49,7 @@ export function FormField({ field, value, error, onChange, photos }) {
     case 'text':
       return <LongTextField {...props} />;
     case 'number':
-      return (
-        <NumberField
-          {...props}
-          kind={
-            field.minimum !== null && field.minimum >= 0
-              ? 'decimal'
-              : 'signedDecimal'
-          }
-          hint={describeRange(field)}
-          returnKeyType="done"
-        />
-      );
+      return <NumberAnswerField {...props} field={field} />;
     case 'yes_no':
       return (
         <>

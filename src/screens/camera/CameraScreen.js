@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { ErrorState, Header, Screen, ScrollBody } from '../../components';
 import { PhotoScreen } from '../../components/photos/PhotoScreen';
+import { useLeaveWhenLocked } from '../../components/visits/useLeaveWhenLocked';
 import { addVisitPhoto, refreshVisitPosition } from '../../store/captureThunks';
 import { PermissionNotice } from './components/PermissionNotice';
 import { Viewfinder } from './components/Viewfinder';
@@ -28,6 +29,7 @@ export function CameraScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { status, requestPermission } = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
+  useLeaveWhenLocked(visitId);
 
   useEffect(() => {
     if (visitId) {

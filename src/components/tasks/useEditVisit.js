@@ -1,0 +1,15 @@
+import { useDispatch } from 'react-redux';
+import { editVisit } from '../../store/captureThunks';
+import { useVisitId } from '../counts';
+import { showSaveFailure } from '../sync/showSaveFailure';
+
+/** Returns `applyEdit(edit, ...args)`, which saves `edit(visitDocument, ...args)` to the open visit. */
+export function useEditVisit() {
+  const dispatch = useDispatch();
+  const visitId = useVisitId();
+  return (edit, ...args) => {
+    dispatch(
+      editVisit(visitId, visitDocument => edit(visitDocument, ...args)),
+    ).catch(showSaveFailure);
+  };
+}
