@@ -1,5 +1,13 @@
-import { SectionTitle } from '../../../components';
+import { SectionTitle, VisitPhotoStrip } from '../../../components';
 
-export function ShelfPhotos() {
-  return <SectionTitle isInList title="Shelf photos" />;
+export function ShelfPhotos({ visitId, category }) {
+  return (
+    <>
+      <SectionTitle isInList title="Shelf photos" />
+      <VisitPhotoStrip
+        visitId={visitId}
+        owner={{ ownerType: 'shelf', ownerKey: category }}
+      />
+    </>
+  );
 }
