@@ -2,10 +2,12 @@
 
 import datetime as dt
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import func
+from pydantic import SecretStr
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.models import UserSession
@@ -19,6 +21,18 @@ RENEWAL_INTERVAL = dt.timedelta(hours=1)
 SIGNING_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "session"
 
+# Every request runs this statement, so it is built once.
+SELECT_SESSION = (
+    select(UserSession.user_id, UserSession.expires_at, User.role)
+    .join_from(UserSession, User)
+    .where(
+        UserSession.org_id == bindparam("org_id"),
+        UserSession.id == bindparam("session_id"),
+        UserSession.expires_at > func.now(),
+        User.active,
+    )
+)
+
 
 @dataclass(frozen=True)
 class Caller:
@@ -28,8 +42,8 @@ class Caller:
     role: Role
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), SIGNING_ALGORITHM)
 
 
 def create_signed_out_error() -> UnauthorizedError:
@@ -44,27 +58,27 @@ async def create_session(scope: OrganizationScope, settings: Settings, user_id: 
         UserSession, [{"id": session_id, "user_id": user_id, "expires_at": expires_at}]
     )
     claims = {"aud": TOKEN_AUDIENCE, "org": str(scope.org_id), "sid": str(session_id)}
-    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), SIGNING_ALGORITHM)
+
+
+@lru_cache(maxsize=4096)
+def decode_session_token(secret_key: SecretStr, token: str) -> tuple[UUID, UUID]:
+    """Returns org_id and the session's id. Only the row expires, so the result can be cached."""
+    try:
+        claims = jwt.decode(
+            token, load_signing_key(secret_key), [SIGNING_ALGORITHM], audience=TOKEN_AUDIENCE
+        )
+    except jwt.InvalidTokenError as error:
+        raise create_signed_out_error() from error
+    return UUID(claims["org"]), UUID(claims["sid"])
 
 
 async def authenticate_session(engine: AsyncEngine, settings: Settings, token: str) -> Caller:
     """Returns the caller that token identifies, and renews the session."""
-    try:
-        claims = jwt.decode(
-            token,
-            load_signing_key(settings),
-            [SIGNING_ALGORITHM],
-            audience=TOKEN_AUDIENCE,
-        )
-    except jwt.InvalidTokenError as error:
-        raise create_signed_out_error() from error
-    org_id, session_id = UUID(claims["org"]), UUID(claims["sid"])
-
+    org_id, session_id = decode_session_token(settings.secret_key, token)
     async with open_scope(engine, org_id) as scope:
         result = await scope.connection.execute(
-            scope.select(UserSession, UserSession.user_id, UserSession.expires_at, User.role)
-            .join(User)
-            .where(UserSession.id == session_id, UserSession.expires_at > func.now(), User.active)
+            SELECT_SESSION, {"org_id": org_id, "session_id": session_id}
         )
         session = result.one_or_none()
         if session is None:

@@ -3,7 +3,7 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import and_, or_
+from sqlalchemy import Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -19,31 +19,37 @@ from aislemark.settings import Settings
 from aislemark.users.models import Role
 from aislemark.visits.models import Visit
 
-NEW_PHOTO = insert(PhotoFile)
-# Returns a row only for a new photo, or for one that its rep had given up.
-CLAIM_PHOTO = NEW_PHOTO.on_conflict_do_update(
-    index_elements=[PhotoFile.org_id, PhotoFile.id],
-    set_={"is_lost": False},
-    where=and_(PhotoFile.is_lost, PhotoFile.visit_id == NEW_PHOTO.excluded.visit_id),
-).returning(PhotoFile.id)
-
-
-async def check_visit_owner(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> None:
-    """Accepts a visit in any status, deleted included, because offline work is always accepted."""
-    rep_id = await scope.connection.scalar(
-        scope.select(Visit, Visit.rep_id).where(Visit.id == visit_id)
+ORG_ID, PHOTO_ID, VISIT_ID, USER_ID = (
+    bindparam(name, type_=Uuid) for name in ("org_id", "photo_id", "visit_id", "user_id")
+)
+# The visit's status and deletion do not matter, because offline work is always accepted.
+MAY_UPLOAD = or_(
+    VISIT_ID.is_(None),
+    exists().where(Visit.org_id == ORG_ID, Visit.id == VISIT_ID, Visit.rep_id == USER_ID),
+)
+# Returns a row only for a permitted upload of a new photo, or of one that its rep had given up.
+CLAIM_PHOTO = (
+    insert(PhotoFile)
+    .from_select(["org_id", "id", "visit_id"], select(ORG_ID, PHOTO_ID, VISIT_ID).where(MAY_UPLOAD))
+    .on_conflict_do_update(
+        index_elements=[PhotoFile.org_id, PhotoFile.id],
+        set_={"is_lost": False},
+        where=and_(PhotoFile.is_lost, PhotoFile.visit_id == VISIT_ID),
     )
-    if rep_id != caller.user_id:
-        raise NotFoundError("visit_not_found", "This photo's visit isn't one of yours.")
+    .returning(PhotoFile.id)
+)
 
 
 async def check_repeated_upload(
-    scope: OrganizationScope, photo_id: UUID, visit_id: UUID | None
+    scope: OrganizationScope, parameters: dict[str, UUID | None]
 ) -> None:
+    """Refuses an upload that claimed no row, unless it repeats a stored one."""
+    if not await scope.connection.scalar(select(MAY_UPLOAD), parameters):
+        raise NotFoundError("visit_not_found", "This photo's visit isn't one of yours.")
     stored_visit_id = await scope.connection.scalar(
-        scope.select(PhotoFile, PhotoFile.visit_id).where(PhotoFile.id == photo_id)
+        scope.select(PhotoFile, PhotoFile.visit_id).where(PhotoFile.id == parameters["photo_id"])
     )
-    if stored_visit_id != visit_id:
+    if stored_visit_id != parameters["visit_id"]:
         raise ConflictError("photo_id_taken", "This photo already belongs somewhere else.")
 
 
@@ -60,16 +66,19 @@ async def store_photo(
         check_supervisor_role(caller)
     await asyncio.to_thread(check_jpeg, content)
 
+    parameters = {
+        "org_id": caller.org_id,
+        "photo_id": photo_id,
+        "visit_id": visit_id,
+        "user_id": caller.user_id,
+    }
     async with open_scope(engine, caller.org_id) as scope:
-        if visit_id is not None:
-            await check_visit_owner(scope, caller, visit_id)
-        row = {"org_id": caller.org_id, "id": photo_id, "visit_id": visit_id}
         # The uncommitted row blocks concurrent uploads of photo_id until the file is on disk.
-        if await scope.connection.scalar(CLAIM_PHOTO, row):
+        if await scope.connection.scalar(CLAIM_PHOTO, parameters):
             path = get_photo_path(settings, caller.org_id, photo_id, PhotoVariant.ORIGINAL)
             await write_file(path, content)
         else:
-            await check_repeated_upload(scope, photo_id, visit_id)
+            await check_repeated_upload(scope, parameters)
 
 
 async def check_photo_access(scope: OrganizationScope, caller: Caller, photo_id: UUID) -> None:

@@ -5,7 +5,6 @@ import os
 from pathlib import Path
 from uuid import UUID, uuid4
 
-import aiofiles
 import aiofiles.os
 
 from aislemark.errors import NotFoundError
@@ -33,26 +32,22 @@ def flush_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def commit_file(temporary_path: Path, path: Path) -> None:
-    with temporary_path.open("rb+", buffering=0) as file:
-        os.fsync(file.fileno())
-    temporary_path.replace(path)
-    # Windows cannot open a directory.
-    if os.name == "posix":
-        flush_directory(path.parent)
-
-
-async def write_file(path: Path, content: bytes) -> None:
+# One call in aiofiles' thread pool costs less CPU time than one for each step.
+@aiofiles.os.wrap
+def write_file(path: Path, content: bytes) -> None:
     """Writes content atomically and durably: path is either absent or complete after a crash."""
     temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    path.parent.mkdir(parents=True, exist_ok=True)
     try:
-        async with aiofiles.open(temporary_path, "wb") as file:
-            await file.write(content)
-        await asyncio.to_thread(commit_file, temporary_path, path)
-    except BaseException:
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    except OSError:
         temporary_path.unlink(missing_ok=True)
         raise
+    flush_directory(path.parent)
 
 
 async def prepare_photo_file(
