@@ -7,6 +7,7 @@ from uuid import UUID
 
 from pydantic_core import from_json, to_json
 from sqlalchemy import (
+    AdaptedConnection,
     DateTime,
     Double,
     Enum,
@@ -14,25 +15,38 @@ from sqlalchemy import (
     ForeignKeyConstraint,
     MetaData,
     Text,
+    event,
 )
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 JsonObject = dict[str, Any]
 
 
+def discard_closed_connection(
+    dbapi_connection: AdaptedConnection, _entry: object, _proxy: object
+) -> None:
+    """Replaces pool_pre_ping's three round trips: asyncpg notices a closed socket by itself."""
+    if dbapi_connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the URL itself, because it rejects libpq options such as sslmode
     # when SQLAlchemy passes them as keyword arguments.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args={"dsn": database_url},
         pool_size=10,
-        pool_pre_ping=True,
+        # Shorter than the idle timeouts after which firewalls drop a connection silently.
+        pool_recycle=180,
         json_serializer=lambda value: to_json(value).decode(),
         json_deserializer=from_json,
     )
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+    return engine
 
 
 class Base(DeclarativeBase):

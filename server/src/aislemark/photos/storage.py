@@ -25,6 +25,9 @@ def get_photo_path(settings: Settings, org_id: UUID, photo_id: UUID, variant: Ph
 
 
 def flush_directory(directory: Path) -> None:
+    # Windows cannot open a directory.
+    if os.name == "nt":
+        return
     descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)
