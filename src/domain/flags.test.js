@@ -18,6 +18,11 @@ test('a check-in past the geofence is flagged', () => {
   expect(getCheckInFlags({ distanceM: 151 })).toEqual(['outside_geofence']);
 });
 
+test('a position coarser than the geofence leaves the location unverified', () => {
+  expect(getCheckInFlags({ accuracyM: 150 })).toEqual([]);
+  expect(getCheckInFlags({ accuracyM: 151 })).toEqual(['location_unverified']);
+});
+
 test('a mocked position is flagged', () => {
   expect(getCheckInFlags({ isMocked: true })).toEqual(['mock_location']);
 });

@@ -18,6 +18,8 @@ def derive_document_flags(sent_at=CHECK_OUT_AT, now=CHECK_OUT_AT, **fields):
         ({"distanceM": 150}, set()),
         ({"distanceM": 151}, {"outside_geofence"}),
         ({"distanceM": None}, {"location_unverified"}),
+        ({"accuracyM": 150}, set()),
+        ({"accuracyM": 151}, {"location_unverified"}),
         ({"isMocked": True}, {"mock_location"}),
     ],
 )

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { buildProduct, buildVisitDocument } from '../../../dev/testing/records';
+import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
+
+async function renderStartedVisit(snapshot) {
+  const visitDocument = buildVisitDocument(snapshot);
+  const phone = await renderVisit({
+    visits: [{ status: 'in_progress', document: visitDocument }],
+  });
+  phone.services.clock.set(visitDocument.checkIn.at);
+  return phone;
+}
+
+test('check-out points at the first missing task', async () => {
+  const { services } = await renderStartedVisit({
+    products: [buildProduct({ minStock: 6 })],
+  });
+
+  await pressButton('Check out');
+
+  expect(screen.getByRole('button', { name: /Missing$/ })).toHaveTextContent(
+    /Shelf Share & Availability/,
+  );
+  expect(services.haptics.triggered).toEqual(['warning']);
+});
+
+test('a short visit warns, then checks out flagged', async () => {
+  const { services } = await renderStartedVisit();
+  services.clock.advance(45_000);
+
+  await pressButton('Check out');
+  await screen.findByText('Check out after 45 s?');
+  await pressButton('Check out anyway');
+
+  await screen.findByText('Visit Summary');
+  expect(screen.getByText('Short visit')).toBeOnTheScreen();
+});
+
+test('a visit cannot be skipped after check-out', async () => {
+  const { services } = await renderStartedVisit();
+  services.clock.advance(180_000);
+  await pressButton('Check out');
+  await screen.findByText('Visit Summary');
+
+  await pressButton('Back');
+
+  await screen.findByRole('button', { name: 'Review and submit' });
+  expect(screen.queryByRole('button', { name: 'Can’t visit' })).toBeNull();
+});
