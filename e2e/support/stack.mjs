@@ -41,7 +41,8 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
   cleanups.add(() => dropDatabase(environment));
   await migrateDatabase(environment);
   if (isSeeded) {
-    await seedDatabase(environment);
+    // The seed takes its time zone from TZ, and the tests' browser is in UTC.
+    await seedDatabase({ ...environment, TZ: 'UTC' });
   }
 
   const port = await findFreePort();
