@@ -1,23 +1,20 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { listCategories } from '../../domain/configSnapshot';
 import { formatCategory } from '../../domain/labels';
-import { selectRecord } from '../../store/recordSelectors';
-import { selectVisit } from '../../store/visitSelectors';
 import { useSearch } from '../base/useSearch';
 import { CardRow } from '../layout/CardRow';
-import { Header } from '../layout/Header';
 import { ListBody } from '../layout/ListBody';
 import { Screen } from '../layout/Screen';
 import { SectionTitle } from '../layout/SectionTitle';
 import { EmptyState } from '../states/EmptyState';
-import { SaveFailureBanner } from '../sync/SaveFailureBanner';
-import { KeypadContext, useVisitId } from './CountContext';
+import { KeypadContext } from './CountContext';
 import { CountFooter } from './CountFooter';
 import { FieldKeypadBar } from './FieldKeypadBar';
 import { buildProductRows, listKeypadFields } from './productRows';
 import { useKeypad } from './useKeypad';
+import { useRefusalNotice } from './useRefusalNotice';
+import { VisitHeader } from './VisitHeader';
 
 const getSearchTexts = ({ name, brand, sku }) => [name, brand, sku];
 const getRowId = row => row.id;
@@ -43,11 +40,7 @@ export function CountScreen({
   RowComponent,
   page,
 }) {
-  const visitId = useVisitId();
-  const storeName = useSelector(
-    state =>
-      selectRecord(state, 'stores', selectVisit(state, visitId).storeId)?.name,
-  );
+  useRefusalNotice();
   const listRef = useRef(null);
   const keypad = useKeypad(listRef);
   const [query, setQuery] = useState('');
@@ -92,8 +85,7 @@ export function CountScreen({
       <Screen
         header={
           <>
-            <Header title={title} subtitle={storeName} search={search} />
-            <SaveFailureBanner visitId={visitId} />
+            <VisitHeader title={title} search={search} />
             {visiblePage?.tabs}
           </>
         }

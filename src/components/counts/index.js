@@ -9,4 +9,5 @@ export { CountProvider } from './CountProvider';
 export { CountScreen } from './CountScreen';
 export { ProductRow } from './ProductRow';
 export { useNumberField } from './useNumberField';
+export { VisitHeader } from './VisitHeader';
 export { WarningFlag } from './WarningFlag';

@@ -61,9 +61,9 @@ export function Stepper({ isDanger = false, ...props }) {
       <Input
         {...inputProps}
         aria-invalid={hasDanger}
-        placeholder={isFocused ? undefined : '–'}
         style={[
           styles.input,
+          inputProps.value === '' && styles.blank,
           isFocused && styles.focused,
           hasDanger && styles.danger,
           { width: Math.max(sizes.touchTarget, digitCount * DIGIT_WIDTH) },
@@ -99,6 +99,7 @@ const useStyles = createThemedStyles(colors => ({
     fontWeight: '700',
     textAlign: 'center',
   },
-  focused: { borderColor: colors.primary },
+  blank: { borderWidth: 1, borderColor: colors.border },
+  focused: { borderWidth: 2, borderColor: colors.primary },
   danger: { color: colors.danger },
 }));
