@@ -4,7 +4,7 @@ import { selectQueueItems } from './syncSlice';
 
 const NO_RECORDS = {};
 // Stands in for the server's timestamp while a deletion is queued.
-const QUEUED_DELETION = 'queued';
+export const QUEUED_DELETION = 'queued';
 
 /** The fields that the server gives a new record. */
 const NEW_RECORD_FIELDS = {
