@@ -23,6 +23,8 @@ from aislemark.users.schemas import Invitation
 
 MAXIMUM_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# On a busy machine, uvicorn's default of 5 s kills each worker before it has imported the app.
+WORKER_TIMEOUT_SECONDS = 60
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("import")(import_file)
@@ -63,6 +65,7 @@ def serve(
         log_config=build_logging_config(),
         ws_max_size=MAXIMUM_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_TIMEOUT_SECONDS,
         server_header=False,
     )
 

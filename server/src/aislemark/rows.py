@@ -4,7 +4,7 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Uuid, any_, literal
+from sqlalchemy import ColumnElement, Row, Uuid, any_, bindparam, literal
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -19,6 +19,11 @@ UUID_ARRAY = ARRAY(Uuid)
 def match_ids(column: InstrumentedAttribute[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like IN, but with one array parameter, because a statement takes at most 32,767."""
     return column == any_(literal(list(ids), UUID_ARRAY))
+
+
+def match_bound_ids(column: InstrumentedAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """match_ids() for a PREBUILT statement, which receives the list of ids when it runs."""
+    return column == any_(bindparam(parameter_name, type_=UUID_ARRAY))
 
 
 async def fetch_row(scope: OrganizationScope, model: type[Entity], row_id: UUID) -> AnyRow | None:

@@ -7,7 +7,22 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Delete, Select, Update, delete, func, insert, select, update
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Delete,
+    Executable,
+    Result,
+    Select,
+    Text,
+    Update,
+    bindparam,
+    delete,
+    func,
+    insert,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from aislemark.database import OrganizationOwned, SyncedEntity
@@ -26,21 +41,18 @@ class ChangeNotification(BaseModel):
     is_for_all_reps: bool = False
 
 
-class OrganizationScope:
-    """Builds statements with the organization filter, and runs them in one transaction.
+class OrganizationStatements:
+    """Builds statements with the organization filter.
 
     Join with the foreign keys (`.join(Store)`), which include org_id, or add
     `match_rows(Model)` to the join condition.
     """
 
-    def __init__(self, connection: AsyncConnection, org_id: UUID) -> None:
-        self.connection = connection
-        self.org_id = org_id
-        self._changed_at: dt.datetime | None = None
-        self._notification = ChangeNotification(org_id=org_id)
+    def __init__(self, org_id: UUID | BindParameter[UUID]) -> None:
+        self._org_id = org_id
 
     def match_rows(self, model: type[OrganizationOwned]) -> ColumnElement[bool]:
-        return model.org_id == self.org_id
+        return model.org_id == self._org_id
 
     def select(self, model: type[OrganizationOwned], *columns: Any) -> Select[*tuple[Any, ...]]:
         """Selects columns, or by default all columns, from this organization's rows of model."""
@@ -51,6 +63,36 @@ class OrganizationScope:
 
     def delete(self, model: type[OrganizationOwned]) -> Delete:
         return delete(model).where(self.match_rows(model))
+
+
+ORG_ID: BindParameter[UUID] = bindparam("scope_org_id")
+# Building a statement costs more CPU time than running it. Frequent requests therefore build
+# theirs once, at import, from PREBUILT, and pass them to OrganizationScope.execute().
+PREBUILT = OrganizationStatements(ORG_ID)
+
+NEXT_TIMESTAMP = Organization.changed_at + dt.timedelta(microseconds=1)
+ADVANCE_CHANGED_AT = (
+    update(Organization)
+    .where(Organization.id == ORG_ID)
+    .values(changed_at=func.greatest(func.clock_timestamp(), NEXT_TIMESTAMP))
+    .returning(Organization.changed_at)
+)
+NOTIFY_CHANGE = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload", type_=Text)))
+
+
+class OrganizationScope(OrganizationStatements):
+    """Builds one organization's statements, and runs them on one connection."""
+
+    def __init__(self, connection: AsyncConnection, org_id: UUID) -> None:
+        super().__init__(org_id)
+        self.connection = connection
+        self.org_id = org_id
+        self._changed_at: dt.datetime | None = None
+        self._notification = ChangeNotification(org_id=org_id)
+
+    async def execute(self, statement: Executable, **parameters: Any) -> Result[*tuple[Any, ...]]:
+        """Runs a PREBUILT statement for this organization."""
+        return await self.connection.execute(statement, {**parameters, ORG_ID.key: self.org_id})
 
     async def insert_rows(
         self, model: type[OrganizationOwned], rows: Sequence[Mapping[str, Any]]
@@ -67,14 +109,7 @@ class OrganizationScope:
         no row. Parse files and store photos before taking this lock.
         """
         if self._changed_at is None:
-            next_timestamp = Organization.changed_at + dt.timedelta(microseconds=1)
-            result = await self.connection.execute(
-                update(Organization)
-                .where(Organization.id == self.org_id)
-                .values(changed_at=func.greatest(func.clock_timestamp(), next_timestamp))
-                .returning(Organization.changed_at)
-            )
-            self._changed_at = result.scalar_one()
+            self._changed_at = (await self.execute(ADVANCE_CHANGED_AT)).scalar_one()
         return self._changed_at
 
     async def build_synced_update(self, model: type[SyncedEntity]) -> Update:
@@ -95,9 +130,7 @@ class OrganizationScope:
         notification = self._notification
         if len(notification.rep_ids) > MAXIMUM_NOTIFIED_REP_COUNT:
             notification = ChangeNotification(org_id=self.org_id, is_for_all_reps=True)
-        await self.connection.execute(
-            select(func.pg_notify(CHANGE_CHANNEL, notification.model_dump_json()))
-        )
+        await self.connection.execute(NOTIFY_CHANGE, {"payload": notification.model_dump_json()})
 
 
 @asynccontextmanager
@@ -107,3 +140,13 @@ async def open_scope(engine: AsyncEngine, org_id: UUID) -> AsyncIterator[Organiz
         scope = OrganizationScope(connection, org_id)
         yield scope
         await scope.send_notification()
+
+
+@asynccontextmanager
+async def open_autocommit_scope(
+    engine: AsyncEngine, org_id: UUID
+) -> AsyncIterator[OrganizationScope]:
+    """Saves the round trips of BEGIN and COMMIT. It cannot hold the change lock."""
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        yield OrganizationScope(connection, org_id)

@@ -7,12 +7,12 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.models import UserSession
 from aislemark.errors import UnauthorizedError
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.settings import Settings
 from aislemark.users.models import Role, User
 
@@ -21,15 +21,11 @@ RENEWAL_INTERVAL = dt.timedelta(hours=1)
 SIGNING_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "session"
 
-# Every request runs this statement, so it is built once.
 SELECT_SESSION = (
-    select(UserSession.user_id, UserSession.expires_at, User.role)
-    .join_from(UserSession, User)
+    PREBUILT.select(UserSession, UserSession.user_id, UserSession.expires_at, User.role)
+    .join(User)
     .where(
-        UserSession.org_id == bindparam("org_id"),
-        UserSession.id == bindparam("session_id"),
-        UserSession.expires_at > func.now(),
-        User.active,
+        UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now(), User.active
     )
 )
 
@@ -76,11 +72,8 @@ def decode_session_token(secret_key: SecretStr, token: str) -> tuple[UUID, UUID]
 async def authenticate_session(engine: AsyncEngine, settings: Settings, token: str) -> Caller:
     """Returns the caller that token identifies, and renews the session."""
     org_id, session_id = decode_session_token(settings.secret_key, token)
-    async with open_scope(engine, org_id) as scope:
-        result = await scope.connection.execute(
-            SELECT_SESSION, {"org_id": org_id, "session_id": session_id}
-        )
-        session = result.one_or_none()
+    async with open_autocommit_scope(engine, org_id) as scope:
+        session = (await scope.execute(SELECT_SESSION, session_id=session_id)).one_or_none()
         if session is None:
             raise create_signed_out_error()
         renewed_expiry = dt.datetime.now(dt.UTC) + SESSION_LIFETIME

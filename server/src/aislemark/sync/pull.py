@@ -3,7 +3,7 @@
 import datetime as dt
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, func, literal, or_, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, func, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.sessions import Caller
@@ -11,14 +11,14 @@ from aislemark.database import SyncedEntity
 from aislemark.organizations.models import Organization
 from aislemark.organizations.schemas import OrganizationRecord
 from aislemark.rows import AnyRow
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.scope import PREBUILT, OrganizationScope, open_scope
 from aislemark.sync.cursor import EPOCH, Cursor
 from aislemark.sync.records import TABLE_NAMES, fetch_records
 from aislemark.sync.schemas import PullReply, SyncRecords
 from aislemark.users.models import Role, User
 from aislemark.users.schemas import UserRecord
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
-from aislemark.visits.records import match_readable_visits
+from aislemark.visits.records import SELECT_READABLE_VISITS, fetch_visit_records
 
 # Rows per table in a page. A page is larger when more rows share its last timestamp.
 PAGE_ROW_COUNT = 2000
@@ -27,6 +27,21 @@ PAGE_DOCUMENT_COUNT = 50
 FIRST_PULL_HISTORY = dt.timedelta(days=30)
 LAST_SYNC_RESOLUTION = dt.timedelta(minutes=1)
 FINISHED_STATUSES = (*DONE_STATUSES, VisitStatus.SKIPPED)
+
+# The caller's columns, and those of the organization except its id.
+SELECT_ACCOUNT = (
+    PREBUILT.select(
+        User,
+        User,
+        Organization.name,
+        Organization.time_zone,
+        Organization.currency,
+        Organization.score_targets,
+        Organization.changed_at,
+    )
+    .join(Organization)
+    .where(User.id == bindparam("user_id"))
+)
 
 TableConditions = dict[type[SyncedEntity], ColumnElement[bool]]
 
@@ -45,7 +60,7 @@ def match_changes(caller: Caller, cursor: Cursor, time_zone: str) -> TableCondit
     conditions = {model: model.updated_at > cursor.since for model in TABLE_NAMES}
     if caller.role is not Role.SUPERVISOR:
         del conditions[User]
-    conditions[Visit] = and_(conditions[Visit], *match_readable_visits(caller))
+        conditions[Visit] &= Visit.rep_id == caller.user_id
     if cursor.first_pull_at is not None:
         conditions[Visit] &= match_first_pull_visits(cursor.first_pull_at, time_zone)
     return conditions
@@ -83,25 +98,11 @@ async def fetch_page(
         if row_count == get_row_limit(caller, model):
             upper_bound = min(upper_bound, last_updated_at)
     page = {model: changes[model] & (model.updated_at <= upper_bound) for model in changed_models}
-    return await fetch_records(scope, caller, page), upper_bound
-
-
-async def fetch_account(scope: OrganizationScope, caller: Caller) -> AnyRow:
-    """Returns the caller's columns, and those of the organization except its id."""
-    result = await scope.connection.execute(
-        scope.select(
-            User,
-            User,
-            Organization.name,
-            Organization.time_zone,
-            Organization.currency,
-            Organization.score_targets,
-            Organization.changed_at,
-        )
-        .join(Organization)
-        .where(User.id == caller.user_id)
-    )
-    return result.one()
+    visits = []
+    if Visit in page:
+        statement = SELECT_READABLE_VISITS.where(page.pop(Visit))
+        visits = await fetch_visit_records(scope, caller, statement)
+    return await fetch_records(scope, page, visits), upper_bound
 
 
 async def record_last_sync(engine: AsyncEngine, caller: Caller, account: AnyRow) -> None:
@@ -120,7 +121,7 @@ async def pull_changes(engine: AsyncEngine, caller: Caller, cursor: Cursor | Non
     # page leaves the phone with the parent of every record.
     snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
     async with open_scope(snapshot_engine, caller.org_id) as scope:
-        account = await fetch_account(scope, caller)
+        account = (await scope.execute(SELECT_ACCOUNT, user_id=caller.user_id)).one()
         cursor = cursor or Cursor(EPOCH, first_pull_at=account.changed_at)
         records, upper_bound = SyncRecords(), account.changed_at
         if cursor.since < account.changed_at:

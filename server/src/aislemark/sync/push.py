@@ -11,8 +11,8 @@ from aislemark.auth.dependencies import check_supervisor_role
 from aislemark.auth.sessions import Caller
 from aislemark.database import SyncedEntity
 from aislemark.errors import ApiError, ConflictError, InvalidInputError, convert_validation_error
-from aislemark.rows import match_ids
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.rows import match_bound_ids, match_ids
+from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.sync.edits import VERSIONED_TABLES, apply_plan_edit, apply_versioned_edit
 from aislemark.sync.models import AppliedMutation
 from aislemark.sync.records import fetch_records
@@ -27,11 +27,14 @@ from aislemark.sync.schemas import (
 )
 from aislemark.users.models import Role
 from aislemark.visits.delivery import give_up_photo, mark_synced_if_complete
-from aislemark.visits.models import Visit
 from aislemark.visits.progress import apply_progress
+from aislemark.visits.records import fetch_visits_by_id
 from aislemark.visits.schemas import LostPhoto, VisitProgress
 
 REP_TABLES = (PushTable.VISIT_PROGRESS, PushTable.LOST_PHOTOS)
+SELECT_APPLIED = PREBUILT.select(AppliedMutation).where(
+    match_bound_ids(AppliedMutation.id, "mutation_ids")
+)
 
 
 async def apply_item(
@@ -64,11 +67,7 @@ def describe_failure(item: PushItem, error: ApiError | ValidationError) -> PushR
 async def fetch_applied_versions(
     scope: OrganizationScope, items: list[PushItem]
 ) -> dict[UUID, int | None]:
-    rows = await scope.connection.execute(
-        scope.select(AppliedMutation, AppliedMutation.id, AppliedMutation.record_version).where(
-            match_ids(AppliedMutation.id, (item.mutation_id for item in items))
-        )
-    )
+    rows = await scope.execute(SELECT_APPLIED, mutation_ids=[item.mutation_id for item in items])
     return {row.id: row.record_version for row in rows}
 
 
@@ -109,18 +108,20 @@ async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest
         results = await apply_items(scope, caller, request)
 
     record_ids: defaultdict[type[SyncedEntity], set[UUID]] = defaultdict(set)
+    visit_ids = set()
     for item, result in zip(request.items, results, strict=True):
+        if item.table not in REP_TABLES and caller.role is not Role.SUPERVISOR:
+            continue
         if item.table in VERSIONED_TABLES:
-            if caller.role is Role.SUPERVISOR:
-                record_ids[VERSIONED_TABLES[item.table].model].add(item.record_id)
-        elif item.table is PushTable.LOST_PHOTOS:
-            if result.outcome is PushOutcome.APPLIED:
-                visit_id = LostPhoto.model_validate(item.data).visit_id
-                await mark_synced_if_complete(engine, caller.org_id, visit_id)
-                record_ids[Visit].add(visit_id)
-        elif item.table is PushTable.VISIT_PROGRESS or caller.role is Role.SUPERVISOR:
-            record_ids[Visit].add(item.record_id)
+            record_ids[VERSIONED_TABLES[item.table].model].add(item.record_id)
+        elif item.table is not PushTable.LOST_PHOTOS:
+            visit_ids.add(item.record_id)
+        elif result.outcome is PushOutcome.APPLIED:
+            visit_id = LostPhoto.model_validate(item.data).visit_id
+            await mark_synced_if_complete(engine, caller.org_id, visit_id)
+            visit_ids.add(visit_id)
 
-    async with open_scope(engine, caller.org_id) as scope:
-        conditions = {model: match_ids(model.id, ids) for model, ids in record_ids.items()}
-        return PushReply(results=results, records=await fetch_records(scope, caller, conditions))
+    conditions = {model: match_ids(model.id, ids) for model, ids in record_ids.items()}
+    async with open_autocommit_scope(engine, caller.org_id) as scope:
+        visits = await fetch_visits_by_id(scope, caller, visit_ids)
+        return PushReply(results=results, records=await fetch_records(scope, conditions, visits))

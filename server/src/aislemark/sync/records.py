@@ -4,7 +4,6 @@ from collections.abc import Mapping
 
 from sqlalchemy import ColumnElement
 
-from aislemark.auth.sessions import Caller
 from aislemark.catalog import models
 from aislemark.database import SyncedEntity
 from aislemark.forms.models import FormDefinition
@@ -12,7 +11,7 @@ from aislemark.scope import OrganizationScope
 from aislemark.sync.schemas import SyncRecords
 from aislemark.users.models import User
 from aislemark.visits.models import Visit
-from aislemark.visits.records import fetch_visit_records
+from aislemark.visits.schemas import VisitRecord
 
 # Each table's field in SyncRecords.
 TABLE_NAMES: dict[type[SyncedEntity], str] = {
@@ -30,15 +29,14 @@ TABLE_NAMES: dict[type[SyncedEntity], str] = {
 
 async def fetch_records(
     scope: OrganizationScope,
-    caller: Caller,
     conditions: Mapping[type[SyncedEntity], ColumnElement[bool]],
+    visits: list[VisitRecord],
 ) -> SyncRecords:
-    """Returns the records that meet the condition of each table in conditions."""
-    records: dict[str, object] = {}
+    """Returns visits, and the records that meet the condition of each other table."""
+    records: dict[str, object] = {"visits": visits}
     for model, condition in conditions.items():
-        if model is Visit:
-            records["visits"] = await fetch_visit_records(scope, caller, condition)
-        else:
-            result = await scope.connection.execute(scope.select(model).where(condition))
-            records[TABLE_NAMES[model]] = result.all()
+        result = await scope.connection.execute(scope.select(model).where(condition))
+        column_names = list(result.keys())
+        # Pydantic reads a dict several times faster than a row's attributes.
+        records[TABLE_NAMES[model]] = [dict(zip(column_names, row, strict=True)) for row in result]
     return SyncRecords.model_validate(records)

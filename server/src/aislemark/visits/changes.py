@@ -4,10 +4,19 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
+
 from aislemark.database import JsonObject
 from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import OrganizationScope
+from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.visits.models import Visit, VisitEvent, VisitStatus
+
+UPDATE_VISIT = (
+    PREBUILT.update(Visit)
+    .where(Visit.id == bindparam("visit_id"))
+    .values(version=Visit.version + 1)
+    .returning(Visit.version)
+)
 
 
 async def stamp_visits(scope: OrganizationScope, visit_ids: Iterable[UUID | None]) -> None:
@@ -26,12 +35,10 @@ async def stamp_visits(scope: OrganizationScope, visit_ids: Iterable[UUID | None
 
 async def update_visit(scope: OrganizationScope, visit: AnyRow, values: Mapping[str, Any]) -> int:
     """Sets the columns in values, and returns the visit's new version."""
-    statement = await scope.build_synced_update(Visit)
-    result = await scope.connection.execute(
-        statement.where(Visit.id == visit.id).returning(Visit.version), values
-    )
+    updated_at = await scope.lock_changes()
+    result = await scope.execute(UPDATE_VISIT, visit_id=visit.id, updated_at=updated_at, **values)
     scope.notify_reps([visit.rep_id])
-    return result.scalar_one()
+    return int(result.scalar_one())
 
 
 async def record_event(

@@ -3,19 +3,38 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, func
+from sqlalchemy import and_, bindparam, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.sessions import Caller
 from aislemark.photos.models import PhotoFile
 from aislemark.rows import AnyRow
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.visits.changes import record_event, update_visit
 from aislemark.visits.entry_models import VisitPhotoRow
 from aislemark.visits.flags import add_flags
 from aislemark.visits.models import Visit, VisitFlag, VisitStatus
 from aislemark.visits.progress import lock_own_visit
+
+IS_FILE_OF_PHOTO = and_(
+    PREBUILT.match_rows(PhotoFile), PhotoFile.id == VisitPhotoRow.id, PhotoFile.visit_id == Visit.id
+)
+SELECT_DELIVERY = (
+    PREBUILT.select(
+        Visit,
+        Visit.id,
+        Visit.rep_id,
+        Visit.submission_revision,
+        Visit.flags,
+        (func.count(VisitPhotoRow.id) == func.count(PhotoFile.id)).label("is_complete"),
+        func.bool_or(PhotoFile.is_lost).label("has_lost_photo"),
+    )
+    .outerjoin(VisitPhotoRow)
+    .outerjoin(PhotoFile, IS_FILE_OF_PHOTO)
+    .where(Visit.id == bindparam("visit_id"), Visit.status == VisitStatus.SUBMITTED)
+    .group_by(Visit.org_id, Visit.id)
+)
 
 
 async def give_up_photo(
@@ -32,27 +51,7 @@ async def give_up_photo(
 
 async def fetch_delivery(scope: OrganizationScope, visit_id: UUID) -> AnyRow | None:
     """Returns the state of a submitted visit's photos, or None for any other status."""
-    is_file_of_photo = and_(
-        scope.match_rows(PhotoFile),
-        PhotoFile.id == VisitPhotoRow.id,
-        PhotoFile.visit_id == visit_id,
-    )
-    result = await scope.connection.execute(
-        scope.select(
-            Visit,
-            Visit.id,
-            Visit.rep_id,
-            Visit.submission_revision,
-            Visit.flags,
-            (func.count(VisitPhotoRow.id) == func.count(PhotoFile.id)).label("is_complete"),
-            func.bool_or(PhotoFile.is_lost).label("has_lost_photo"),
-        )
-        .outerjoin(VisitPhotoRow)
-        .outerjoin(PhotoFile, is_file_of_photo)
-        .where(Visit.id == visit_id, Visit.status == VisitStatus.SUBMITTED)
-        .group_by(Visit.org_id, Visit.id)
-    )
-    return result.one_or_none()
+    return (await scope.execute(SELECT_DELIVERY, visit_id=visit_id)).one_or_none()
 
 
 def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
@@ -70,11 +69,12 @@ async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: U
     Call it after the commit of a submit, an upload or a lost photo. Inside their transactions,
     two concurrent requests would each miss the other's write.
     """
-    async with open_scope(engine, org_id) as scope:
-        # Most calls have nothing to write, so the first read does not take the change lock.
+    # Most calls have nothing to write, so the first read does not take the change lock.
+    async with open_autocommit_scope(engine, org_id) as scope:
         delivery = await fetch_delivery(scope, visit_id)
-        if not (delivery and build_delivery_values(delivery)):
-            return
+    if not (delivery and build_delivery_values(delivery)):
+        return
+    async with open_scope(engine, org_id) as scope:
         await scope.lock_changes()
         delivery = await fetch_delivery(scope, visit_id)
         if not (delivery and (values := build_delivery_values(delivery))):

@@ -3,18 +3,29 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, bindparam, or_
 
 from aislemark.catalog.models import Product, Store
 from aislemark.missions.models import Mission, MissionStatus
-from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import OrganizationScope
+from aislemark.rows import AnyRow, match_bound_ids, match_ids
+from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.visits.changes import stamp_visits
 from aislemark.visits.document import MissionAnswer
 
 OPEN_STATUSES = (MissionStatus.SUGGESTED, MissionStatus.ACCEPTED, MissionStatus.ASSIGNED)
 # The statuses in which a mission belongs to the visit that its visit_id names.
 ATTACHED_STATUSES = (MissionStatus.ASSIGNED, MissionStatus.DONE)
+
+IS_TARGET_DELETED = or_(Store.deleted_at.is_not(None), Product.deleted_at.is_not(None))
+SELECT_AFFECTED_MISSIONS = (
+    PREBUILT.select(Mission, Mission, IS_TARGET_DELETED.label("is_target_deleted"))
+    .join(Store)
+    .outerjoin_from(Mission, Product)
+    .where(
+        Mission.store_id == bindparam("store_id"),
+        or_(Mission.visit_id == bindparam("visit_id"), match_bound_ids(Mission.id, "done_ids")),
+    )
+)
 
 
 async def release_missions(scope: OrganizationScope, visit_ids: Iterable[UUID]) -> None:
@@ -58,22 +69,8 @@ async def settle_missions(
     """
     notes = {answer.mission_id: answer.note or None for answer in answers}
     done_ids = {answer.mission_id for answer in answers if answer.done}
-    is_target_deleted = or_(Store.deleted_at.is_not(None), Product.deleted_at.is_not(None))
-    missions = await scope.connection.execute(
-        scope.select(
-            Mission,
-            Mission.id,
-            Mission.status,
-            Mission.visit_id,
-            Mission.note,
-            is_target_deleted.label("is_target_deleted"),
-        )
-        .join(Store, and_(scope.match_rows(Store), Store.id == Mission.store_id))
-        .outerjoin(Product, and_(scope.match_rows(Product), Product.id == Mission.product_id))
-        .where(
-            Mission.store_id == visit.store_id,
-            or_(Mission.visit_id == visit.id, match_ids(Mission.id, done_ids)),
-        )
+    missions = await scope.execute(
+        SELECT_AFFECTED_MISSIONS, store_id=visit.store_id, visit_id=visit.id, done_ids=[*done_ids]
     )
     previous_visit_ids = set()
     for mission in missions:

@@ -4,10 +4,12 @@ import datetime as dt
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from aislemark.auth.sessions import Caller
 from aislemark.errors import InvalidInputError
 from aislemark.rows import AnyRow
-from aislemark.scope import OrganizationScope
+from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.visits.changes import record_event, update_visit
 from aislemark.visits.document import CheckIn, VisitDocument
 from aislemark.visits.flags import add_flags, derive_flags
@@ -16,15 +18,15 @@ from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.records import COLUMNS_WITHOUT_DOCUMENT, create_visit_not_found_error
 from aislemark.visits.schemas import VisitProgress
 
+SELECT_OWN_VISIT = PREBUILT.select(
+    Visit, *COLUMNS_WITHOUT_DOCUMENT, Visit.document["checkIn"].label("check_in")
+).where(Visit.id == bindparam("visit_id"), Visit.rep_id == bindparam("rep_id"))
+
 
 async def lock_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> AnyRow:
     """Takes the change lock and returns caller's visit, deleted or not, without its document."""
     await scope.lock_changes()
-    result = await scope.connection.execute(
-        scope.select(
-            Visit, *COLUMNS_WITHOUT_DOCUMENT, Visit.document["checkIn"].label("check_in")
-        ).where(Visit.id == visit_id, Visit.rep_id == caller.user_id)
-    )
+    result = await scope.execute(SELECT_OWN_VISIT, visit_id=visit_id, rep_id=caller.user_id)
     visit = result.one_or_none()
     if visit is None:
         raise create_visit_not_found_error()

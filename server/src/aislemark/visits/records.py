@@ -2,16 +2,17 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case
+from sqlalchemy import Boolean, Executable, bindparam, case, or_
 
 from aislemark.auth.sessions import Caller
 from aislemark.catalog.models import Product
 from aislemark.errors import NotFoundError
 from aislemark.missions.models import Mission
-from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import OrganizationScope
+from aislemark.rows import AnyRow, match_bound_ids
+from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.users.models import Role
 from aislemark.visits.document import ListedMission
 from aislemark.visits.missions import ATTACHED_STATUSES
@@ -20,13 +21,21 @@ from aislemark.visits.schemas import VisitRecord, VisitScores
 
 COLUMNS_WITHOUT_DOCUMENT = [column for column in Visit.__table__.c if column.name != "document"]
 
+IS_OWN_VISIT = Visit.rep_id == bindparam("user_id")
+SELECT_READABLE_VISITS = PREBUILT.select(
+    Visit, *COLUMNS_WITHOUT_DOCUMENT, case((IS_OWN_VISIT, Visit.document)).label("document")
+).where(or_(bindparam("is_supervisor", type_=Boolean), IS_OWN_VISIT))
+SELECT_VISITS_BY_ID = SELECT_READABLE_VISITS.where(match_bound_ids(Visit.id, "visit_ids"))
+SELECT_LISTED_MISSIONS = (
+    PREBUILT.select(Mission, Mission, Product.name.label("product_name"))
+    .outerjoin(Product)
+    .where(match_bound_ids(Mission.visit_id, "visit_ids"), Mission.status.in_(ATTACHED_STATUSES))
+    .order_by(Mission.sales_at_risk.desc().nulls_last(), Mission.id)
+)
+
 
 def create_visit_not_found_error() -> NotFoundError:
     return NotFoundError("visit_not_found", "This visit was not found.")
-
-
-def match_readable_visits(caller: Caller) -> list[ColumnElement[bool]]:
-    return [] if caller.role is Role.SUPERVISOR else [Visit.rep_id == caller.user_id]
 
 
 def build_scores(visit: AnyRow) -> VisitScores | None:
@@ -38,27 +47,21 @@ async def fetch_listed_missions(
     scope: OrganizationScope, visit_ids: Iterable[UUID]
 ) -> defaultdict[UUID, list[ListedMission]]:
     """Returns the missions that are assigned to or done in each visit."""
-    rows = await scope.connection.execute(
-        scope.select(Mission, Mission, Product.name.label("product_name"))
-        .outerjoin(Product, and_(scope.match_rows(Product), Product.id == Mission.product_id))
-        .where(match_ids(Mission.visit_id, visit_ids), Mission.status.in_(ATTACHED_STATUSES))
-        .order_by(Mission.sales_at_risk.desc().nulls_last(), Mission.id)
-    )
     missions = defaultdict(list)
-    for row in rows:
+    for row in await scope.execute(SELECT_LISTED_MISSIONS, visit_ids=list(visit_ids)):
         missions[row.visit_id].append(ListedMission.model_validate(row))
     return missions
 
 
 async def fetch_visit_records(
-    scope: OrganizationScope, caller: Caller, *conditions: ColumnElement[bool]
+    scope: OrganizationScope, caller: Caller, statement: Executable, **parameters: Any
 ) -> list[VisitRecord]:
-    """Returns the matching visits that caller may read, with the documents of caller's own."""
-    own_document = case((Visit.rep_id == caller.user_id, Visit.document)).label("document")
-    result = await scope.connection.execute(
-        scope.select(Visit, *COLUMNS_WITHOUT_DOCUMENT, own_document).where(
-            *match_readable_visits(caller), *conditions
-        )
+    """Runs a statement that extends SELECT_READABLE_VISITS. Only own visits have a document."""
+    result = await scope.execute(
+        statement,
+        user_id=caller.user_id,
+        is_supervisor=caller.role is Role.SUPERVISOR,
+        **parameters,
     )
     visits = result.all()
     missions = await fetch_listed_missions(scope, (visit.id for visit in visits))
@@ -68,10 +71,8 @@ async def fetch_visit_records(
     ]
 
 
-async def fetch_visit_record(
-    scope: OrganizationScope, caller: Caller, visit_id: UUID
-) -> VisitRecord:
-    records = await fetch_visit_records(scope, caller, Visit.id == visit_id)
-    if not records:
-        raise create_visit_not_found_error()
-    return records[0]
+async def fetch_visits_by_id(
+    scope: OrganizationScope, caller: Caller, visit_ids: Iterable[UUID]
+) -> list[VisitRecord]:
+    """Omits a visit that does not exist or that caller may not read."""
+    return await fetch_visit_records(scope, caller, SELECT_VISITS_BY_ID, visit_ids=list(visit_ids))

@@ -4,9 +4,9 @@ from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SignedInCaller, SupervisorCaller
 from aislemark.dependencies import Engine
-from aislemark.scope import open_scope
+from aislemark.scope import open_autocommit_scope, open_scope
 from aislemark.visits.delivery import mark_synced_if_complete
-from aislemark.visits.records import fetch_visit_record
+from aislemark.visits.records import fetch_visits_by_id
 from aislemark.visits.rejection import store_rejection
 from aislemark.visits.schemas import VisitRecord, VisitRejection, VisitSubmission
 from aislemark.visits.submission import store_submission
@@ -25,8 +25,9 @@ async def submit_visit(
     async with open_scope(engine, caller.org_id) as scope:
         await store_submission(scope, caller, visit_id, submission)
     await mark_synced_if_complete(engine, caller.org_id, visit_id)
-    async with open_scope(engine, caller.org_id) as scope:
-        return await fetch_visit_record(scope, caller, visit_id)
+    async with open_autocommit_scope(engine, caller.org_id) as scope:
+        [record] = await fetch_visits_by_id(scope, caller, [visit_id])
+    return record
 
 
 @router.post("/{visit_id}/reject")
@@ -36,4 +37,5 @@ async def reject_visit(
     """Reopens a submitted or synced visit for its rep, with a note."""
     async with open_scope(engine, caller.org_id) as scope:
         await store_rejection(scope, caller.user_id, visit_id, rejection)
-        return await fetch_visit_record(scope, caller, visit_id)
+        [record] = await fetch_visits_by_id(scope, caller, [visit_id])
+    return record
