@@ -1,7 +1,10 @@
 """Streams the CSV export in batches of visits, so that its memory use is constant."""
 
+import asyncio
+import csv
 import datetime as dt
-from collections.abc import AsyncIterator, Iterator, Sequence
+from collections.abc import AsyncIterator, Sequence
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
-from aislemark.reports.export_columns import COLUMNS, Cells
+from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS
 from aislemark.reports.export_rows import build_rows, build_shared_cells
 from aislemark.reports.filters import IS_DONE, ReportFilter, select_visits
 from aislemark.reports.visit_list import select_named_visits
@@ -19,10 +22,12 @@ from aislemark.scope import OrganizationScope, open_scope
 from aislemark.visits.entry_models import PriceEntryRow
 from aislemark.visits.models import Visit
 
-BATCH_SIZE = 100
+BATCH_SIZE = 50
 SORT_KEY = (Visit.date, Visit.id)
-COLUMN_INDEXES = {column: index for index, column in enumerate(COLUMNS)}
+LINE_END = csv.excel.lineterminator
 
+# As text, so that only one parsed document is in memory at a time.
+DOCUMENT_JSON = Visit.document.cast(Text).label("document_json")
 OUT_OF_RANGE_PRODUCT_IDS = (
     select(func.array_agg(PriceEntryRow.product_id.cast(Text)))
     .where(PriceEntryRow.org_id == Visit.org_id, PriceEntryRow.visit_id == Visit.id)
@@ -39,25 +44,39 @@ async def fetch_batch(
     if last_key:
         visit_ids = visit_ids.where(tuple_(*SORT_KEY) > last_key)
     result = await scope.connection.execute(
-        select_named_visits(scope, ReportFilter(), Visit.document, OUT_OF_RANGE_PRODUCT_IDS)
+        select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
         .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
         .order_by(*SORT_KEY)
     )
     return result.all()
 
 
-def fill_cells(template: list[object], cells: Cells) -> list[object]:
-    row = template.copy()
-    for column, value in cells.items():
-        row[COLUMN_INDEXES[column]] = escape_cell(value)
-    return row
+def format_cell(value: object) -> str:
+    if value is None or value == "":
+        return ""
+    if isinstance(value, float) and value.is_integer():
+        value = int(value)
+    return format_csv_rows([[escape_cell(value)]]).removesuffix(LINE_END)
 
 
-def iterate_rows(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> Iterator[list[object]]:
+@cache
+def compile_line_format(columns: tuple[str, ...]) -> str:
+    """Returns a format string with one argument for each of columns. Other cells are empty."""
+    fields = {column: f"{{{index}}}" for index, column in enumerate(columns)}
+    return ",".join(fields.get(column, "") for column in DETAIL_COLUMNS) + LINE_END
+
+
+def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
+    """Formats each distinct value once. Most cells are empty or repeat those of other rows."""
+    format_cached_cell = cache(format_cell)
+    lines = []
     for visit in visits:
-        template = fill_cells([""] * len(COLUMNS), build_shared_cells(visit))
+        shared_cells = build_shared_cells(visit)
+        prefix = "".join(f"{format_cached_cell(shared_cells[name])}," for name in SHARED_COLUMNS)
         for cells in build_rows(visit, time_zone):
-            yield fill_cells(template, cells)
+            line_format = compile_line_format(tuple(cells))
+            lines.append(prefix + line_format.format(*map(format_cached_cell, cells.values())))
+    return "".join(lines)
 
 
 async def stream_export(
@@ -66,12 +85,12 @@ async def stream_export(
     """Reads each batch in its own transaction, so that a slow download holds no connection."""
     async with open_scope(engine, org_id) as scope:
         time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
-    yield BYTE_ORDER_MARK + format_csv_rows([COLUMNS])
+    yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
     last_key = None
     while True:
         async with open_scope(engine, org_id) as scope:
             visits = await fetch_batch(scope, report_filter, last_key)
         if not visits:
             return
-        yield format_csv_rows(iterate_rows(visits, time_zone))
+        yield await asyncio.to_thread(format_visits, visits, time_zone)
         last_key = (visits[-1].date, visits[-1].id)

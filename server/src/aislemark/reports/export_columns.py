@@ -21,11 +21,11 @@ SCORE_HEADERS = {
     "scorecard_compliance_pct": "Scorecard compliance %",
 }
 
-COLUMNS = [
-    # Every row
-    *("Date", "Store code", "Store", "Store group", "Rep", "Flags", "Visit ID", "Row type"),
+SHARED_COLUMNS = ["Date", "Store code", "Store", "Store group", "Rep", "Flags", "Visit ID"]
+
+DETAIL_COLUMNS = [
     # What the row is about
-    *("Item", "Category", "SKU", "Brand", "Own brand"),
+    *("Row type", "Item", "Category", "SKU", "Brand", "Own brand"),
     # Product
     *("Facings", "Available", "Units", "Minimum stock", "Meets minimum stock"),
     *("Price", "Suggested price", "Price tolerance %", "Price in range"),
@@ -48,7 +48,7 @@ FLAG_LABELS = {
     VisitFlag.SHORT_VISIT: "Short visit",
     VisitFlag.LOCATION_UNVERIFIED: "Location unverified",
     VisitFlag.MOCK_LOCATION: "Mock location",
-    VisitFlag.CLOCK_SKEW: "Phone clock off",
+    VisitFlag.CLOCK_SKEW: "Phone clock was off",
     VisitFlag.PHOTO_MISSING: "Photo missing",
 }
 

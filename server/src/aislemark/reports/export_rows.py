@@ -9,6 +9,8 @@ from collections import Counter
 from collections.abc import Iterator
 from zoneinfo import ZoneInfo
 
+from pydantic_core import from_json
+
 from aislemark.database import JsonObject
 from aislemark.reports.export_columns import (
     FLAG_LABELS,
@@ -36,7 +38,7 @@ def format_time(timestamp: str | None, time_zone: ZoneInfo) -> str | None:
 def format_answer(answer: object) -> object:
     if isinstance(answer, bool):
         return "Yes" if answer else "No"
-    return int(answer) if isinstance(answer, float) and answer.is_integer() else answer
+    return answer
 
 
 def build_shared_cells(visit: AnyRow) -> Cells:
@@ -51,12 +53,12 @@ def build_shared_cells(visit: AnyRow) -> Cells:
     }
 
 
-def build_visit_row(visit: AnyRow, time_zone: ZoneInfo) -> Cells:
-    check_in = visit.document["checkIn"]
+def build_visit_row(visit: AnyRow, document: JsonObject, time_zone: ZoneInfo) -> Cells:
+    check_in = document["checkIn"]
     return {
         "Row type": "Visit",
         "Check-in": format_time(check_in["at"], time_zone),
-        "Check-out": format_time(visit.document["checkOutAt"], time_zone),
+        "Check-out": format_time(document["checkOutAt"], time_zone),
         "Latitude": check_in["lat"],
         "Longitude": check_in["lng"],
         "Distance from store (m)": check_in["distanceM"],
@@ -182,9 +184,9 @@ def describe_photo_owner(
 
 
 def build_rows(visit: AnyRow, time_zone: ZoneInfo) -> Iterator[Cells]:
-    document = visit.document
+    document = from_json(visit.document_json)
     names = collect_item_names(document)
-    yield build_visit_row(visit, time_zone)
+    yield build_visit_row(visit, document, time_zone)
     yield from build_product_rows(document, set(visit.out_of_range_product_ids or []))
     yield from build_shelf_total_rows(document)
     yield from build_task_rows(document, names)
