@@ -37,18 +37,22 @@ OUT_OF_RANGE_PRODUCT_IDS = (
 
 
 async def fetch_batch(
-    scope: OrganizationScope, report_filter: ReportFilter, last_key: tuple[dt.date, UUID] | None
+    engine: AsyncEngine, org_id: UUID, report_filter: ReportFilter, last_visit: AnyRow | None
 ) -> Sequence[AnyRow]:
-    """Returns the next BATCH_SIZE done visits whose SORT_KEY is above last_key."""
-    visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE)
-    if last_key:
-        visit_ids = visit_ids.where(tuple_(*SORT_KEY) > last_key)
-    result = await scope.connection.execute(
-        select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
-        .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
-        .order_by(*SORT_KEY)
-    )
-    return result.all()
+    """Returns the BATCH_SIZE done visits that follow last_visit in SORT_KEY order.
+
+    Each batch has its own transaction, so that a slow download holds no connection.
+    """
+    async with open_scope(engine, org_id) as scope:
+        visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE)
+        if last_visit is not None:
+            visit_ids = visit_ids.where(tuple_(*SORT_KEY) > (last_visit.date, last_visit.id))
+        result = await scope.connection.execute(
+            select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
+            .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
+            .order_by(*SORT_KEY)
+        )
+        return result.all()
 
 
 def format_cell(value: object) -> str:
@@ -82,15 +86,13 @@ def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
 async def stream_export(
     engine: AsyncEngine, org_id: UUID, report_filter: ReportFilter
 ) -> AsyncIterator[str]:
-    """Reads each batch in its own transaction, so that a slow download holds no connection."""
     async with open_scope(engine, org_id) as scope:
         time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
     yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
-    last_key = None
-    while True:
-        async with open_scope(engine, org_id) as scope:
-            visits = await fetch_batch(scope, report_filter, last_key)
-        if not visits:
-            return
-        yield await asyncio.to_thread(format_visits, visits, time_zone)
-        last_key = (visits[-1].date, visits[-1].id)
+    visits = await fetch_batch(engine, org_id, report_filter, None)
+    while visits:
+        lines, visits = await asyncio.gather(
+            asyncio.to_thread(format_visits, visits, time_zone),
+            fetch_batch(engine, org_id, report_filter, visits[-1]),
+        )
+        yield lines
