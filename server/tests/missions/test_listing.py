@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.documents import VISIT_DATE, build_mission_document, build_photo
-from tests.support.sync import submit_visit
+from tests.support.sync import reject_visit, submit_visit
 
 
 async def list_missions(supervisor, **parameters):
@@ -108,6 +108,19 @@ async def test_a_mission_that_came_back_says_why(rep, create_mission, plan_visit
     assert (mission["status"], mission["visit"]) == ("accepted", None)
     assert (mission["result"]["done"], mission["result"]["note"]) == (False, "Empty")
     assert mission["result"]["visit"]["date"] == VISIT_DATE
+
+
+async def test_a_rejected_visits_answer_is_no_result(
+    supervisor, rep, create_mission, plan_visit, read_mission
+):
+    visit_id = await plan_visit()
+    mission_id = await create_mission(visit_id=visit_id)
+    await submit_visit(rep, visit_id, build_mission_document(mission_id, done=True))
+    await reject_visit(supervisor, visit_id)
+
+    mission = await read_mission(mission_id)
+
+    assert (mission["status"], mission["result"]) == ("assigned", None)
 
 
 @pytest.mark.parametrize(

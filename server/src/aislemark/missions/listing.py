@@ -25,7 +25,7 @@ from aislemark.text_search import match_word
 from aislemark.users.models import User
 from aislemark.visits.document import VisitPhoto
 from aislemark.visits.entry_models import MissionAnswerRow, PhotoOwnerType, VisitPhotoRow
-from aislemark.visits.models import Visit
+from aislemark.visits.models import DONE_STATUSES, Visit
 
 HIGHEST_RISK_FIRST = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
 
@@ -82,7 +82,7 @@ async def fetch_results(
         .join_from(answer, Visit)
         .join_from(Visit, User)
         .join_from(answer, Mission)
-        .where(answer.mission_id.in_(mission_ids))
+        .where(answer.mission_id.in_(mission_ids), Visit.status.in_(DONE_STATUSES))
         .order_by(Mission.visit_id.is_not_distinct_from(Visit.id), Visit.submitted_at.nulls_first())
     )
     results = {

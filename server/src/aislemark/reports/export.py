@@ -2,7 +2,6 @@
 
 import asyncio
 import csv
-import datetime as dt
 from collections.abc import AsyncIterator, Sequence
 from functools import cache
 from uuid import UUID
@@ -18,7 +17,7 @@ from aislemark.reports.export_rows import build_rows, build_shared_cells
 from aislemark.reports.filters import IS_DONE, ReportFilter, select_visits
 from aislemark.reports.visit_list import select_named_visits
 from aislemark.rows import AnyRow
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.scope import open_scope
 from aislemark.visits.entry_models import PriceEntryRow
 from aislemark.visits.models import Visit
 
