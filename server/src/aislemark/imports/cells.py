@@ -24,8 +24,15 @@ def format_cell(cell: Cell) -> str:
     """Returns cell as one line of text, without invisible characters or padding."""
     if isinstance(cell, float):
         return f"{cell:.{WORKBOOK_PRECISION}g}"
-    text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", str(cell)))
+    text = str(cell)
+    if not (text.isascii() and text.isprintable()):
+        text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
     return " ".join(text.split())
+
+
+def is_blank(cell: Cell) -> bool:
+    # The first test spares almost every cell the slower second one.
+    return not (str(cell)[-1:].isalnum() or format_cell(cell))
 
 
 def fold_text(text: str) -> str:
@@ -36,6 +43,8 @@ def fold_text(text: str) -> str:
 
 def parse_text(cell: Cell) -> str:
     text = format_cell(cell)
+    if not text.startswith(("#", "=")):
+        return text
     if SPREADSHEET_ERROR.fullmatch(text):
         raise CellError("is a spreadsheet error")
     # Exports write ="004551" to make Excel keep leading zeros.

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from aislemark.imports.cells import Cell, CellError, format_cell
+from aislemark.imports.cells import Cell, CellError, is_blank
 from aislemark.imports.kinds import ImportField
 from aislemark.imports.schemas import ImportChoice, ImportOptions, ImportQuestion, QuestionType
 from aislemark.imports.table import quote_cell
@@ -46,7 +46,7 @@ def parse_column(
     }
     chosen_format = chosen_formats.get(value_type.format_question)
     row_counts = Counter(cells)
-    filled_cells = [cell for cell in row_counts if format_cell(cell)]
+    filled_cells = [cell for cell in row_counts if not is_blank(cell)]
     readings = {
         cell_format: read_cells(value_type, filled_cells, cell_format)
         for cell_format in (

@@ -31,6 +31,7 @@ NUMBER = re.compile(
     r"(?P<digits>[.,]?[0-9](?:[0-9.,' ]{0,40}[0-9])?(?:[Ee][+-]?[0-9]{1,2})?)"
     r"(?P<suffix>\D*)"
 )
+PLAIN_COORDINATE = re.compile(r"-?[0-9]{1,3}\.[0-9]{1,20}")
 SPACED_GROUPS = re.compile(r"[0-9]{1,3}([' ][0-9]{3})+([.,][0-9]+)?")
 MAXIMUM_NUMBER_LENGTH = 60
 SIGN_CHARACTERS = "+-()"
@@ -73,5 +74,7 @@ def parse_number(cell: Cell, decimal_separator: str, unit: re.Pattern[str]) -> D
 
 def parse_coordinate(cell: Cell) -> Decimal:
     """A coordinate has no thousands, so either character is its decimal separator."""
+    if isinstance(cell, str) and PLAIN_COORDINATE.fullmatch(cell):
+        return Decimal(cell)
     has_comma = isinstance(cell, str) and "," in cell
     return parse_number(cell, "," if has_comma else ".", DEGREE_UNIT)

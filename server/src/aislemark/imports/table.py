@@ -2,13 +2,14 @@
 
 import hashlib
 import re
+from collections import deque
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from itertools import chain, islice
+from itertools import chain, islice, takewhile
 from statistics import median_low
 
 from aislemark.imports import limits
-from aislemark.imports.cells import Cell, fold_text, format_cell
+from aislemark.imports.cells import Cell, fold_text, format_cell, is_blank
 from aislemark.imports.csv_input import MISQUOTED_ROW, NOT_A_TABLE, read_csv_rows
 from aislemark.imports.headers import normalize_header
 from aislemark.imports.schemas import FileColumn, SkippedRow
@@ -18,7 +19,7 @@ HEADER_SEARCH_ROW_COUNT = 100
 MINIMUM_COLUMN_COUNT = 2
 SAMPLE_VALUE_COUNT = 3
 MAXIMUM_QUOTED_LENGTH = 100
-BATCH_SIZE = 10_000
+MAXIMUM_FOOTER_ROW_COUNT = 20
 TOTALS_LABEL = re.compile(r"(grand |gran |sub ?)?(totals?|totales|suma?)( general)?(:.*| \(?\d.*)?")
 MISQUOTED_REASON = "The row has a misplaced quotation mark."
 EXTRA_CELLS_REASON = "The row has more cells than the header, so its values may have shifted."
@@ -127,10 +128,11 @@ def name_columns(header_row: Row) -> list[str]:
 
 
 def is_footer(row: Row) -> bool:
-    first_text, *other_texts = list_filled_cells(row)
-    if TOTALS_LABEL.fullmatch(fold_text(first_text)):
-        return not any(text[0].isalpha() for text in other_texts)
-    return not other_texts and " " in first_text
+    """A footer is one cell of prose, or a totals label with nothing but figures beside it."""
+    texts = list_filled_cells(row)
+    words = [fold_text(text) for text in texts if text[0].isalpha()]
+    is_totals_row = len(words) == 1 and TOTALS_LABEL.fullmatch(words[0]) is not None
+    return is_totals_row or (len(texts) == 1 and " " in texts[0])
 
 
 def iterate_data_rows(table: Table, skipped_rows: list[SkippedRow]) -> Iterator[tuple[int, Row]]:
@@ -150,7 +152,7 @@ def iterate_data_rows(table: Table, skipped_rows: list[SkippedRow]) -> Iterator[
                 skipped_rows.append(skip_whole_row(row_number, row, EXTRA_CELLS_REASON))
                 continue
             row = row + [""] * (width - len(row))
-        if str(row[0]).isalnum() or any(map(format_cell, row)):
+        if not all(map(is_blank, row)):
             yield row_number, row
 
 
@@ -163,19 +165,18 @@ def read_body(table: Table, headers: Iterable[str]) -> TableBody:
     """Reads the columns named in headers. Equal cells share one object, to save memory."""
     body = TableBody([], {header: [] for header in headers}, [])
     distinct_cells: dict[Cell, Cell] = {}
-    rows = iterate_data_rows(table, body.skipped_rows)
-    next_batch = list(islice(rows, BATCH_SIZE))
-    while batch := next_batch:
-        next_batch = list(islice(rows, BATCH_SIZE))
-        if len(next_batch) < BATCH_SIZE:
-            batch, next_batch = batch + next_batch, []
-            while batch and is_footer(batch[-1][1]):
-                body.skipped_rows.append(skip_whole_row(*batch.pop(), FOOTER_REASON))
-        body.row_numbers += [row_number for row_number, _row in batch]
-        for header, column in body.cells_by_header.items():
-            index = table.headers.index(header)
-            cells = [row[index] for _row_number, row in batch]
-            column += map(distinct_cells.setdefault, cells, cells)
+    columns = [(table.headers.index(name), cells) for name, cells in body.cells_by_header.items()]
+    last_rows: deque[Row] = deque(maxlen=MAXIMUM_FOOTER_ROW_COUNT)
+    for row_number, row in iterate_data_rows(table, body.skipped_rows):
+        body.row_numbers.append(row_number)
+        last_rows.append(row)
+        for index, cells in columns:
+            cell = row[index]
+            cells.append(distinct_cells.setdefault(cell, cell))
+    for row in takewhile(is_footer, reversed(last_rows)):
+        body.skipped_rows.append(skip_whole_row(body.row_numbers.pop(), row, FOOTER_REASON))
+        for _index, cells in columns:
+            cells.pop()
     if not body.row_numbers and not body.skipped_rows:
         raise limits.create_unreadable_error("The file has no rows below its header.")
     return body

@@ -41,7 +41,7 @@ class ValueType:
 
     def validate(self, value: Any) -> Any:
         try:
-            return self.limits.validate_python(value)
+            return self.limits.validator.validate_python(value)
         except ValidationError as error:
             details = error.errors()[0]
             message = LIMIT_MESSAGES.get(details["type"], "is not valid")
