@@ -1,6 +1,10 @@
+import asyncio
+
 import httpx
 import pytest
+from typer.testing import CliRunner
 
+from aislemark.cli import app as cli
 from aislemark.main import create_app
 from aislemark.settings import Settings
 from tests.support.databases import create_temporary_database
@@ -76,3 +80,21 @@ async def product_id(tenant):
 async def visit_id(tenant, store_id, rep):
     """A visit that is planned for rep today."""
     return await tenant.create_visit(store_id, rep.user_id)
+
+
+@pytest.fixture
+def environment(settings):
+    return {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "SMTP_URL": settings.smtp_url,
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+    }
+
+
+@pytest.fixture
+def run_command(environment):
+    # The commands start their own event loop.
+    return lambda *arguments, **overrides: asyncio.to_thread(
+        CliRunner().invoke, cli, arguments, env=environment | overrides
+    )

@@ -10,30 +10,10 @@ from uuid import UUID, uuid4
 import httpx
 import pytest
 from alembic.script import ScriptDirectory
-from typer.testing import CliRunner
 
-from aislemark.cli import app as cli
 from aislemark.commands import SCHEMA_REVISION
 from tests.support.databases import SERVER_DIRECTORY, get_database_url
 from tests.support.polling import POLL_TIMEOUT_SECONDS
-
-
-@pytest.fixture
-def environment(settings):
-    return {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "SMTP_URL": settings.smtp_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
-
-
-@pytest.fixture
-def run_command(environment):
-    # The commands start their own event loop.
-    return lambda *arguments, **overrides: asyncio.to_thread(
-        CliRunner().invoke, cli, arguments, env=environment | overrides
-    )
 
 
 @pytest.fixture

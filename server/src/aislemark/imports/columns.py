@@ -10,7 +10,7 @@ from aislemark.imports.cells import Cell, CellError, is_blank
 from aislemark.imports.kinds import ImportField
 from aislemark.imports.schemas import ImportChoice, ImportOptions, ImportQuestion, QuestionType
 from aislemark.imports.table import quote_cell
-from aislemark.imports.value_types import FORMATS, ValueType
+from aislemark.imports.value_types import ValueType
 
 FORMAT_PROMPTS = {
     QuestionType.DATE_FORMAT: 'Which date is "{example}" in the column "{header}"?',
@@ -47,12 +47,8 @@ def parse_column(
     chosen_format = chosen_formats.get(value_type.format_question)
     row_counts = Counter(cells)
     filled_cells = [cell for cell in row_counts if not is_blank(cell)]
-    readings = {
-        cell_format: read_cells(value_type, filled_cells, cell_format)
-        for cell_format in (
-            [chosen_format] if chosen_format else FORMATS[value_type.format_question]
-        )
-    }
+    formats = [chosen_format] if chosen_format else value_type.list_formats(filled_cells)
+    readings = {name: read_cells(value_type, filled_cells, name) for name in formats}
     readings = discard_contradicted_readings(readings, row_counts)
     if len(readings) > 1 and (example := find_open_cell(readings, filled_cells)) is not None:
         return create_format_question(field, header, example, readings)

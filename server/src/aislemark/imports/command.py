@@ -21,8 +21,10 @@ from aislemark.imports.importer import (
     preview_import,
     run_import,
 )
+from aislemark.imports.kinds import STOCK, UNITS_SOLD
 from aislemark.imports.limits import MAXIMUM_FILE_SIZE
 from aislemark.imports.models import ImportKind, ImportStatus
+from aislemark.imports.numbers import SEPARATOR_LOCALES
 from aislemark.imports.runs import create_run
 from aislemark.imports.schemas import DateFormat, ImportOptions, ImportQuestion, QuestionType
 from aislemark.organizations.models import Organization
@@ -65,6 +67,8 @@ def describe_question(question: ImportQuestion) -> str:
     answer = f"--column {question.field}=HEADER"
     if question.type is QuestionType.PERIOD_END:
         answer = f"--period-end YYYY-MM-DD, or {answer}"
+    if (question.type, question.field) == (QuestionType.MISSING_COLUMN, UNITS_SOLD.name):
+        answer = f"{answer} or --column {STOCK.name}=HEADER"
     headers = ", ".join(f'"{choice.value}"' for choice in question.choices)
     return f"{question.message} Pass {answer}" + (f" with one of {headers}." if headers else ".")
 
@@ -83,7 +87,7 @@ async def execute_import(
         )
     report = await (run_import(engine, request, run) if run else preview_import(engine, request))
     output = report.get_outcome().counts.model_dump(by_alias=True, exclude_none=True)
-    output["skippedRows"] = report.parsed.skipped_rows
+    output["skippedRows"] = report.list_skipped_rows()
     if is_dry_run:
         output["parsedRows"] = report.list_parsed_rows()
     return output
@@ -106,6 +110,8 @@ def import_file(
     dry_run: Annotated[bool, typer.Option("--dry-run", help="Report without importing.")] = False,
 ) -> None:
     """Import a file, and print the counts and the skipped rows as JSON."""
+    if decimal_separator not in (None, *SEPARATOR_LOCALES):
+        exit_with_error(f'--decimal-separator must be "." or ",", not "{decimal_separator}".')
     try:
         options = ImportOptions(
             columns=parse_columns(column or []),

@@ -14,7 +14,7 @@ from aislemark.imports.limits import create_unreadable_error
 DELIMITERS = (",", ";", "\t", "|")
 SAMPLE_LENGTH = 32_000
 SAMPLE_LINE_COUNT = 50
-CONTROL_CHARACTER = re.compile("[\x01-\x08\x0e-\x1f]")
+CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f]")
 MAXIMUM_CONTROL_CHARACTER_SHARE = 0.03
 OTHER_FORMAT_PREFIX = re.compile(r'\s*(%PDF|<[?!a-zA-Z]|\{\s*"|\[\s*[{\[]|\{\\rtf)')
 NOT_A_TABLE = "The file is not a table. Choose a CSV file or an Excel workbook (.xlsx)."
@@ -26,7 +26,7 @@ MISQUOTED_ROW: list[Cell] = ['"']
 def read_csv_rows(data: bytes) -> Iterator[list[Cell]]:
     """Returns every row, including empty ones, so that indexes match a spreadsheet's."""
     text = UnicodeDammit(data, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""
-    sample = text[:SAMPLE_LENGTH].replace("\x00", "")
+    sample = text[:SAMPLE_LENGTH]
     control_count = len(CONTROL_CHARACTER.findall(sample))
     is_binary = control_count > len(sample) * MAXIMUM_CONTROL_CHARACTER_SHARE
     if is_binary or OTHER_FORMAT_PREFIX.match(sample):
@@ -37,8 +37,9 @@ def read_csv_rows(data: bytes) -> Iterator[list[Cell]]:
 
 
 def detect_delimiter(sample: str) -> str:
-    lines = [line for line in sample.splitlines() if line.strip()][:SAMPLE_LINE_COUNT]
-    dialect = Detector().detect("\n".join(lines), delimiters=DELIMITERS)
+    # clevercsv rejects NUL characters.
+    lines = [line for line in sample.replace("\x00", "").splitlines() if line.strip()]
+    dialect = Detector().detect("\n".join(lines[:SAMPLE_LINE_COUNT]), delimiters=DELIMITERS)
     return (dialect and dialect.delimiter) or ","
 
 

@@ -30,6 +30,8 @@ IGNORED_WORDS = {"de", "del", "of", "st", "nd", "rd", "th"} | {
     if fold_text(name).rstrip(".") not in MONTH_NUMBERS
 }
 TIME_OF_DAY = re.compile(r"[t ]\d{1,2}:\d\d[\d:.]*( ?[ap]\.? ?m\.?)?( ?(z|utc|[+-][\d:]{2,5}))?$")
+# "2026.1" may be October without its zero, and "Mar 15" may be a day without its year.
+INCOMPLETE_DATE = re.compile(r"\d+\.\d|[^\W\d]+\.? \d\d?")
 TOKEN = re.compile(r"[0-9]+|[^\W\d]+")
 
 # A date's shape has one character per part: M for a month name, otherwise the digit count,
@@ -57,6 +59,12 @@ ORDERED_PATTERNS = {
 SERIAL_NUMBER_SHAPE = "5"
 
 
+def list_date_formats(cells: list[Cell]) -> list[str]:
+    """In English and Spanish, only a date with hyphens can start with a two-digit year."""
+    has_hyphens = any("-" in str(cell) for cell in cells)
+    return [name for name in DateFormat if has_hyphens or name is not DateFormat.YEAR_FIRST]
+
+
 def check_year(date: dt.date) -> dt.date:
     maximum_year = dt.datetime.now(dt.UTC).year + MAXIMUM_YEARS_AHEAD
     if not MINIMUM_YEAR <= date.year <= maximum_year:
@@ -66,6 +74,8 @@ def check_year(date: dt.date) -> dt.date:
 
 def split_date(text: str) -> tuple[str, str]:
     """Returns the shape of text, and its parts as numbers separated by spaces."""
+    if INCOMPLETE_DATE.fullmatch(text):
+        raise CellError(NOT_A_DATE)
     shape, parts = "", []
     for token in TOKEN.findall(TIME_OF_DAY.sub("", fold_text(text))):
         if token in MONTH_NUMBERS:

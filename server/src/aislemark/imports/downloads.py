@@ -6,16 +6,13 @@ from collections.abc import Iterable
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.imports.kinds import KINDS
 from aislemark.imports.models import ImportKind
-from aislemark.imports.schemas import SkippedRow
+from aislemark.imports.table import RowProblem
 
 SKIPPED_ROW_HEADERS = ("Row", "Column", "Value", "Reason")
 
 
-def compress_skipped_rows(skipped_rows: Iterable[SkippedRow]) -> bytes:
-    rows = (
-        map(escape_cell, (row.row_number, row.column, row.value, row.reason))
-        for row in skipped_rows
-    )
+def compress_skipped_rows(problems: Iterable[RowProblem]) -> bytes:
+    rows = (map(escape_cell, problem) for problem in problems)
     text = BYTE_ORDER_MARK + format_csv_rows([SKIPPED_ROW_HEADERS]) + format_csv_rows(rows)
     return gzip.compress(text.encode(), compresslevel=1)
 

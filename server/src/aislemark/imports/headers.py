@@ -11,15 +11,18 @@ from aislemark.imports.cells import fold_text
 
 HeaderTiers = tuple[frozenset[str], ...]
 
-UNIT_SUFFIX = re.compile(r"[(\[ _](usd|eur|gbp|mxn|ars|cop|clp|pen|m|pcs|uds|deg)[)\]]?$")
-CONNECTING_WORDS = {"de", "del", "la", "el", "en", "of", "the"}
+CURRENCY = re.compile(r"([$€£]|(?<![a-z])(usd|eur|gbp|mxn|ars|cop|clp|pen)(?![a-z]))+")
+CONNECTING_WORDS = {"de", "del", "la", "el", "en", "in", "of", "the"}
 WORD = re.compile(r"[^\W_]+")
 
 
 def normalize_header(header: str) -> str:
-    """Removes case, accents, spacing, punctuation, connecting words and a trailing unit."""
-    words = WORD.findall(UNIT_SUFFIX.sub("", fold_text(header).strip()))
-    return "".join(word for word in words if word not in CONNECTING_WORDS)
+    """Removes case, accents, spacing, punctuation and connecting words.
+
+    A currency or a percent sign becomes a word, because "Stock ($)" is not a count.
+    """
+    text = CURRENCY.sub(" money ", fold_text(header)).replace("%", " pct ")
+    return "".join(word for word in WORD.findall(text) if word not in CONNECTING_WORDS)
 
 
 def list_headers(headers: str) -> frozenset[str]:
@@ -29,6 +32,11 @@ def list_headers(headers: str) -> frozenset[str]:
         for header in headers.split(",")
         for spelling in (header, header.replace(" ", ""))
     )
+
+
+def allow_units(headers: frozenset[str], units: str) -> frozenset[str]:
+    """Returns headers, also followed by one of the comma-separated units."""
+    return headers | {header + unit for header in headers for unit in list_headers(units)}
 
 
 def combine_headers(subjects: str, attributes: str) -> frozenset[str]:
@@ -76,7 +84,7 @@ CONTACT_PHONE = (
 )
 LATITUDE = (list_headers("lat, latitude, latitud, store latitude"),)
 LONGITUDE = (list_headers("lng, lon, long, longitude, longitud, store longitude"),)
-GEOFENCE = (list_headers("geofence m, geofence radius, radius, radio, geocerca"),)
+GEOFENCE = (allow_units(list_headers("geofence, geofence radius, radius, radio, geocerca"), "m"),)
 
 OWN_SKU = (SKU, CODE | PRODUCT_CODE, ID | BARCODE, PRODUCT)
 PRODUCT_NAME = (
@@ -92,21 +100,18 @@ CATEGORY = (
     list_headers("rubro, familia"),
 )
 OWN_BRAND = (list_headers("is own brand, own brand, own, marca propia, es marca propia, propio"),)
-PRICE = (
-    list_headers(
-        "suggested price, suggested retail price, recommended price, msrp, rrp, srp, "
-        "precio sugerido, precio de venta sugerido, precio recomendado, pvp sugerido"
-    ),
-    list_headers(
-        "price, unit price, retail price, shelf price, selling price, list price, product price, "
-        "item price, precio, precio de venta, precio unitario, precio de lista, "
-        "precio al publico, precio publico, precio de producto, pvp"
-    ),
+SUGGESTED_PRICE = list_headers(
+    "suggested price, suggested retail price, recommended price, msrp, rrp, srp, "
+    "precio sugerido, precio de venta sugerido, precio recomendado, pvp sugerido"
 )
+SHELF_PRICE = list_headers(
+    "price, unit price, retail price, shelf price, selling price, list price, product price, "
+    "item price, precio, precio de venta, precio unitario, precio de lista, "
+    "precio al publico, precio publico, precio de producto, pvp"
+)
+PRICE = (allow_units(SUGGESTED_PRICE, "$"), allow_units(SHELF_PRICE, "$"))
 TOLERANCE = (
-    list_headers(
-        "price tolerance pct, price tolerance, tolerance, tolerancia, tolerancia de precio"
-    ),
+    allow_units(list_headers("price tolerance, tolerance, tolerancia, tolerancia de precio"), "%"),
 )
 MINIMUM_STOCK = (
     combine_headers("min, minimum, minimo, minima", "stock, inventory, inventario, existencia")
@@ -134,14 +139,12 @@ UNITS_SOLD = (
     | combine_headers("unidades, uds, piezas, cantidad", "vendidas, vendida, venta, ventas")
     | list_headers("sold, vendido, vendidos, vendidas"),
 )
-STOCK = (
-    list_headers(
-        "stock on hand, on hand, units on hand, quantity on hand, qty on hand, on hand qty, "
-        "on hand units, soh, stock, inventory, current stock, closing stock, stock level, "
-        "stock units, units in stock, inventory level, inventory units, existencia, existencias, "
-        "inventario, stock actual, stock disponible, inventario final, unidades en stock"
-    ),
+STOCK_NAMES = list_headers(
+    "stock on hand, on hand, units on hand, quantity on hand, qty on hand, soh, stock, inventory, "
+    "current stock, closing stock, stock level, units in stock, inventory level, existencia, "
+    "existencias, inventario, stock actual, stock disponible, inventario final, unidades en stock"
 )
+STOCK = (allow_units(STOCK_NAMES, "units, qty, quantity, pcs, unidades, uds, piezas"),)
 # These can be units sold or stock, so they are units sold only beside a stock column.
 QUANTITY = list_headers("units, quantity, qty, unidades, cantidad, piezas")
 # These can be units or money, so the importer asks.

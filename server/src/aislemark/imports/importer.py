@@ -13,14 +13,20 @@ from aislemark.imports.kinds import KINDS
 from aislemark.imports.mapping import ColumnMapping, list_known_headers
 from aislemark.imports.models import ImportKind
 from aislemark.imports.parsing import ParsedFile, parse_table
-from aislemark.imports.references import References, fetch_references
+from aislemark.imports.references import References, check_references_remain, fetch_references
 from aislemark.imports.runs import (
     RunContext,
     complete_run,
     fetch_remembered_headers,
     supervise_run,
 )
-from aislemark.imports.schemas import ImportOptions, ImportQuestion, ImportResult, ParsedRow
+from aislemark.imports.schemas import (
+    ImportOptions,
+    ImportQuestion,
+    ImportResult,
+    ParsedRow,
+    SkippedRow,
+)
 from aislemark.imports.table import Table, open_table
 from aislemark.imports.writers import WRITERS, WriteOutcome, WriteRequest
 from aislemark.scope import open_scope
@@ -65,9 +71,12 @@ class ImportReport:
     def build_result(self) -> ImportResult:
         return ImportResult(
             **dict(self.get_outcome().counts),
-            skipped_count=len(self.parsed.skipped_rows),
-            skipped_rows=self.parsed.skipped_rows[:LISTED_SKIPPED_ROW_COUNT],
+            skipped_count=len(self.parsed.problems),
+            skipped_rows=self.list_skipped_rows(LISTED_SKIPPED_ROW_COUNT),
         )
+
+    def list_skipped_rows(self, limit: int | None = None) -> list[SkippedRow]:
+        return [SkippedRow.model_validate(problem) for problem in self.parsed.problems[:limit]]
 
     def list_parsed_rows(self, limit: int | None = None) -> list[ParsedRow]:
         kind = self.mapping.kind
@@ -109,7 +118,7 @@ async def run_import(engine: AsyncEngine, request: ImportRequest, run: RunContex
         parsed = report.parsed
         if parsed.questions:
             raise OpenQuestionsError(parsed.questions)
-        skipped_rows_csv = await asyncio.to_thread(compress_skipped_rows, parsed.skipped_rows)
+        skipped_rows_csv = await asyncio.to_thread(compress_skipped_rows, parsed.problems)
         run.progress_pct = PARSED_PROGRESS_PCT
         async with open_scope(engine, request.org_id) as scope:
             # An organization's imports write one at a time, so each sees the other's missions.
@@ -117,6 +126,10 @@ async def run_import(engine: AsyncEngine, request: ImportRequest, run: RunContex
             await scope.connection.execute(select(func.pg_advisory_xact_lock(lock_key)))
             write_request = WriteRequest(scope, parsed.rows, report.references, run)
             report.outcome = await WRITERS[request.kind](write_request)
+            # The writer holds the change lock, so nothing can be removed after this check.
+            await check_references_remain(
+                scope, report.mapping.kind, report.references, parsed.rows
+            )
             await complete_run(
                 scope,
                 run,

@@ -123,10 +123,10 @@ class ColumnMapping:
                     self._match(field, field.header_tiers[tier_index], is_certain=True)
 
     def _match_vague_sales_headers(self) -> None:
-        self._match(kinds.UNITS_SOLD, QUANTITY, is_certain=kinds.STOCK in self.headers)
-        self._match(kinds.UNITS_SOLD, SALES, is_certain=False)
-        if kinds.UNITS_SOLD not in self.headers:
-            self._match(kinds.STOCK, QUANTITY, is_certain=False)
+        """Without a stock column, the question for a missing one covers both figures."""
+        if kinds.STOCK in self.headers:
+            self._match(kinds.UNITS_SOLD, QUANTITY, is_certain=True)
+            self._match(kinds.UNITS_SOLD, SALES, is_certain=False)
 
     def _match(self, field: ImportField, names: frozenset[str], *, is_certain: bool) -> None:
         if field in self.decisions or field in self.candidates:

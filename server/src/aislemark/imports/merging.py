@@ -9,11 +9,9 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, bindparam
 
-from aislemark.bulk_copy import copy_owned_rows
+from aislemark.bulk_writes import copy_owned_rows, execute_in_batches
 from aislemark.database import JsonObject, SyncedEntity
 from aislemark.scope import OrganizationScope
-
-UPDATE_BATCH_SIZE = 2_000
 
 KeyFunction = Callable[[Mapping[Any, Any]], Hashable]
 
@@ -36,19 +34,22 @@ class MergePlan:
 async def plan_merge(
     scope: OrganizationScope,
     model: type[SyncedEntity],
-    records: Iterable[JsonObject],
+    record_source: Iterable[JsonObject],
     get_key: KeyFunction,
     kept_columns: Sequence[str] = (),
-    condition: ColumnElement[bool] | None = None,
+    conditions: Sequence[ColumnElement[bool]] = (),
 ) -> MergePlan:
-    """Compares records with the stored rows that match condition. It writes nothing.
+    """Compares record_source with the stored rows that match conditions. It writes nothing.
 
     A None in a record, and any value in kept_columns, leaves a stored value as it is.
     """
+    records = await asyncio.to_thread(list, record_source)
+    if not records:
+        return MergePlan(model)
+    columns = [getattr(model, name) for name in ("id", "deleted_at", *records[0])]
     # Where several stored rows share a key, the last wins: the live or most recently deleted one.
-    statement = scope.select(model).order_by(model.deleted_at.asc().nulls_last())
     result = await scope.connection.execute(
-        statement if condition is None else statement.where(condition)
+        scope.select(model, *columns).where(*conditions).order_by(model.deleted_at.nulls_last())
     )
 
     def compare_records() -> MergePlan:
@@ -82,6 +83,4 @@ async def apply_merge(scope: OrganizationScope, plan: MergePlan) -> None:
         await copy_owned_rows(scope, model, ["updated_at", *column_names], rows)
     statement = await scope.build_synced_update(model)
     statement = statement.where(model.id == bindparam("record_id")).values(deleted_at=None)
-    for start in range(0, len(plan.changed_records), UPDATE_BATCH_SIZE):
-        batch = plan.changed_records[start : start + UPDATE_BATCH_SIZE]
-        await scope.connection.execute(statement, batch)
+    await execute_in_batches(scope, statement, plan.changed_records)

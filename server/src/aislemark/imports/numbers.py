@@ -17,7 +17,7 @@ ROUNDING_CONTEXT = decimal.Context(prec=WORKBOOK_PRECISION)
 CURRENCY_SYMBOLS = "$€£¥₡₲₹₩₱₺₽₪₫₴"
 CURRENCY_CODES = "|".join(sorted(list_currencies()))
 CURRENCY_UNIT = re.compile(
-    rf"({CURRENCY_CODES}|[a-z]{{1,2}})? ?[{CURRENCY_SYMBOLS}]|{CURRENCY_CODES}"
+    rf"({CURRENCY_CODES}|[a-z]{{1,2}})? ?[{CURRENCY_SYMBOLS}]([a-z]{{2}})?|{CURRENCY_CODES}"
     r"|(kr|bs|gs|s/|q|r|zł|fr)\.?|euros?|pesos?",
     re.IGNORECASE,
 )

@@ -5,14 +5,16 @@ from dataclasses import field as dataclass_field
 from operator import attrgetter
 from typing import Any
 
+from aislemark.errors import InvalidInputError
 from aislemark.imports import kinds
-from aislemark.imports.cells import format_cell
+from aislemark.imports.cells import CellError, format_cell
 from aislemark.imports.columns import Reading, parse_column
+from aislemark.imports.dates import check_year
 from aislemark.imports.kinds import ImportField
 from aislemark.imports.mapping import ColumnMapping
 from aislemark.imports.references import UNKNOWN_REFERENCE_MESSAGES, References
-from aislemark.imports.schemas import ImportOptions, ImportQuestion, QuestionType, SkippedRow
-from aislemark.imports.table import Table, TableBody, quote_cell, read_body
+from aislemark.imports.schemas import ImportOptions, ImportQuestion, QuestionType
+from aislemark.imports.table import RowProblem, Table, TableBody, quote_cell, read_body
 
 # One value for each of KindDefinition.fields. None means that the file gives no value.
 RowValues = tuple[Any, ...]
@@ -22,12 +24,13 @@ RowValues = tuple[Any, ...]
 class ParsedFile:
     questions: list[ImportQuestion]
     rows: list[RowValues] = dataclass_field(default_factory=list)
-    skipped_rows: list[SkippedRow] = dataclass_field(default_factory=list)
+    problems: list[RowProblem] = dataclass_field(default_factory=list)
 
 
 def parse_table(
     table: Table, mapping: ColumnMapping, options: ImportOptions, references: References
 ) -> ParsedFile:
+    check_period_end(options)
     body = read_body(table, mapping.headers.values())
     questions = mapping.list_questions()
     if is_update_without_names(body, mapping, references):
@@ -52,8 +55,16 @@ def parse_table(
         parser.add_column(field, readings.get(field), default)
     parser.check_rows()
     rows = parser.collect_distinct_rows()
-    skipped_rows = [*body.skipped_rows, *parser.skipped_rows.values()]
-    return ParsedFile([], rows, sorted(skipped_rows, key=attrgetter("row_number")))
+    problems = [*body.problems, *parser.problems.values()]
+    return ParsedFile([], rows, sorted(problems, key=attrgetter("row_number")))
+
+
+def check_period_end(options: ImportOptions) -> None:
+    try:
+        if options.period_end:
+            check_year(options.period_end)
+    except CellError as error:
+        raise InvalidInputError("invalid_period_end", f"The period end {error}.") from None
 
 
 def is_update_without_names(
@@ -78,12 +89,12 @@ class RowParser:
         self.headers = mapping.headers
         self.references = references
         self.values: dict[ImportField, list[Any]] = {}
-        self.skipped_rows: dict[int, SkippedRow] = {}
+        self.problems: dict[int, RowProblem] = {}
 
     def skip_row(self, index: int, field: ImportField, reason: str) -> None:
-        if index not in self.skipped_rows:
+        if index not in self.problems:
             header = self.headers.get(field)
-            self.skipped_rows[index] = SkippedRow(
+            self.problems[index] = RowProblem(
                 row_number=self.body.row_numbers[index],
                 column=header,
                 value=quote_cell(self.body.cells_by_header[header][index]) if header else None,
@@ -101,10 +112,13 @@ class RowParser:
         elif field is self.kind.key_fields[0] and header in reading.values:
             reading.errors[header] = "repeats the header"
         values = self.values[field] = [reading.values.get(cell, default) for cell in cells]
-        if reading.errors:
+        if reasons := {
+            cell: f'{field.label} "{quote_cell(cell)}" {error}.'
+            for cell, error in reading.errors.items()
+        }:
             for index, cell in enumerate(cells):
-                if error := reading.errors.get(cell):
-                    self.skip_row(index, field, f'{field.label} "{quote_cell(cell)}" {error}.')
+                if cell in reasons:
+                    self.skip_row(index, field, reasons[cell])
         if self.kind.is_required(field):
             for index in [index for index, value in enumerate(values) if value is None]:
                 self.skip_row(index, field, f"{field.label} is missing.")
@@ -146,7 +160,7 @@ class RowParser:
         has_own_codes = self.kind.name_field is not None
         first_indexes: dict[object, int] = {}
         for index, row in enumerate(rows):
-            if index in self.skipped_rows:
+            if index in self.problems:
                 continue
             key = row[0].lower() if has_own_codes else row[:key_length]
             first_index = first_indexes.setdefault(key, index)

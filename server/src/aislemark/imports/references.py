@@ -1,9 +1,12 @@
 """The stored records that a file's codes, names and email addresses refer to."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from aislemark.catalog.models import Product, Store, StoreGroup
+from aislemark.errors import ConflictError
 from aislemark.imports import kinds
 from aislemark.imports.kinds import ImportField, KindDefinition
 from aislemark.scope import OrganizationScope
@@ -48,3 +51,24 @@ async def fetch_references(scope: OrganizationScope, kind: KindDefinition) -> Re
         for field in kind.key_fields
         if field in statements
     }
+
+
+async def check_references_remain(
+    scope: OrganizationScope,
+    kind: KindDefinition,
+    references: References,
+    rows: Sequence[Sequence[Any]],
+) -> None:
+    """Refuses rows that refer to a record that was removed since references were fetched."""
+    if references.keys().isdisjoint(UNKNOWN_REFERENCE_MESSAGES):
+        return
+    for field, current in (await fetch_references(scope, kind)).items():
+        current_ids = {record.id for record in current.values()}
+        removed_keys = {r.key for r in references[field].values() if r.id not in current_ids}
+        index = kind.fields.index(field)
+        if removed_keys and (key := next((r[index] for r in rows if r[index] in removed_keys), "")):
+            raise ConflictError(
+                "reference_removed",
+                f'{field.label} "{key}" was removed during the import, so nothing was imported. '
+                "Try again.",
+            )

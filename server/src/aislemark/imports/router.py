@@ -50,7 +50,7 @@ async def save_preview(
 ) -> ImportPreview:
     """Keeps the preview's skipped rows for download, and returns the reply."""
     parsed, mapping = report.parsed, report.mapping
-    skipped_rows_csv = await asyncio.to_thread(compress_skipped_rows, parsed.skipped_rows)
+    skipped_rows_csv = await asyncio.to_thread(compress_skipped_rows, parsed.problems)
     async with open_scope(engine, org_id) as scope:
         await scope.connection.execute(
             scope.update(ImportRun)
@@ -217,5 +217,5 @@ async def import_missions(
         **dict(outcome.counts),
         import_id=run.id,
         missions=missions,
-        skipped_rows=report.parsed.skipped_rows,
+        skipped_rows=await asyncio.to_thread(report.list_skipped_rows),
     )

@@ -7,12 +7,13 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import chain, islice, takewhile
 from statistics import median_low
+from typing import NamedTuple
 
 from aislemark.imports import limits
 from aislemark.imports.cells import Cell, fold_text, format_cell, is_blank
 from aislemark.imports.csv_input import MISQUOTED_ROW, NOT_A_TABLE, read_csv_rows
 from aislemark.imports.headers import normalize_header
-from aislemark.imports.schemas import FileColumn, SkippedRow
+from aislemark.imports.schemas import FileColumn
 from aislemark.imports.workbook import is_workbook, read_sheets
 
 HEADER_SEARCH_ROW_COUNT = 100
@@ -20,12 +21,21 @@ MINIMUM_COLUMN_COUNT = 2
 SAMPLE_VALUE_COUNT = 3
 MAXIMUM_QUOTED_LENGTH = 100
 MAXIMUM_FOOTER_ROW_COUNT = 20
-TOTALS_LABEL = re.compile(r"(grand |gran |sub ?)?(totals?|totales|suma?)( general)?(:.*| \(?\d.*)?")
+TOTALS_LABEL = re.compile(r"(grand |gran |sub ?)?(totals?|totales|suma?)( general)?(:.*| \(.*\))?")
 MISQUOTED_REASON = "The row has a misplaced quotation mark."
 EXTRA_CELLS_REASON = "The row has more cells than the header, so its values may have shifted."
 FOOTER_REASON = "The row is a total or a note below the table."
 
 Row = list[Cell]
+
+
+class RowProblem(NamedTuple):
+    """Why a row is skipped. It is a plain tuple, because a file can have millions of them."""
+
+    row_number: int
+    column: str | None
+    value: str | None
+    reason: str
 
 
 @dataclass
@@ -55,7 +65,7 @@ class TableBody:
     row_numbers: list[int]
     # Each list is parallel to row_numbers.
     cells_by_header: dict[str, list[Cell]]
-    skipped_rows: list[SkippedRow]
+    problems: list[RowProblem]
 
 
 def quote_cell(cell: Cell) -> str:
@@ -135,7 +145,7 @@ def is_footer(row: Row) -> bool:
     return is_totals_row or (len(texts) == 1 and " " in texts[0])
 
 
-def iterate_data_rows(table: Table, skipped_rows: list[SkippedRow]) -> Iterator[tuple[int, Row]]:
+def iterate_data_rows(table: Table, problems: list[RowProblem]) -> Iterator[tuple[int, Row]]:
     """Yields numbered non-empty rows of the header's width, and reports malformed ones."""
     width = len(table.headers)
     last_row_number = table.header_row_number + limits.MAXIMUM_ROW_COUNT
@@ -146,19 +156,19 @@ def iterate_data_rows(table: Table, skipped_rows: list[SkippedRow]) -> Iterator[
             limits.check_limit(row_number, last_row_number, description)
         if len(row) != width:
             if row is MISQUOTED_ROW:
-                skipped_rows.append(skip_whole_row(row_number, [], MISQUOTED_REASON))
+                problems.append(skip_whole_row(row_number, [], MISQUOTED_REASON))
                 continue
             if list_filled_cells(row[width:]):
-                skipped_rows.append(skip_whole_row(row_number, row, EXTRA_CELLS_REASON))
+                problems.append(skip_whole_row(row_number, row, EXTRA_CELLS_REASON))
                 continue
             row = row + [""] * (width - len(row))
         if not all(map(is_blank, row)):
             yield row_number, row
 
 
-def skip_whole_row(row_number: int, row: Row, reason: str) -> SkippedRow:
+def skip_whole_row(row_number: int, row: Row, reason: str) -> RowProblem:
     value = quote_cell(", ".join(list_filled_cells(row))) or None
-    return SkippedRow(row_number=row_number, column=None, value=value, reason=reason)
+    return RowProblem(row_number=row_number, column=None, value=value, reason=reason)
 
 
 def read_body(table: Table, headers: Iterable[str]) -> TableBody:
@@ -167,16 +177,16 @@ def read_body(table: Table, headers: Iterable[str]) -> TableBody:
     distinct_cells: dict[Cell, Cell] = {}
     columns = [(table.headers.index(name), cells) for name, cells in body.cells_by_header.items()]
     last_rows: deque[Row] = deque(maxlen=MAXIMUM_FOOTER_ROW_COUNT)
-    for row_number, row in iterate_data_rows(table, body.skipped_rows):
+    for row_number, row in iterate_data_rows(table, body.problems):
         body.row_numbers.append(row_number)
         last_rows.append(row)
         for index, cells in columns:
             cell = row[index]
             cells.append(distinct_cells.setdefault(cell, cell))
     for row in takewhile(is_footer, reversed(last_rows)):
-        body.skipped_rows.append(skip_whole_row(body.row_numbers.pop(), row, FOOTER_REASON))
+        body.problems.append(skip_whole_row(body.row_numbers.pop(), row, FOOTER_REASON))
         for _index, cells in columns:
             cells.pop()
-    if not body.row_numbers and not body.skipped_rows:
+    if not body.row_numbers and not body.problems:
         raise limits.create_unreadable_error("The file has no rows below its header.")
     return body

@@ -9,22 +9,17 @@ from typing import Any
 from pydantic import TypeAdapter, ValidationError
 
 from aislemark.imports.cells import Cell, CellError
-from aislemark.imports.dates import parse_date
+from aislemark.imports.dates import list_date_formats, parse_date
 from aislemark.imports.numbers import SEPARATOR_LOCALES, parse_number
-from aislemark.imports.schemas import DateFormat, QuestionType
+from aislemark.imports.schemas import QuestionType
 
-NO_FORMAT = ""
-FORMATS: dict[QuestionType | None, tuple[str, ...]] = {
-    None: (NO_FORMAT,),
-    QuestionType.DECIMAL_SEPARATOR: tuple(SEPARATOR_LOCALES),
-    QuestionType.DATE_FORMAT: tuple(DateFormat),
-}
 LIMIT_MESSAGES = {
     "string_too_long": "is longer than {max_length} characters",
     "too_long": "is longer than {max_length} characters",
     "greater_than": "must be above {gt}",
     "greater_than_equal": "must be at least {ge:,.0f}",
     "less_than_equal": "must be at most {le:,.0f}",
+    "int_parsing_size": "is too large",
     "int_from_float": "must be a whole number",
     "decimal_max_places": "has more than {decimal_places} decimals",
     "decimal_max_digits": "has too many digits",
@@ -34,10 +29,11 @@ LIMIT_MESSAGES = {
 
 @dataclass(frozen=True)
 class ValueType:
-    # Reads a non-blank cell in one of FORMATS[format_question], or raises CellError.
+    # Reads a non-blank cell in one of the column's possible formats, or raises CellError.
     read: Callable[[Cell, str], Any]
     limits: TypeAdapter[Any]
     format_question: QuestionType | None = None
+    list_formats: Callable[[list[Cell]], list[str]] = lambda _cells: [""]
 
     def validate(self, value: Any) -> Any:
         try:
@@ -54,9 +50,14 @@ def define_plain_type(parse: Callable[[Cell], Any], annotation: Any) -> ValueTyp
 
 def define_number_type(unit: re.Pattern[str], annotation: Any) -> ValueType:
     read = partial(parse_number, unit=unit)
-    return ValueType(read, TypeAdapter(annotation), QuestionType.DECIMAL_SEPARATOR)
+    return ValueType(
+        read,
+        TypeAdapter(annotation),
+        QuestionType.DECIMAL_SEPARATOR,
+        lambda _cells: list(SEPARATOR_LOCALES),
+    )
 
 
 def define_date_type(*, accepts_month: bool) -> ValueType:
     read = partial(parse_date, accepts_month=accepts_month)
-    return ValueType(read, TypeAdapter(Any), QuestionType.DATE_FORMAT)
+    return ValueType(read, TypeAdapter(Any), QuestionType.DATE_FORMAT, list_date_formats)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from operator import itemgetter
 from uuid import UUID, uuid4
 
-from aislemark.bulk_copy import copy_owned_rows
+from aislemark.bulk_writes import copy_owned_rows
 from aislemark.catalog.models import AssortmentItem, Product, Store, StoreGroup
 from aislemark.database import JsonObject
 from aislemark.imports import kinds
@@ -146,7 +146,7 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
         records,
         itemgetter("rep_id", "store_id", "date"),
         kept_columns=["status"],
-        condition=Visit.date.in_({date for _email, _code, date in request.rows}),
+        conditions=[Visit.date.in_({date for _email, _code, date in request.rows})],
     )
     if request.run:
         await apply_merge(scope, visits)

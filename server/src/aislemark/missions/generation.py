@@ -11,7 +11,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, case, func, or_, select
 
-from aislemark.bulk_copy import copy_owned_rows
+from aislemark.bulk_writes import copy_owned_rows, execute_in_batches
 from aislemark.catalog.models import AssortmentItem, Product, Store
 from aislemark.database import JsonObject
 from aislemark.missions.generation_query import STALE_AGE_DAYS, select_evaluated_rows
@@ -28,7 +28,7 @@ from aislemark.rows import AnyRow, match_ids
 from aislemark.scope import OrganizationScope
 from aislemark.visits.missions import OPEN_STATUSES
 
-FETCH_BATCH_SIZE = 10_000
+FETCH_BATCH_SIZE = 2_000
 
 
 class NewMission(NamedTuple):
@@ -162,14 +162,13 @@ async def apply_mission_changes(scope: OrganizationScope, changes: MissionChange
         .where(match_ids(Mission.id, changes.dismissed_ids), is_suggested)
         .values(status=MissionStatus.DISMISSED)
     )
-    if changes.refreshed_missions:
-        suggested_values = {
-            column: case((is_suggested, bindparam(f"new_{column.key}")), else_=column)
-            for column in (Mission.reason, Mission.sales_at_risk)
-        }
-        await scope.connection.execute(
-            scope.update(Mission)
-            .where(Mission.id == bindparam("mission_id"))
-            .values({Mission.period_end: bindparam("new_period_end"), **suggested_values}),
-            changes.refreshed_missions,
-        )
+    suggested_values = {
+        column: case((is_suggested, bindparam(f"new_{column.key}")), else_=column)
+        for column in (Mission.reason, Mission.sales_at_risk)
+    }
+    refresh = (
+        scope.update(Mission)
+        .where(Mission.id == bindparam("mission_id"))
+        .values({Mission.period_end: bindparam("new_period_end"), **suggested_values})
+    )
+    await execute_in_batches(scope, refresh, changes.refreshed_missions)

@@ -25,7 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.schema import CreateTable
 
-from aislemark.bulk_copy import copy_into_table
+from aislemark.bulk_writes import copy_into_table
 from aislemark.missions.models import SalesRow
 from aislemark.scope import OrganizationScope
 

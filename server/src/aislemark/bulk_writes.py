@@ -1,14 +1,23 @@
-"""Loads many rows with PostgreSQL's COPY, inside a scope's transaction."""
+"""Writes many rows inside a scope's transaction."""
 
 from collections.abc import Iterable, Sequence
 from itertools import islice
 from typing import Any
 
-from aislemark.database import OrganizationOwned
+from sqlalchemy import Executable
+
+from aislemark.database import JsonObject, OrganizationOwned
 from aislemark.scope import OrganizationScope
 
 # Encoding a batch occupies the event loop, so batches are small.
-BATCH_SIZE = 10_000
+BATCH_SIZE = 5_000
+
+
+async def execute_in_batches(
+    scope: OrganizationScope, statement: Executable, parameters: Sequence[JsonObject]
+) -> None:
+    for start in range(0, len(parameters), BATCH_SIZE):
+        await scope.connection.execute(statement, parameters[start : start + BATCH_SIZE])
 
 
 async def copy_into_table(
