@@ -16,6 +16,7 @@ from sqlalchemy import (
     Select,
     Text,
     Update,
+    Uuid,
     bindparam,
     delete,
     func,
@@ -65,7 +66,7 @@ class OrganizationStatements:
         return delete(model).where(self.match_rows(model))
 
 
-ORG_ID: BindParameter[UUID] = bindparam("scope_org_id")
+ORG_ID: BindParameter[UUID] = bindparam("scope_org_id", type_=Uuid)
 # Building a statement costs more CPU time than running it. Frequent requests therefore build
 # theirs once, at import, from PREBUILT, and pass them to OrganizationScope.execute().
 PREBUILT = OrganizationStatements(ORG_ID)

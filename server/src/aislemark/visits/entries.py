@@ -1,8 +1,12 @@
 """Copies a submitted document's answers into the entry tables."""
 
+from itertools import starmap
 from uuid import UUID
 
-from aislemark.scope import OrganizationScope
+from sqlalchemy import CTE, Uuid, bindparam, column, func, insert, select
+from sqlalchemy.dialects.postgresql import JSONB
+
+from aislemark.scope import ORG_ID, OrganizationScope
 from aislemark.visits import entry_models
 from aislemark.visits.document import VisitDocument
 from aislemark.visits.scoring import is_price_in_range
@@ -22,6 +26,26 @@ ENTRY_MODELS: dict[str, type[entry_models.VisitEntry]] = {
 }
 
 
+def build_entry_insert(field_name: str, model: type[entry_models.VisitEntry]) -> CTE:
+    """Inserts the rows in the JSON parameter field_name."""
+    entry_columns = [
+        column(name, table_column.type)
+        for name, table_column in model.__table__.c.items()
+        if name not in ("org_id", "visit_id")
+    ]
+    entries = (
+        func.jsonb_to_recordset(bindparam(field_name, type_=JSONB))
+        .table_valued(*entry_columns)
+        .render_derived(with_types=True)
+    )
+    rows = select(ORG_ID, bindparam("entry_visit_id", type_=Uuid), entries)
+    return insert(model).from_select(["org_id", "visit_id", *entries.c.keys()], rows).cte()
+
+
+# One statement for all tables, because each round trip prolongs the organization's change lock.
+INSERT_ENTRIES = select(1).add_cte(*starmap(build_entry_insert, ENTRY_MODELS.items()))
+
+
 async def delete_entries(scope: OrganizationScope, visit_id: UUID) -> None:
     for model in ENTRY_MODELS.values():
         await scope.connection.execute(scope.delete(model).where(model.visit_id == visit_id))
@@ -32,7 +56,4 @@ async def insert_entries(scope: OrganizationScope, visit_id: UUID, document: Vis
     products = document.config_snapshot.products_by_id
     for entry in entries["price_entries"]:
         entry["in_range"] = is_price_in_range(entry["price"], products[entry["product_id"]])
-    for field_name, model in ENTRY_MODELS.items():
-        await scope.insert_rows(
-            model, [{**entry, "visit_id": visit_id} for entry in entries[field_name]]
-        )
+    await scope.execute(INSERT_ENTRIES, entry_visit_id=visit_id, **entries)
