@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -49,6 +50,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.settings = settings or Settings()
         app.state.engine = create_engine(app.state.settings.database_url)
         app.state.change_hub = ChangeHub()
+        # Imported modules live forever, and scanning them adds about 0.1 s to a full collection.
+        gc.freeze()
         try:
             async with run_change_listener(app.state.settings.database_url, app.state.change_hub):
                 with run_scheduler(app.state.engine, app.state.settings) as app.state.scheduler:
