@@ -6,6 +6,7 @@ import { ROOT_DIRECTORY } from '../../dev/stack/processes.mjs';
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'build/screenshots');
 const FRAME_INTERVAL_MS = 150;
 const MAXIMUM_FRAME_COUNT = 8;
+const NARROW_VIEWPORT = { width: 320, height: 568 };
 
 /** Returns the first frame that equals the one before it, or the last if an animation loops. */
 async function captureStableFrame(page) {
@@ -33,4 +34,12 @@ export async function captureScreen(page, name) {
       await captureStableFrame(page),
     );
   }
+}
+
+/** Captures `name`-narrow on the smallest supported phone, and restores the viewport. */
+export async function captureNarrowScreen(page, name) {
+  const viewport = page.viewportSize();
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await captureScreen(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
 }

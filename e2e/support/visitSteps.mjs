@@ -10,6 +10,10 @@ export const getButton = (page, name) =>
 export const getTaskRow = (page, title) =>
   page.getByRole('button', { name: `${title}, ` });
 
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
 /** Opens the visit to `store` from Route or History. */
 export function openVisit(page, store) {
   return page.getByRole('button', { name: store.name }).first().click();
@@ -42,4 +46,16 @@ export async function checkOut({ page, device }) {
 export async function submitVisit(page) {
   await getButton(page, 'Submit visit').click();
   await expect(getButton(page, 'Back to route')).toBeVisible();
+}
+
+/** Waits until the screen shows `count` thumbnails whose images the browser has decoded. */
+export async function expectLoadedPhotos(page, count) {
+  const images = page
+    .getByRole('button', { name: /^Photo \d+ of/ })
+    .locator('img');
+  await expect
+    .poll(() =>
+      images.evaluateAll(all => all.filter(img => img.naturalWidth > 0).length),
+    )
+    .toBe(count);
 }

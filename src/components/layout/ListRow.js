@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.infoBackground,
   },
   highlightedTile: { backgroundColor: colors.card },
-  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
   trailing: {
     flexDirection: 'row',

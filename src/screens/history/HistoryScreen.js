@@ -8,6 +8,7 @@ import {
   ListBody,
   PageHeader,
   Screen,
+  ScrollBody,
   SearchPill,
   SectionTitle,
   SyncBanner,
@@ -80,8 +81,8 @@ export function HistoryScreen({ navigation }) {
         />
       }
     >
-      <SyncBanner />
       <FirstSyncGate>
+        <SyncBanner />
         {hasVisits && (
           <SearchPill
             label="Search by store"
@@ -90,15 +91,18 @@ export function HistoryScreen({ navigation }) {
             style={styles.search}
           />
         )}
-        <ListBody
-          data={rows}
-          extraData={today}
-          keyExtractor={row => row.visit.id}
-          renderItem={renderRow}
-          ListEmptyComponent={emptyState}
-          contentContainerStyle={styles.list}
-          {...refreshProps}
-        />
+        {rows.length === 0 ? (
+          <ScrollBody {...refreshProps}>{emptyState}</ScrollBody>
+        ) : (
+          <ListBody
+            data={rows}
+            extraData={today}
+            keyExtractor={row => row.visit.id}
+            renderItem={renderRow}
+            contentContainerStyle={styles.list}
+            {...refreshProps}
+          />
+        )}
       </FirstSyncGate>
     </Screen>
   );

@@ -6,6 +6,7 @@ import {
   FirstSyncGate,
   ListBody,
   Screen,
+  ScrollBody,
   SectionTitle,
   SyncBanner,
   useGrantedPosition,
@@ -54,34 +55,38 @@ export function RouteScreen() {
     </View>
   );
 
+  const refreshProps = { isRefreshing, onRefresh: refreshRoute };
+  const emptyState = (
+    <EmptyState
+      icon="map-marker-path"
+      title="No visits assigned today."
+      message="Visits appear here as soon as your supervisor plans them."
+      action={{
+        title: 'Check again',
+        variant: 'secondary',
+        icon: 'refresh',
+        isLoading: isRefreshing,
+        onPress: refreshRoute,
+      }}
+    />
+  );
+
   return (
     <Screen header={<RouteHeader today={today} {...progress} />}>
-      <SyncBanner />
       <FirstSyncGate>
-        <ListBody
-          data={rows}
-          extraData={position}
-          keyExtractor={row => row.visit.id}
-          renderItem={renderRow}
-          isRefreshing={isRefreshing}
-          onRefresh={refreshRoute}
-          ListHeaderComponent={
-            progress.visitCount === 0 ? (
-              <EmptyState
-                icon="map-marker-path"
-                title="No visits assigned today."
-                message="Visits appear here as soon as your supervisor plans them."
-                action={{
-                  title: 'Check again',
-                  variant: 'secondary',
-                  icon: 'refresh',
-                  isLoading: isRefreshing,
-                  onPress: refreshRoute,
-                }}
-              />
-            ) : null
-          }
-        />
+        <SyncBanner />
+        {rows.length === 0 ? (
+          <ScrollBody {...refreshProps}>{emptyState}</ScrollBody>
+        ) : (
+          <ListBody
+            data={rows}
+            extraData={position}
+            keyExtractor={row => row.visit.id}
+            renderItem={renderRow}
+            ListHeaderComponent={progress.visitCount === 0 ? emptyState : null}
+            {...refreshProps}
+          />
+        )}
       </FirstSyncGate>
     </Screen>
   );

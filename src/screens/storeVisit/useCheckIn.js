@@ -79,8 +79,6 @@ export function useCheckIn(visitId, store) {
     const warning = createWarning(store, expectedCheckIn, flags);
     if (flags.length > 0) {
       haptics.triggerWarning();
-    } else {
-      haptics.triggerSuccess();
     }
     if (!warning || (await confirm({ ...warning, cancelLabel: 'Not now' }))) {
       await dispatch(checkIn(visitId, position)).catch(showSaveFailure);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   ErrorState,
@@ -28,6 +29,7 @@ export function VisitSummaryScreen({ route }) {
   const visit = useSelector(state => selectVisit(state, visitId));
   const store = useSelector(state => selectVisitStore(state, visit));
   const { visitDocument, hasFailed, retry } = useVisitDocument(visitId);
+  const [initialVisit] = useState(visit);
 
   if (!visit || visit.deletedAt !== null) {
     return <RemovedVisitScreen title={TITLE} />;
@@ -58,6 +60,7 @@ export function VisitSummaryScreen({ route }) {
     );
   }
 
+  const isReadOnly = isVisitDone(initialVisit) && isVisitDone(visit);
   const subtitle =
     visit.date === today
       ? store.name
@@ -66,7 +69,11 @@ export function VisitSummaryScreen({ route }) {
   return (
     <Screen
       header={<Header title={TITLE} subtitle={subtitle} />}
-      footer={<SummaryFooter visit={visit} visitDocument={visitDocument} />}
+      footer={
+        !isReadOnly && (
+          <SummaryFooter visit={visit} visitDocument={visitDocument} />
+        )
+      }
     >
       {isVisitDone(visit) && <SubmissionStatus visit={visit} />}
       <SaveFailureBanner visitId={visitId} />

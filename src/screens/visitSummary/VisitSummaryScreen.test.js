@@ -15,6 +15,7 @@ async function renderSummary() {
     visits: [{ status: 'completed', document: visitDocument }],
   });
   await pressButton('Review and submit');
+  await screen.findByRole('button', { name: 'Submit visit', disabled: false });
   return phone;
 }
 

@@ -16,6 +16,7 @@ export function EmailStep({ form, onSubmit }) {
         value={form.email}
         onChange={form.changeEmail}
         error={form.errorMessage}
+        hint="New here? Your supervisor adds you to the team."
         placeholder="name@company.com"
         inputMode="email"
         autoComplete="email"

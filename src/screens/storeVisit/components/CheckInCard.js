@@ -40,19 +40,22 @@ function useCurrentTime() {
   return time;
 }
 
+function describeDuration(durationS) {
+  return `${durationS < 60 ? 'Under 1 min' : formatDuration(durationS)} in store`;
+}
+
 export function CheckInCard({ visit, visitDocument, tasks }) {
   const { checkIn, checkOutAt } = visitDocument;
   const today = useSelector(selectToday);
   const currentTime = useCurrentTime();
   const { doneCount, requiredCount } = countRequiredTasks(tasks);
   const checkInDate = toCalendarDate(new Date(checkIn.at));
-  const dateText =
-    checkInDate === today ? '' : ` ${formatShortDate(checkInDate)}`;
-  const durationS = getVisitDurationS(checkIn, checkOutAt ?? currentTime);
+  const isToday = checkInDate === today;
+  const dateText = isToday ? '' : ` ${formatShortDate(checkInDate)}`;
+  // A visit that was left open overnight has no meaningful running time.
+  const endTime = checkOutAt ?? (isToday ? currentTime : null);
   const details = [
-    durationS < 60
-      ? 'Under 1 min in store'
-      : `${formatDuration(durationS)} in store`,
+    endTime && describeDuration(getVisitDurationS(checkIn, endTime)),
     checkIn.distanceM !== null &&
       `${formatDistance(checkIn.distanceM)} from the store`,
   ];

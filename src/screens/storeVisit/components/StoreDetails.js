@@ -15,7 +15,7 @@ function describeLocation(store, position) {
   if (store.lat === null) {
     return 'No map position, so check-in can’t be verified';
   }
-  const area = `Check in within ${formatDistance(store.geofenceM)}`;
+  const area = `${formatDistance(store.geofenceM)} check-in area`;
   return position
     ? `${formatDistance(getStoreDistanceM(store, position))} away · ${area}`
     : area;

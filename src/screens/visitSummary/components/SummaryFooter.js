@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
@@ -11,6 +12,9 @@ import { isVisitDone } from '../../../domain/visitStatus';
 import { useServices } from '../../../services/ServicesContext';
 import { selectSubmissionError } from '../../../store/visitSelectors';
 import { submitVisit } from '../../../store/visitThunks';
+
+// Submit appears where Check out was, so a double tap on that would otherwise lock the visit.
+const SUBMIT_DELAY_MS = 500;
 
 /** Takes the visit's tasks out of the stack, so that going back from its summary skips them. */
 function removeStoreVisitRoute(state) {
@@ -26,6 +30,12 @@ function SubmitFooter({ visit, visitDocument, onOpenTasks }) {
     state => selectSubmissionError(state, visit.id) !== null,
   );
   const blockingTask = findBlockingTask(visitDocument);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReady(true), SUBMIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const submit = useExclusiveAction(async () => {
     try {
@@ -43,7 +53,7 @@ function SubmitFooter({ visit, visitDocument, onOpenTasks }) {
     </Footer>
   ) : (
     <Footer hint="You can’t edit the visit after you submit it.">
-      <Button title="Submit visit" onPress={submit} />
+      <Button title="Submit visit" isDisabled={!isReady} onPress={submit} />
       {wasRefused && (
         <Button variant="text" title="Edit answers" onPress={onOpenTasks} />
       )}

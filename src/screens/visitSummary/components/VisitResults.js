@@ -20,6 +20,7 @@ import {
 import { calculateVisitScores, countTargets } from '../../../domain/scoring';
 import { selectPreviousVisit } from '../../../store/visitSelectors';
 import { spacing } from '../../../theme';
+import { PhotoGrid } from './PhotoGrid';
 
 function describeTimes({ checkIn, checkOutAt }) {
   return checkOutAt === null
@@ -74,6 +75,7 @@ export function VisitResults({ visit, visitDocument }) {
         )}
       </Card>
       <ScoreBars scores={scores} targets={scoreTargets} />
+      <PhotoGrid visitDocument={visitDocument} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildProduct, buildVisitDocument } from '../../../dev/testing/records';
 import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
 
@@ -44,6 +44,27 @@ test('a visit cannot be skipped after check-out', async () => {
 
   await pressButton('Back');
 
-  await screen.findByRole('button', { name: 'Review and submit' });
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Visit Summary', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  expect(screen.getByText('Review and submit')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Can’t visit' })).toBeNull();
+});
+
+test('the tasks do not render again until their screen has focus', async () => {
+  await renderStartedVisit({ products: [buildProduct({ minStock: 6 })] });
+  await pressButton(/^Stock, /);
+  const input = await screen.findByLabelText('Cola 600 ml units');
+
+  await userEvent.paste(input, '2');
+
+  expect(
+    screen.getByLabelText('Stock, 1 product left to count', {
+      includeHiddenElements: true,
+    }),
+  ).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByText('1 of 1 below minimum')).toBeOnTheScreen();
 });
