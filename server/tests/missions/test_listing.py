@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.documents import VISIT_DATE, build_mission_document, build_photo
-from tests.support.sync import reject_visit, submit_visit
+from tests.support.sync import build_progress_item, push_item, reject_visit, submit_visit
 
 
 async def list_missions(supervisor, **parameters):
@@ -108,6 +108,19 @@ async def test_a_mission_that_came_back_says_why(rep, create_mission, plan_visit
     assert (mission["status"], mission["visit"]) == ("accepted", None)
     assert (mission["result"]["done"], mission["result"]["note"]) == (False, "Empty")
     assert mission["result"]["visit"]["date"] == VISIT_DATE
+
+
+async def test_a_note_from_a_visit_that_was_then_skipped_is_the_result(
+    rep, create_mission, plan_visit, read_mission
+):
+    visit_id = await plan_visit()
+    mission_id = await create_mission(visit_id=visit_id)
+    document = build_mission_document(mission_id, done=False, note="Asked to leave")
+    await push_item(rep, build_progress_item(visit_id, "skipped", document))
+
+    result = (await read_mission(mission_id))["result"]
+
+    assert (result["note"], result["visit"]["status"]) == ("Asked to leave", "skipped")
 
 
 async def test_a_rejected_visits_answer_is_no_result(

@@ -9,33 +9,19 @@ from sqlalchemy import Select, func
 from aislemark.catalog.models import Product, Store
 from aislemark.errors import NotFoundError
 from aislemark.missions.models import Mission, MissionStatus
+from aislemark.missions.results import fetch_results, fetch_visits
 from aislemark.missions.schemas import (
     MissionFilter,
     MissionListQuery,
     MissionPage,
     MissionRecord,
-    MissionResult,
     MissionStatusCounts,
-    MissionVisit,
 )
-from aislemark.reports.photos import fetch_report_photos
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
 from aislemark.text_search import match_word
-from aislemark.users.models import User
-from aislemark.visits.document import VisitPhoto
-from aislemark.visits.entry_models import MissionAnswerRow, PhotoOwnerType, VisitPhotoRow
-from aislemark.visits.models import DONE_STATUSES, Visit
 
 HIGHEST_RISK_FIRST = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
-
-VISIT_COLUMNS = (
-    Visit.id,
-    Visit.date,
-    Visit.status,
-    Visit.rep_id,
-    User.display_name.label("rep_name"),
-)
 
 
 def select_missions(
@@ -65,53 +51,6 @@ def select_missions(
     return statement
 
 
-async def fetch_visits(scope: OrganizationScope, visit_ids: set[UUID]) -> dict[UUID, MissionVisit]:
-    result = await scope.connection.execute(
-        scope.select(Visit, *VISIT_COLUMNS).join(User).where(Visit.id.in_(visit_ids))
-    )
-    return {row.id: MissionVisit.model_validate(row) for row in result}
-
-
-async def fetch_results(
-    scope: OrganizationScope, settings: Settings, mission_ids: Sequence[UUID]
-) -> dict[UUID, MissionResult]:
-    """Returns, by mission id, the answer that completed it, or else the newest answer."""
-    answer = MissionAnswerRow
-    answers = await scope.connection.execute(
-        scope.select(answer, answer.mission_id, answer.done, answer.note, *VISIT_COLUMNS)
-        .join_from(answer, Visit)
-        .join_from(Visit, User)
-        .join_from(answer, Mission)
-        .where(answer.mission_id.in_(mission_ids), Visit.status.in_(DONE_STATUSES))
-        .order_by(Mission.visit_id.is_not_distinct_from(Visit.id), Visit.submitted_at.nulls_first())
-    )
-    results = {
-        row.mission_id: MissionResult(
-            visit=MissionVisit.model_validate(row), done=row.done, note=row.note, photos=[]
-        )
-        for row in answers
-    }
-
-    photo_rows = await scope.connection.execute(
-        scope.select(VisitPhotoRow)
-        .where(
-            VisitPhotoRow.visit_id.in_({result.visit.id for result in results.values()}),
-            VisitPhotoRow.owner_type == PhotoOwnerType.MISSION,
-            VisitPhotoRow.owner_id.in_(results),
-        )
-        .order_by(VisitPhotoRow.taken_at)
-    )
-    photos = [
-        VisitPhoto.model_validate(row)
-        for row in photo_rows
-        if row.visit_id == results[row.owner_id].visit.id
-    ]
-    for photo in await fetch_report_photos(scope, settings, photos):
-        assert photo.owner_id is not None
-        results[photo.owner_id].photos.append(photo)
-    return results
-
-
 async def fetch_records(
     scope: OrganizationScope, settings: Settings, mission_ids: Sequence[UUID]
 ) -> list[MissionRecord]:
@@ -129,12 +68,12 @@ async def fetch_records(
         .where(Mission.id.in_(mission_ids))
         .order_by(*HIGHEST_RISK_FIRST)
     )
-    rows = result.mappings().all()
-    visits = await fetch_visits(scope, {row["visit_id"] for row in rows if row["visit_id"]})
-    results = await fetch_results(scope, settings, mission_ids)
+    rows = result.all()
+    visits = await fetch_visits(scope, {row.visit_id for row in rows if row.visit_id})
+    results = await fetch_results(scope, settings, rows)
     return [
         MissionRecord.model_validate(
-            {**row, "visit": visits.get(row["visit_id"]), "result": results.get(row["id"])}
+            {**row._mapping, "visit": visits.get(row.visit_id), "result": results.get(row.id)}
         )
         for row in rows
     ]
