@@ -1,5 +1,6 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
+import { serverApi } from '../api/serverApi';
 import { toCalendarDate } from '../domain/dates';
 import { connectivityChanged, todayChanged } from './deviceSlice';
 import {
@@ -48,6 +49,7 @@ export const startApp =
       unsubscribeNetwork();
       appStateSubscription.remove();
       dispatch(clearAllListeners());
+      dispatch(serverApi.util.resetApiState());
       return dispatch(closeWorkspace());
     };
   };

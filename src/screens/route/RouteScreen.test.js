@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildVisitDocument } from '../../../dev/testing/records';
 import { pressButton, renderRoute } from '../../../dev/testing/renderRoute';
 
@@ -29,7 +29,7 @@ test('an earlier rejected visit shows its note', async () => {
 test('returning to Route shows the distance', async () => {
   const { services, store } = await renderRoute();
   await pressButton(/Northgate Market/);
-  await act(() => services.location.setPositionNear(store, 1200));
+  services.location.setPositionNear(store, 1200);
 
   await pressButton('Back');
 
@@ -39,7 +39,7 @@ test('returning to Route shows the distance', async () => {
 test('Route does not ask for the location permission', async () => {
   const { services } = await renderRoute();
   await pressButton(/Northgate Market/);
-  await act(() => services.permissions.set('location', 'undetermined'));
+  services.permissions.set('location', 'undetermined');
 
   await pressButton('Back');
 
