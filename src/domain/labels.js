@@ -8,7 +8,19 @@ export const SCORE_LABELS = {
   priceCompliancePct: { label: 'Price', icon: 'tag-outline' },
   popCompliancePct: { label: 'POP', icon: 'sign-real-estate' },
   overallScorePct: { label: 'Overall', icon: 'speedometer' },
-  scorecardCompliancePct: { label: 'Targets met', icon: 'bullseye-arrow' },
+  scorecardCompliancePct: { label: 'Scorecard', icon: 'bullseye-arrow' },
+};
+
+/** By the `type` of a task. */
+export const TASK_ICONS = {
+  mission: 'target',
+  shelf: SCORE_LABELS.shareOfShelfPct.icon,
+  stock: SCORE_LABELS.stockCompliancePct.icon,
+  planogram: SCORE_LABELS.planogramCompliancePct.icon,
+  price: SCORE_LABELS.priceCompliancePct.icon,
+  pop: SCORE_LABELS.popCompliancePct.icon,
+  placement: 'star-four-points-outline',
+  form: 'clipboard-text-outline',
 };
 
 /** By the result of `getDisplayStatus`. */

@@ -17,7 +17,8 @@ const REPLACEMENT_PATTERN = new RegExp(
   'g',
 );
 
-function normalizeText(text) {
+/** Returns `text` in lowercase and without accents. */
+export function normalizeText(text) {
   const lowercaseText = text.toLowerCase();
   if (!NON_ASCII_PATTERN.test(lowercaseText)) {
     return lowercaseText;

@@ -1,4 +1,4 @@
-import { SCORE_LABELS } from '../../domain/labels';
+import { TASK_ICONS } from '../../domain/labels';
 import { describeTask, isTaskDone } from '../../domain/taskResults';
 import { listTasks } from '../../domain/tasks';
 
@@ -6,25 +6,17 @@ import { listTasks } from '../../domain/tasks';
 const TASK_TYPES = {
   mission: {
     section: 'Missions',
-    icon: 'target',
     screenName: 'Mission',
     idParamName: 'missionId',
   },
-  shelf: { icon: SCORE_LABELS.shareOfShelfPct.icon, screenName: 'Shelf' },
-  stock: { icon: SCORE_LABELS.stockCompliancePct.icon, screenName: 'Stock' },
-  planogram: {
-    icon: SCORE_LABELS.planogramCompliancePct.icon,
-    screenName: 'Planogram',
-  },
-  price: {
-    icon: SCORE_LABELS.priceCompliancePct.icon,
-    screenName: 'PriceCheck',
-  },
-  pop: { icon: SCORE_LABELS.popCompliancePct.icon, screenName: 'Pop' },
-  placement: { icon: 'star-four-points-outline', screenName: 'Placements' },
+  shelf: { screenName: 'Shelf' },
+  stock: { screenName: 'Stock' },
+  planogram: { screenName: 'Planogram' },
+  price: { screenName: 'PriceCheck' },
+  pop: { screenName: 'Pop' },
+  placement: { screenName: 'Placements' },
   form: {
     section: 'Forms',
-    icon: 'clipboard-text-outline',
     screenName: 'FormFill',
     idParamName: 'formId',
   },
@@ -36,6 +28,7 @@ export function listTaskRows(visitDocument) {
     section: 'Audit',
     ...TASK_TYPES[task.type],
     ...task,
+    icon: TASK_ICONS[task.type],
     isDone: isTaskDone(task),
     description: describeTask(visitDocument, task),
   }));

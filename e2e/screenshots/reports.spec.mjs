@@ -1,0 +1,152 @@
+import { captureScreen } from '../support/captureScreen.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { chooseFilter, showAnswers } from '../support/reportSteps.mjs';
+import { getButton, goBack } from '../support/visitSteps.mjs';
+
+const DEMO_SUPERVISOR = { email: 'supervisor@demo.example.com' };
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+const getRows = (page, name) => page.getByRole('button', { name });
+
+/** Scrolls the topmost screen until `text` is at its top. */
+async function scrollToText(page, text) {
+  await page
+    .getByText(text)
+    .last()
+    .evaluate(element => element.scrollIntoView({ block: 'start' }));
+}
+
+async function openDashboard(openPhone) {
+  const phone = await openPhone(DEMO_SUPERVISOR);
+  await expect(phone.page.getByText('Overall trend')).toBeVisible();
+  return phone;
+}
+
+async function openStoreAndVisit(page, onStoreReport) {
+  await getRows(page, /visits? done.*%/)
+    .nth(1)
+    .click();
+  await expect(getRows(page, /^Photo 1 of/)).toBeVisible();
+  await onStoreReport();
+  await scrollToText(page, 'Past visits');
+  await getRows(page, /photos Synced/)
+    .first()
+    .click();
+  await expect(getButton(page, 'Reject visit')).toBeVisible();
+}
+
+test('Dashboard and its lists', async ({ openPhone }) => {
+  const { page } = await openDashboard(openPhone);
+  await getRows(page, /^Availability: /).click();
+  await captureScreen(page, 'dashboard');
+  await scrollToText(page, 'Availability trend');
+  await captureScreen(page, 'dashboard-attention');
+  await scrollToText(page, /^Flagged visits$/);
+  await captureScreen(page, 'dashboard-flagged');
+
+  await getRows(page, 'All flagged visits').click();
+  await expect(page.getByRole('tab', { name: /^Flagged \d/ })).toBeVisible();
+  await captureScreen(page, 'visit-list');
+  await goBack(page);
+  await getRows(page, 'All store reports').click();
+  await expect(getRows(page, /visits done/).nth(6)).toBeVisible();
+  await captureScreen(page, 'store-list');
+  await goBack(page);
+
+  await getRows(page, 'Date range: ').click();
+  await captureScreen(page, 'dashboard-date-range');
+  await page.getByRole('radio', { name: 'Custom dates' }).click();
+  await captureScreen(page, 'dashboard-custom-dates');
+  await getButton(page, 'Show these dates').click();
+  await chooseFilter(page, 'Rep', DEMO_SUPERVISOR.email);
+  await expect(page.getByText('No submitted visits match')).toBeVisible();
+  await captureScreen(page, 'dashboard-no-match');
+});
+
+test('Store Report and Visit Report', async ({ openPhone }) => {
+  const { page } = await openDashboard(openPhone);
+  await openStoreAndVisit(page, async () => {
+    await captureScreen(page, 'store-report');
+    await scrollToText(page, /^Photos from/);
+    await captureScreen(page, 'store-report-visits');
+  });
+  await captureScreen(page, 'visit-report');
+  await scrollToText(page, /^Photos$/);
+  await captureScreen(page, 'visit-report-answers');
+  for (const title of ['POP', 'Price Check', 'Shelf Share & Availability']) {
+    await showAnswers(page, title);
+    await scrollToText(page, new RegExp(`^${title}$`));
+    const name = title.split(' ')[0].toLowerCase();
+    await captureScreen(page, `visit-report-${name}`);
+    await getRows(page, `Hide ${title}:`).click();
+  }
+  await scrollToText(page, /^History$/);
+  await captureScreen(page, 'visit-report-history');
+  await getButton(page, 'Reject visit').click();
+  await getButton(page, 'Reject and send back').click();
+  await captureScreen(page, 'visit-report-reject');
+});
+
+test('reports on a narrow phone', async ({ openPhone }) => {
+  const { page } = await openDashboard(openPhone);
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await captureScreen(page, 'dashboard-narrow');
+  await openStoreAndVisit(page, () =>
+    captureScreen(page, 'store-report-narrow'),
+  );
+  await captureScreen(page, 'visit-report-narrow');
+});
+
+test('Dashboard of an empty organization', async ({
+  rep,
+  openPhone,
+  supervisor,
+}) => {
+  const { page } = await openPhone(supervisor);
+  await expect(getRows(page, `Invite a ${rep.role}, done`)).toBeVisible();
+  await captureScreen(page, 'dashboard-empty');
+});
+
+test('reports while loading, failing and offline', async ({
+  openPhone,
+  consoleGuard,
+}) => {
+  consoleGuard.allowMessage(/status of 500/);
+  const { page, device } = await openDashboard(openPhone);
+  const heldRoutes = [];
+
+  /** Captures the screen that `openScreen` loads, with its requests held, failed and retried. */
+  async function captureStates(name, openScreen) {
+    await page.route(/\/(reports|visits)\//, route => heldRoutes.push(route));
+    await openScreen();
+    await captureScreen(page, `${name}-loading`);
+    for (const route of heldRoutes.splice(0)) {
+      await route.fulfill({ status: 500 });
+    }
+    await expect(page.getByText('This didn’t load')).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+    await page.unrouteAll();
+    await device.setAirplaneMode(true);
+    await captureScreen(page, `${name}-offline`);
+    await device.setAirplaneMode(false);
+    await expect(page.getByText('This didn’t load')).toBeHidden();
+  }
+
+  await captureStates('dashboard', () =>
+    chooseFilter(page, 'Date range', 'Last 90 days'),
+  );
+  await device.setAirplaneMode(true);
+  await captureScreen(page, 'dashboard-stale');
+  await device.setAirplaneMode(false);
+  await captureStates('store-report', () =>
+    getRows(page, /visits? done.*%/)
+      .nth(1)
+      .click(),
+  );
+  await scrollToText(page, 'Past visits');
+  await captureStates('visit-report', () =>
+    getRows(page, /photos Synced/)
+      .nth(1)
+      .click(),
+  );
+});

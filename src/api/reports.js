@@ -1,0 +1,74 @@
+import {
+  zDashboard,
+  zStoreReport,
+  zStoreSummaryPage,
+  zVisitDetail,
+  zVisitPage,
+  zVisitRecord,
+} from './generated/schemas';
+import { LIVE_TAG, serverApi } from './serverApi';
+
+function defineLiveQuery(build, query) {
+  return build.query({ query, providesTags: [LIVE_TAG] });
+}
+
+function definePagedQuery(build, url, schema) {
+  return build.infiniteQuery({
+    query: ({ queryArg, pageParam }) => ({
+      url,
+      params: { ...queryArg, offset: pageParam },
+      schema,
+    }),
+    infiniteQueryOptions: {
+      initialPageParam: 0,
+      getNextPageParam: lastPage => lastPage.nextOffset,
+    },
+    providesTags: [LIVE_TAG],
+  });
+}
+
+/** A report's `params` are `{ from, to, storeId, groupId, repId }`; null ones are not sent. */
+export const {
+  useGetDashboardQuery,
+  useGetStoreReportQuery,
+  useGetVisitReportQuery,
+  useListReportStoresInfiniteQuery,
+  useListReportVisitsInfiniteQuery,
+  useRejectVisitMutation,
+} = serverApi.injectEndpoints({
+  endpoints: build => ({
+    getDashboard: defineLiveQuery(build, params => ({
+      url: '/reports/dashboard',
+      params,
+      schema: zDashboard,
+    })),
+    getStoreReport: defineLiveQuery(build, ({ storeId, ...params }) => ({
+      url: `/reports/stores/${storeId}`,
+      params,
+      schema: zStoreReport,
+    })),
+    getVisitReport: defineLiveQuery(build, visitId => ({
+      url: `/visits/${visitId}`,
+      schema: zVisitDetail,
+    })),
+    listReportStores: definePagedQuery(
+      build,
+      '/reports/stores',
+      zStoreSummaryPage,
+    ),
+    listReportVisits: definePagedQuery(build, '/reports/visits', zVisitPage),
+    rejectVisit: build.mutation({
+      query: ({ visitId, ...data }) => ({
+        method: 'post',
+        url: `/visits/${visitId}/reject`,
+        data,
+        schema: zVisitRecord,
+      }),
+      invalidatesTags: [LIVE_TAG],
+    }),
+  }),
+});
+
+export function getExportUrl(client, params) {
+  return client.getUrl('/reports/export.csv', params);
+}

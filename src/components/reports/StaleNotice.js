@@ -1,0 +1,23 @@
+import { useSelector } from 'react-redux';
+import { formatDateTime } from '../../domain/formatting';
+import { selectIsOffline } from '../../store/deviceSlice';
+import { Banner } from '../display/Banner';
+
+/** The strip that dates the data of an RTK Query result while it cannot be brought up to date. */
+export function StaleNotice({ query }) {
+  const isOffline = useSelector(selectIsOffline);
+  if (!query.currentData || !(isOffline || query.isError)) {
+    return null;
+  }
+  return (
+    <Banner
+      isStrip
+      icon="history"
+      tone="warning"
+      title={isOffline ? 'Offline.' : 'Couldn’t update.'}
+      message={`Last updated ${formatDateTime(query.fulfilledTimeStamp)}.`}
+      trailing={isOffline ? undefined : 'Retry'}
+      onPress={() => query.refetch()}
+    />
+  );
+}

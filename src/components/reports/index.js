@@ -1,0 +1,11 @@
+export { KpiOverview, KpiSkeleton } from './KpiOverview';
+export { PagedList } from './PagedList';
+export { PeriodPill } from './PeriodPill';
+export { ScoreTrailing } from './ScoreTrailing';
+export { StaleNotice } from './StaleNotice';
+export { VisitRow } from './VisitRow';
+export { useCsvExport } from './useCsvExport';
+export { usePagedItems } from './usePagedItems';
+export { usePeriodRange } from './usePeriodRange';
+export { useQueryRefresh } from './useQueryRefresh';
+export { VisitsDoneCard } from './VisitsDoneCard';

@@ -1,0 +1,64 @@
+import {
+  listFormRows,
+  listMissionRows,
+  listPlacementRows,
+  listPlanogramRows,
+  listPopRows,
+  listPriceRows,
+  listShelfRows,
+  listStockRows,
+} from './answerRows';
+import { countWhere } from './collections';
+import { describeTask } from './taskResults';
+import { listTasks } from './tasks';
+
+const ROW_LISTERS = {
+  shelf: listShelfRows,
+  stock: listStockRows,
+  planogram: listPlanogramRows,
+  price: listPriceRows,
+  pop: listPopRows,
+  placement: listPlacementRows,
+};
+
+function createMissionSection(visitDocument) {
+  const rows = listMissionRows(visitDocument);
+  const doneCount = countWhere(
+    visitDocument.missionAnswers,
+    ({ done }) => done,
+  );
+  return {
+    id: 'missions',
+    type: 'mission',
+    title: 'Missions',
+    summary: `${doneCount} of ${rows.length} done`,
+    rows,
+  };
+}
+
+function createTaskSection(visitDocument, task, currency) {
+  const { id, type, title, isRequired, isStarted } = task;
+  const form = visitDocument.configSnapshot.forms.find(item => item.id === id);
+  return {
+    id,
+    type,
+    title,
+    summary:
+      isRequired || isStarted
+        ? describeTask(visitDocument, task)
+        : 'Not filled in',
+    rows: form
+      ? listFormRows(visitDocument, form)
+      : ROW_LISTERS[type](visitDocument, currency),
+  };
+}
+
+/** Returns a visit's answers as `{ id, type, title, summary, rows }`, in the order of its tasks. */
+export function listAnswerSections(visitDocument, currency) {
+  return [
+    createMissionSection(visitDocument),
+    ...listTasks(visitDocument)
+      .filter(task => task.type !== 'mission')
+      .map(task => createTaskSection(visitDocument, task, currency)),
+  ].filter(section => section.rows.length > 0);
+}

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useGetDashboardQuery } from '../../api/reports';
+import {
+  EmptyState,
+  FirstSyncGate,
+  HeaderPill,
+  PageHeader,
+  QueryFallback,
+  Screen,
+  ScrollBody,
+  SyncBanner,
+} from '../../components';
+import {
+  KpiOverview,
+  KpiSkeleton,
+  StaleNotice,
+  useCsvExport,
+  useQueryRefresh,
+  VisitsDoneCard,
+} from '../../components/reports';
+import { FilterPills } from './components/FilterPills';
+import { SetupChecklist } from './components/SetupChecklist';
+import { StoreSection } from './components/StoreSection';
+import { VisitSection } from './components/VisitSection';
+import { DEFAULT_FILTER, useResolvedFilter } from './filter';
+
+export function DashboardScreen({ navigation }) {
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const [scoreKey, setScoreKey] = useState('overallScorePct');
+  const { params, subjectName, description } = useResolvedFilter(filter);
+  const query = useGetDashboardQuery(params);
+  const refreshProps = useQueryRefresh(query);
+  const { exportCsv, isExporting } = useCsvExport(params, subjectName);
+  const report = query.currentData;
+  const hasScores = report?.current.doneCount > 0;
+
+  function renderReport() {
+    if (!report) {
+      return <QueryFallback query={query} skeleton={<KpiSkeleton />} />;
+    }
+    if (!report.hasSubmittedVisits) {
+      return <SetupChecklist />;
+    }
+    return (
+      <>
+        {report.current.plannedCount > 0 && (
+          <VisitsDoneCard
+            report={report}
+            onPress={() => navigation.navigate('VisitList', { filter })}
+          />
+        )}
+        {hasScores ? (
+          <KpiOverview
+            report={report}
+            selectedKey={scoreKey}
+            onSelect={setScoreKey}
+          />
+        ) : (
+          <EmptyState
+            icon="filter-off-outline"
+            title="No submitted visits match"
+            message={`${description}. Try other dates or fewer filters.`}
+            action={
+              filter !== DEFAULT_FILTER && {
+                title: 'Reset filters',
+                variant: 'secondary',
+                onPress: () => setFilter(DEFAULT_FILTER),
+              }
+            }
+          />
+        )}
+        <StoreSection report={report} filter={filter} />
+        <VisitSection report={report} filter={filter} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <PageHeader
+          title="Dashboard"
+          right={
+            hasScores && (
+              <HeaderPill
+                icon={isExporting ? 'progress-download' : 'tray-arrow-up'}
+                title={isExporting ? 'Exporting…' : 'Export'}
+                label={isExporting ? 'Exporting' : 'Export CSV'}
+                onPress={exportCsv}
+              />
+            )
+          }
+          filters={
+            query.data?.hasSubmittedVisits !== false && (
+              <FilterPills filter={filter} onChange={setFilter} />
+            )
+          }
+        />
+      }
+    >
+      <SyncBanner />
+      <StaleNotice query={query} />
+      <FirstSyncGate>
+        <ScrollBody {...refreshProps}>{renderReport()}</ScrollBody>
+      </FirstSyncGate>
+    </Screen>
+  );
+}

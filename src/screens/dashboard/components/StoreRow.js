@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { Chip, ChipRow, ListRow } from '../../../components';
+import { ScoreTrailing } from '../../../components/reports';
+import {
+  formatCount,
+  formatNumber,
+  formatPercent,
+} from '../../../domain/formatting';
+import { SCORE_LABELS } from '../../../domain/labels';
+import { listMissedTargets } from '../../../domain/reports';
+
+const MAXIMUM_SCORE_CHIP_COUNT = 2;
+
+function listChips({ scores, flaggedCount, isDeleted }, targets) {
+  const missedKeys = scores ? listMissedTargets(scores, targets) : [];
+  return [
+    ...missedKeys.slice(0, MAXIMUM_SCORE_CHIP_COUNT).map(key => ({
+      tone: 'danger',
+      icon: SCORE_LABELS[key].icon,
+      label: `${SCORE_LABELS[key].label} ${formatPercent(scores[key])}`,
+    })),
+    flaggedCount > 0 && {
+      tone: 'warning',
+      icon: 'flag-outline',
+      label: `${formatNumber(flaggedCount)} flagged`,
+    },
+    isDeleted && { label: 'Deleted' },
+  ].filter(Boolean);
+}
+
+/** A report's store summary, or the record of a store without visits. It opens the Store Report. */
+export function StoreRow({ store, targets, period }) {
+  const navigation = useNavigation();
+  const chips = listChips(store, targets);
+  const visitsText = store.plannedCount
+    ? `${formatNumber(store.doneCount)} of ${formatCount(store.plannedCount, 'visit')} done`
+    : 'No visits';
+  return (
+    <ListRow
+      title={store.name}
+      subtitle={`${store.code} · ${visitsText}`}
+      trailing={<ScoreTrailing scores={store.scores} />}
+      onPress={() =>
+        navigation.navigate('StoreReport', { storeId: store.id, period })
+      }
+    >
+      {chips.length > 0 && (
+        <ChipRow>
+          {chips.map(chip => (
+            <Chip key={chip.label} {...chip} />
+          ))}
+        </ChipRow>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useRejectVisitMutation } from '../../../api/reports';
+import {
+  BottomSheet,
+  Button,
+  ControlledField,
+  DISCARD_CONFIRMATION,
+  LongTextField,
+  showToast,
+  Text,
+  useConfirm,
+  useExclusiveAction,
+} from '../../../components';
+
+const rejectionSchema = z.object({
+  note: z.string().trim().min(1, 'Tell the rep what to correct.'),
+});
+
+/** Asks for a note, and sends `visit` back to its rep. A failure keeps the sheet and the note. */
+export function RejectSheet({ visit, onClose }) {
+  const { id: visitId, submissionRevision, repName, storeName } = visit;
+  const confirm = useConfirm();
+  const [rejectVisit, { isLoading }] = useRejectVisitMutation();
+  const { control, getValues, handleSubmit, setError } = useForm({
+    resolver: zodResolver(rejectionSchema),
+    defaultValues: { note: '' },
+  });
+
+  const sendRejection = useExclusiveAction(async ({ note }) => {
+    const { error } = await rejectVisit({ visitId, submissionRevision, note });
+    if (error) {
+      setError('note', { message: error.message });
+    } else {
+      showToast({ title: 'Visit rejected', message: `Sent to ${repName}.` });
+      onClose();
+    }
+  });
+
+  async function confirmClose() {
+    if (!getValues('note').trim() || (await confirm(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      isOpen
+      title="Reject this visit?"
+      onClose={confirmClose}
+      footer={
+        <Button
+          variant="danger"
+          title="Reject and send back"
+          isLoading={isLoading}
+          onPress={handleSubmit(sendRejection)}
+        />
+      }
+    >
+      <Text color="textSecondary">
+        The visit to {storeName} goes back to {repName} with its answers. Its
+        scores leave your reports until it’s submitted again.
+      </Text>
+      <ControlledField
+        as={LongTextField}
+        control={control}
+        name="note"
+        label="Note for the rep"
+        isRequired
+      />
+    </BottomSheet>
+  );
+}
