@@ -56,6 +56,7 @@ export function createBrowserDevice(apiUrl) {
       clock: createClock(state, Date.now),
     },
     loadFiles: blobs.load,
+    listFiles: fileStore.getKeys,
 
     /** Makes AppState report 'active', as on a return from the system's settings. */
     foregroundApp() {
