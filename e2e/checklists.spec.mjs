@@ -106,7 +106,9 @@ test('reference images show offline, after a restart', async ({
     { table: 'planogramItems', data: { ...item, text: 'Brand block' } },
     { table: 'popMaterials', data: { ...item, name: 'Shelf strip' } },
   ]);
-  await expect.poll(() => listPhotoFiles(page)).toEqual([`${refImageKey}.jpg`]);
+  await expect
+    .poll(() => listPhotoFiles(page))
+    .toEqual([expect.stringContaining(refImageKey)]);
   await device.setAirplaneMode(true);
   await device.restartApp();
   await checkIn(phone, store);
@@ -117,7 +119,7 @@ test('reference images show offline, after a restart', async ({
   ]) {
     await openTask(page, title);
     await getButton(page, `Reference image, ${name}`).click();
-    const image = page.getByRole('img', { name, exact: true });
+    const image = page.getByRole('img', { name, exact: true }).locator('img');
     await expect(image).toHaveAttribute('src', /^blob:/);
     await expect(image).toHaveJSProperty('naturalWidth', 390);
     await getButton(page, 'Close').click();

@@ -1,10 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 import { test as base, expect } from './support/fixtures.mjs';
 import { getToday, seedVisit } from './support/seedVisit.mjs';
-import { deliverVisit, finishTask, takePhoto } from './support/taskSteps.mjs';
+import {
+  deliverVisit,
+  finishShelfTask,
+  finishTask,
+  takePhoto,
+} from './support/taskSteps.mjs';
 import { checkIn, getButton, openTask } from './support/visitSteps.mjs';
 
-/** `phone` shows an out-of-stock mission. Its product is deleted, so the visit has no other task. */
+/** `phone` shows an out-of-stock mission, the last open task of its visit. */
 const test = base.extend({
   phone: async ({ organization, supervisor, rep, openPhone }, provide) => {
     const { store, visit } = await seedVisit(
@@ -23,14 +28,10 @@ const test = base.extend({
       ids: [mission.id],
       visitId: visit.id,
     });
-    const { products } = await supervisor.pull();
-    const [{ id: recordId, version: baseVersion }] = products;
-    await supervisor.push([
-      { table: 'products', op: 'delete', recordId, baseVersion },
-    ]);
 
     const phone = await openPhone(rep);
     await checkIn(phone, store);
+    await finishShelfTask(phone.page, 'Cola 600 ml');
     await openTask(phone.page, mission.title);
     await provide({ ...phone, visit, mission });
   },

@@ -3,6 +3,7 @@ import { seedVisit } from './support/seedVisit.mjs';
 import {
   chooseOption,
   deliverVisit,
+  finishShelfTask,
   finishTask,
   listPhotoFiles,
   takePhoto,
@@ -14,7 +15,7 @@ const test = base.extend({
   phone: async ({ supervisor, rep, openPhone }, provide) => {
     const { store, visit } = await seedVisit(
       { supervisor, rep },
-      { products: [{ name: 'Cola 600 ml' }, { name: 'Orange 600 ml' }] },
+      { products: [{ name: 'Cola 600 ml' }] },
     );
     const phone = await openPhone(rep);
     await checkIn(phone, store);
@@ -41,12 +42,7 @@ test('a placement with its type, products, facings and photo reaches the server'
   ).toBeVisible();
   await finishTask(page);
 
-  await openTask(page, 'Shelf Share & Availability');
-  await page.getByRole('textbox', { name: /^Total facings/ }).fill('10');
-  await page.getByRole('textbox', { name: /Cola 600 ml/ }).fill('2');
-  await page.getByRole('textbox', { name: /Orange 600 ml/ }).fill('3');
-  await takePhoto(page, 'Shelf');
-  await goBack(page);
+  await finishShelfTask(page, 'Cola 600 ml');
 
   const report = await deliverVisit(phone, supervisor, phone.visit);
   const { placements, configSnapshot } = report.document;

@@ -1,11 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import {
-  buildStore,
-  buildUser,
-  buildVisit,
-  buildVisitDocument,
-} from './records';
-import { renderApp } from './renderApp';
+import { openTaskScreen } from './openTaskScreen';
 
 export const pressButton = name =>
   userEvent.press(screen.getByRole('button', { name }));
@@ -22,34 +16,12 @@ export async function typeDigits(label, text) {
 export const leaveInput = label =>
   fireEvent(screen.getByLabelText(label), 'blur');
 
-/**
- * Opens the task called `title` of a started visit that lists `products` and holds `answers`.
- * `previousAnswers` adds an earlier submitted visit to the same store.
- */
-export async function openCountScreen(
-  title,
-  { products, answers, previousAnswers },
-) {
-  const user = buildUser();
-  const store = buildStore();
-  const createVisit = (fields, visitAnswers) =>
-    buildVisit({
-      storeId: store.id,
-      repId: user.id,
-      document: buildVisitDocument({ products }, visitAnswers),
-      ...fields,
-    });
-  const visits = [createVisit({ status: 'in_progress' }, answers)];
-  if (previousAnswers) {
-    visits.push(
-      createVisit({ status: 'synced', date: '2027-01-05' }, previousAnswers),
-    );
-  }
-  const phone = await renderApp({ user, records: { stores: [store], visits } });
-  await userEvent.press(
-    await screen.findByRole('button', { name: /^Continue visit/ }),
-  );
-  await pressButton(new RegExp(`^${title}, `));
+/** Like `openTaskScreen`, for a count screen of a visit that lists `products`. */
+export async function openCountScreen(title, { products, ...options }) {
+  const phone = await openTaskScreen(title, {
+    snapshot: { products },
+    ...options,
+  });
   await screen.findByRole('button', { name: 'Search' });
-  return { ...phone, visitId: visits[0].id };
+  return phone;
 }

@@ -38,6 +38,7 @@ export async function startTestStore(phone) {
 
   return {
     ...phone,
+    store,
     dispatch: store.dispatch,
     select: (selector, ...args) => selector(store.getState(), ...args),
     waitUntilIdle,

@@ -83,6 +83,20 @@ test('planogram and POP', async ({ phone }) => {
   await captureNarrowScreen(page, 'pop');
 });
 
+test('reference image that is not on the phone', async ({ phone }) => {
+  const { page, device } = phone;
+  for (const path of await listPhotoFiles(page)) {
+    await device.removeFile(path);
+  }
+  await openTask(page, 'POP');
+  await captureScreen(page, 'pop-offline');
+  await page
+    .getByRole('button', { name: /^Reference image/ })
+    .first()
+    .click();
+  await captureScreen(page, 'photo-viewer-offline');
+});
+
 test('placements', async ({ phone }) => {
   const { page } = phone;
   await openTask(page, 'Activation/Secondary Placement');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { checkOut, getButton, submitVisit } from './visitSteps.mjs';
+import { enterNumber, SHELF_TITLE } from './countSteps.mjs';
+import { checkOut, getButton, openTask, submitVisit } from './visitSteps.mjs';
 
 /** Opens the camera from the "Take photo" tile of `label`, such as "Planogram" or "POP: Shelf strip". */
 export function openCamera(page, label) {
@@ -40,6 +41,15 @@ export async function finishTask(page) {
   await expect(getButton(page, 'Done')).toHaveCount(0);
 }
 
+/** Does the shelf task from Store Visit, for a visit that lists only `productName`. */
+export async function finishShelfTask(page, productName) {
+  await openTask(page, SHELF_TITLE);
+  await enterNumber(page, 'Soft drinks total facings', '10');
+  await enterNumber(page, `${productName} facings`, '2');
+  await takePhoto(page, 'Shelf');
+  await finishTask(page);
+}
+
 /** Checks out and submits from Store Visit, and returns the server's report of the synced visit. */
 export async function deliverVisit(phone, supervisor, visit) {
   await checkOut(phone);
@@ -48,12 +58,8 @@ export async function deliverVisit(phone, supervisor, visit) {
   return supervisor.request('GET', `/visits/${visit.id}`);
 }
 
-/** Returns the names of the photo files on the phone. */
-export function listPhotoFiles(page) {
-  return page.evaluate(async () => {
-    const paths = await window.device.listFiles();
-    return paths
-      .filter(path => path.endsWith('.jpg'))
-      .map(path => path.split('/').at(-1));
-  });
+/** Returns the paths of the photo files on the phone. */
+export async function listPhotoFiles(page) {
+  const paths = await page.evaluate(() => window.device.listFiles());
+  return paths.filter(path => path.endsWith('.jpg'));
 }

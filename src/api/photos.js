@@ -1,6 +1,6 @@
 import { createMultipartRequest } from './client';
 import { zPhotoUploadReply, zPhotoUrls } from './generated/schemas';
-import { serverApi } from './serverApi';
+import { LIVE_TAG, serverApi } from './serverApi';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 
@@ -23,6 +23,10 @@ export function fetchPhotoUrls(client, photoId) {
 
 export const { useGetPhotoUrlsQuery } = serverApi.injectEndpoints({
   endpoints: build => ({
-    getPhotoUrls: build.query({ query: createUrlsRequest }),
+    getPhotoUrls: build.query({
+      query: createUrlsRequest,
+      // A photo that was missing can arrive with any change on the server.
+      providesTags: (_urls, error) => (error ? [LIVE_TAG] : []),
+    }),
   }),
 });

@@ -20,9 +20,9 @@ const createModeTheme = mode =>
 const lightTheme = createModeTheme('light');
 const darkTheme = createModeTheme('dark');
 
-/** Provides the light or dark theme, following the system setting. */
-export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+/** Provides the light or dark theme, following the system setting unless `isDark`. */
+export function ThemeProvider({ isDark = false, children }) {
+  const theme = useColorScheme() === 'dark' || isDark ? darkTheme : lightTheme;
   return <RneuiThemeProvider theme={theme}>{children}</RneuiThemeProvider>;
 }
 

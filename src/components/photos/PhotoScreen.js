@@ -6,6 +6,7 @@ import {
   createThemedStyles,
   sizes,
   spacing,
+  ThemeProvider,
 } from '../../theme';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
@@ -40,8 +41,10 @@ export function PhotoScreen({ title, action, footer, children }) {
           {action ? <IconButton color="onPhoto" {...action} /> : null}
         </View>
       </View>
-      <View style={styles.body}>{children}</View>
-      <View style={styles.footer}>{footer}</View>
+      <ThemeProvider isDark>
+        <View style={styles.body}>{children}</View>
+        <View style={styles.footer}>{footer}</View>
+      </ThemeProvider>
     </View>
   );
 }

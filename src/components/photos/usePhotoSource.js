@@ -21,6 +21,12 @@ export const PHOTO_NOTICES = {
     title: 'Given up',
     message: 'The rep’s phone could not upload this photo.',
   },
+  // The server's 404 does not tell a pending photo from a lost one.
+  missing: {
+    icon: 'cloud-question-outline',
+    title: 'Not uploaded',
+    message: 'The phone that took this photo hasn’t sent it.',
+  },
   offline: {
     icon: 'cloud-off-outline',
     title: 'You’re offline',
@@ -71,7 +77,7 @@ function getRemoteNotice({ state }, error, isOffline) {
     return PHOTO_NOTICES.offline;
   }
   if (error) {
-    return error.status === 404 ? PHOTO_NOTICES.pending : PHOTO_NOTICES.failed;
+    return error.status === 404 ? PHOTO_NOTICES.missing : PHOTO_NOTICES.failed;
   }
   return null;
 }

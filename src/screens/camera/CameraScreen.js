@@ -56,7 +56,17 @@ export function CameraScreen({ navigation, route }) {
   if (status === null) {
     return <PhotoScreen title={title} />;
   }
-  if (status === 'granted' && (!hasFailed || capture.photoUri)) {
+  const header = <Header title="Camera" subtitle={title} />;
+  if (status !== 'granted') {
+    return (
+      <PermissionNotice
+        header={header}
+        status={status}
+        onRequest={requestPermission}
+      />
+    );
+  }
+  if (!hasFailed || capture.photoUri) {
     return (
       <Viewfinder
         title={title}
@@ -72,17 +82,13 @@ export function CameraScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen header={<Header title="Camera" subtitle={title} />}>
+    <Screen header={header}>
       <ScrollBody>
-        {status === 'granted' ? (
-          <ErrorState
-            title="The camera didn’t start"
-            message="Close any other app that uses it, then try again."
-            onRetry={() => setHasFailed(false)}
-          />
-        ) : (
-          <PermissionNotice status={status} onRequest={requestPermission} />
-        )}
+        <ErrorState
+          title="The camera didn’t start"
+          message="Close any other app that uses it, then try again."
+          onRetry={() => setHasFailed(false)}
+        />
       </ScrollBody>
     </Screen>
   );
