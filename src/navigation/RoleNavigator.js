@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useRefusedEditToast } from '../screens/settings/useRefusedEditToast';
 import { selectFailedItems } from '../store/syncSlice';
 
 const Stack = createStackNavigator();
@@ -15,6 +16,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 function RoleTabs({ tabs }) {
   const failedItemCount = useSelector(state => selectFailedItems(state).length);
+  useRefusedEditToast();
   return (
     <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
       {tabs.map(({ name, icon, component }) => (

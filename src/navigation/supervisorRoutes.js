@@ -1,10 +1,22 @@
 import { CameraScreen } from '../screens/camera/CameraScreen';
+import { ChecklistItemEditorScreen } from '../screens/checklists/ChecklistItemEditorScreen';
+import { ChecklistScreen } from '../screens/checklists/ChecklistScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { StoreListScreen } from '../screens/dashboard/StoreListScreen';
 import { VisitListScreen } from '../screens/dashboard/VisitListScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
+import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
+import { AssortmentItemEditorScreen } from '../screens/storeGroups/AssortmentItemEditorScreen';
+import { AssortmentScreen } from '../screens/storeGroups/AssortmentScreen';
+import { GroupStoresScreen } from '../screens/storeGroups/GroupStoresScreen';
+import { StoreGroupEditorScreen } from '../screens/storeGroups/StoreGroupEditorScreen';
+import { StoreGroupScreen } from '../screens/storeGroups/StoreGroupScreen';
+import { StoreGroupsScreen } from '../screens/storeGroups/StoreGroupsScreen';
 import { StoreReportScreen } from '../screens/storeReport/StoreReportScreen';
+import { StoreEditorScreen } from '../screens/stores/StoreEditorScreen';
+import { StoresScreen } from '../screens/stores/StoresScreen';
 import { UnscoredAnswersScreen } from '../screens/visitReport/UnscoredAnswersScreen';
 import { VisitReportScreen } from '../screens/visitReport/VisitReportScreen';
 
@@ -25,5 +37,18 @@ export const supervisorRoutes = {
     UnscoredAnswers: UnscoredAnswersScreen,
     Camera: CameraScreen,
     PhotoViewer: PhotoViewerScreen,
+    Stores: StoresScreen,
+    StoreEditor: StoreEditorScreen,
+    Products: ProductsScreen,
+    ProductEditor: ProductEditorScreen,
+    StoreGroups: StoreGroupsScreen,
+    StoreGroup: StoreGroupScreen,
+    StoreGroupEditor: StoreGroupEditorScreen,
+    GroupStores: GroupStoresScreen,
+    Assortment: AssortmentScreen,
+    AssortmentItemEditor: AssortmentItemEditorScreen,
+    Checklist: ChecklistScreen,
+    PlanogramItemEditor: ChecklistItemEditorScreen,
+    PopMaterialEditor: ChecklistItemEditorScreen,
   },
 };

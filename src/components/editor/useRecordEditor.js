@@ -12,6 +12,7 @@ import { selectFailedItems } from '../../store/syncSlice';
 import { useExclusiveAction } from '../base/useExclusiveAction';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useConfirm } from '../overlays/ConfirmProvider';
+import { showSaveFailure } from '../sync/showSaveFailure';
 import { useSaveEdits } from './useSaveEdits';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -22,6 +23,7 @@ const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
  * The route's params are `{ id?, refusedData? }`, and `newValues` fill the form of a new record.
  *
  * `noun` names the record in messages. `findErrors(values, id)` is as in `useSchemaForm`.
+ * `beforeSave(values)` stores on the phone what the record refers to, before the edit is queued.
  * `onSaved(id, isNew)` and `onDeleted()` leave the screen, by default back.
  */
 export function useRecordEditor({
@@ -30,6 +32,7 @@ export function useRecordEditor({
   schema,
   newValues,
   findErrors,
+  beforeSave,
   onSaved,
   onDeleted,
 }) {
@@ -75,6 +78,12 @@ export function useRecordEditor({
     if (hasConflict && !(await confirmOverwrite())) {
       return;
     }
+    try {
+      await beforeSave?.(values);
+    } catch (error) {
+      showSaveFailure(error);
+      return;
+    }
     const isUnchanged = Object.keys(changes).length === 0 && !record.deletedAt;
     const toastTitle = `${capitalizeText(noun)} saved`;
     if (
@@ -85,14 +94,14 @@ export function useRecordEditor({
     }
   }
 
-  async function deleteRecord({ name, message }) {
+  async function deleteRecord({ name, message, precedingEdits = [] }) {
     const isConfirmed = await confirm({
       title: `Delete “${name}”?`,
       message,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    const edits = [{ table, id, op: 'delete' }];
+    const edits = [...precedingEdits, { table, id, op: 'delete' }];
     if (
       isConfirmed &&
       (await saveEdits(edits, `${capitalizeText(noun)} deleted`))
@@ -109,6 +118,7 @@ export function useRecordEditor({
     control: form.control,
     /** The saved record, or undefined. */
     record: isNew ? undefined : record,
+    refusedData,
     refusalMessage: refusedData ? failedItem?.lastError : undefined,
     saveRecord: useExclusiveAction(form.handleSubmit(saveValues)),
     deleteRecord: useExclusiveAction(deleteRecord),

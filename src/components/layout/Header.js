@@ -11,6 +11,7 @@ import {
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { SearchPill } from '../controls/SearchPill';
+import { PillRow } from './PillRow';
 
 const TEXT_PROPS = {
   align: 'center',
@@ -18,8 +19,15 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 };
 
-/** A pushed screen's header; `actions` are IconButton props and `search` is SearchPill props. */
-export function Header({ title, subtitle, actions = [], search, onBack }) {
+/** A pushed screen's header; `actions` are IconButton props, `search` is SearchPill props, and `pills` are HeaderPills. */
+export function Header({
+  title,
+  subtitle,
+  actions = [],
+  search,
+  pills,
+  onBack,
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -84,6 +92,11 @@ export function Header({ title, subtitle, actions = [], search, onBack }) {
           </View>
         </View>
       )}
+      {pills ? (
+        <View style={styles.pills}>
+          <PillRow>{pills}</PillRow>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -98,5 +111,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
   actions: { flexDirection: 'row' },
+  pills: { paddingBottom: spacing.sm },
   search: { flex: 1, marginRight: spacing.md },
 }));

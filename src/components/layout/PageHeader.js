@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   COMPACT_FONT_SCALE,
@@ -7,6 +7,7 @@ import {
   spacing,
 } from '../../theme';
 import { Text } from '../base/Text';
+import { PillRow } from './PillRow';
 
 /** A tab's large header, with a `right` slot and a scrolling row of HeaderPill `filters`. */
 export function PageHeader({ overline, title, subtitle, right, filters }) {
@@ -41,16 +42,7 @@ export function PageHeader({ overline, title, subtitle, right, filters }) {
         </View>
         {right}
       </View>
-      {filters ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.filters}
-        >
-          {filters}
-        </ScrollView>
-      ) : null}
+      {filters ? <PillRow>{filters}</PillRow> : null}
     </View>
   );
 }
@@ -66,5 +58,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   titles: { flex: 1, paddingVertical: spacing.xs },
   detail: { fontWeight: '400' },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -16,7 +16,7 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 const getOptionTexts = option => [option.label, option.description];
 const getOptionKey = option => String(option.value);
 
-/** Picks from `options` (`{ value, label, description? }`); with `isMultiple`, `value` is an array. */
+/** Picks from `options` (`{ value, label, description? }`); with `isMultiple`, `value` is an array, and `action` (Button props) replaces Done. */
 export function SelectSheet({ isOpen, ...props }) {
   return isOpen ? <OpenSelectSheet {...props} /> : null;
 }
@@ -28,6 +28,7 @@ function OpenSelectSheet({
   onChange,
   onClose,
   isMultiple = false,
+  action = { title: 'Done', onPress: () => onClose() },
   emptyTitle = 'Nothing to choose yet',
 }) {
   const [query, setQuery] = useState('');
@@ -76,7 +77,7 @@ function OpenSelectSheet({
             matches={matches}
             selectedValues={selectedValues}
             onChange={onChange}
-            onClose={onClose}
+            action={action}
           />
         )
       }
@@ -117,7 +118,7 @@ function OpenSelectSheet({
   );
 }
 
-function SelectionFooter({ matches, selectedValues, onChange, onClose }) {
+function SelectionFooter({ matches, selectedValues, onChange, action }) {
   const matchValues = matches.map(option => option.value);
   const isAllSelected =
     matches.length > 0 && matchValues.every(item => selectedValues.has(item));
@@ -141,7 +142,7 @@ function SelectionFooter({ matches, selectedValues, onChange, onClose }) {
         isDisabled={matches.length === 0}
         onPress={toggleMatches}
       />
-      <Button title="Done" onPress={() => onClose()} />
+      <Button {...action} />
     </View>
   );
 }

@@ -4,8 +4,15 @@ import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
 
-/** An icon, a `title`, a `message` and the next `action` (Button props), centered in a scrolling body. */
-export function EmptyState({ icon, title, message, action, tone = 'info' }) {
+/** An icon, a `title`, a `message` and the next `action` and `secondaryAction` (Button props), centered in a scrolling body. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  tone = 'info',
+}) {
   const { colors } = useTheme();
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={styles.state}>
@@ -26,6 +33,7 @@ export function EmptyState({ icon, title, message, action, tone = 'info' }) {
         </Text>
       ) : null}
       {action ? <Button {...action} style={styles.action} /> : null}
+      {secondaryAction ? <Button variant="text" {...secondaryAction} /> : null}
     </View>
   );
 }

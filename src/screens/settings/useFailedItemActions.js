@@ -8,7 +8,14 @@ import { selectUser } from '../../store/sessionSlice';
 import { syncNow } from '../../store/sessionThunks';
 
 /** The screen that reopens a refused edit of each table, given `{ id, refusedData }`. */
-const EDITOR_NAMES = {};
+const EDITOR_NAMES = {
+  stores: 'StoreEditor',
+  products: 'ProductEditor',
+  storeGroups: 'StoreGroupEditor',
+  assortmentItems: 'AssortmentItemEditor',
+  planogramItems: 'PlanogramItemEditor',
+  popMaterials: 'PopMaterialEditor',
+};
 
 /** Returns the Button props of the ways to resolve a failed queue item called `name`. */
 export function useFailedItemActions(item, name) {
