@@ -5,6 +5,7 @@ export { Touchable } from './base/Touchable';
 export { useExclusiveAction } from './base/useExclusiveAction';
 export { useSearch } from './base/useSearch';
 export { ProgressBar } from './charts/ProgressBar';
+export { ProgressCount } from './charts/ProgressCount';
 export { ProgressRing } from './charts/ProgressRing';
 export { ScoreBar } from './charts/ScoreBar';
 export { TrendChart } from './charts/TrendChart';

@@ -10,7 +10,8 @@ import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
 import { Footer } from '../layout/Footer';
-import { KeypadContext, useDocumentSelector, useVisitId } from './CountContext';
+import { useDocumentSelector, useVisitId } from '../tasks/VisitContext';
+import { KeypadContext } from './KeypadContext';
 
 /**
  * The main `action` (Button props; Done by default), under what is left to do. A tap on that text

@@ -8,13 +8,13 @@ import { ListBody } from '../layout/ListBody';
 import { Screen } from '../layout/Screen';
 import { SectionTitle } from '../layout/SectionTitle';
 import { EmptyState } from '../states/EmptyState';
-import { KeypadContext } from './CountContext';
+import { VisitHeader } from '../tasks/VisitHeader';
 import { CountFooter } from './CountFooter';
 import { FieldKeypadBar } from './FieldKeypadBar';
+import { KeypadContext } from './KeypadContext';
 import { buildProductRows, listKeypadFields } from './productRows';
 import { useKeypad } from './useKeypad';
 import { useRefusalNotice } from './useRefusalNotice';
-import { VisitHeader } from './VisitHeader';
 
 const getSearchTexts = ({ name, brand, sku }) => [name, brand, sku];
 const getRowId = row => row.id;

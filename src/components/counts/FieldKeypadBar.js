@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectActiveFieldId } from '../../store/numberEntrySlice';
 import { KeypadBar } from '../forms/KeypadBar';
-import { KeypadContext } from './CountContext';
+import { KeypadContext } from './KeypadContext';
 
 /** Shows the keypad bar while one of `fields` is active, else `children`. Previous and Next skip optional fields. */
 export function FieldKeypadBar({ fields, children }) {

@@ -1,13 +1,5 @@
-export { ComplianceCard } from './ComplianceCard';
-export {
-  useCloseKeypad,
-  useDocumentSelector,
-  usePreviousDocument,
-  useVisitId,
-} from './CountContext';
-export { CountProvider } from './CountProvider';
 export { CountScreen } from './CountScreen';
+export { useCloseKeypad } from './KeypadContext';
 export { ProductRow } from './ProductRow';
 export { useNumberField } from './useNumberField';
-export { VisitHeader } from './VisitHeader';
 export { WarningFlag } from './WarningFlag';

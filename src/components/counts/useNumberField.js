@@ -12,11 +12,8 @@ import {
   typeInvalidText,
   typeValue,
 } from '../../store/numberEntryThunks';
-import {
-  KeypadContext,
-  useDocumentSelector,
-  VisitContext,
-} from './CountContext';
+import { useDocumentSelector, VisitContext } from '../tasks/VisitContext';
+import { KeypadContext } from './KeypadContext';
 
 /** Binds a field of src/domain/numberFields.js to a NumberInput or Stepper, through `inputProps`. */
 export function useNumberField(field) {

@@ -1,6 +1,6 @@
-import { useVisitId } from '../counts';
 import { Field } from '../forms/Field';
 import { VisitPhotoStrip } from '../photos/VisitPhotoStrip';
+import { useVisitId } from './VisitContext';
 
 /** A Field with the open visit's photos of `owner`; `isMissing` shows the error of a required photo. */
 export function PhotoField({ owner, instruction, isMissing, ...fieldProps }) {

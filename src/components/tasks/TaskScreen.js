@@ -1,8 +1,8 @@
 import { Button } from '../controls/Button';
-import { VisitHeader } from '../counts';
 import { Footer } from '../layout/Footer';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
+import { VisitHeader } from './VisitHeader';
 
 /** The cards of a task above Done. `completion` is from `useTaskCompletion`, and `problem` says what is left. */
 export function TaskScreen({ title, actions, problem, completion, children }) {

@@ -1,5 +1,12 @@
 export { ChecklistItemTitle } from './ChecklistItemTitle';
+export { ComplianceCard } from './ComplianceCard';
 export { PhotoField } from './PhotoField';
+export { TaskProvider } from './TaskProvider';
 export { TaskScreen } from './TaskScreen';
 export { useEditVisit } from './useEditVisit';
 export { useTaskCompletion } from './useTaskCompletion';
+export {
+  useDocumentSelector,
+  usePreviousDocument,
+  useVisitId,
+} from './VisitContext';

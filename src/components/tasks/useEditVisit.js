@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { editVisit } from '../../store/captureThunks';
-import { useVisitId } from '../counts';
 import { showSaveFailure } from '../sync/showSaveFailure';
+import { useVisitId } from './VisitContext';
 
 /** Returns `applyEdit(edit, ...args)`, which saves `edit(visitDocument, ...args)` to the open visit. */
 export function useEditVisit() {

@@ -1,37 +1,20 @@
-import { StyleSheet, View } from 'react-native';
 import {
   Card,
   FormFields,
-  ProgressBar,
+  ProgressCount,
   Text,
   VisitPhotoStrip,
 } from '../../components';
-import { CountProvider, useDocumentSelector } from '../../components/counts';
-import { TaskScreen, useTaskCompletion } from '../../components/tasks';
+import {
+  TaskProvider,
+  TaskScreen,
+  useDocumentSelector,
+  useTaskCompletion,
+} from '../../components/tasks';
 import { countWhere } from '../../domain/collections';
 import { isBlankAnswer, validateAnswers } from '../../domain/formAnswers';
 import { describeRemainder } from '../../domain/tasks';
-import { spacing } from '../../theme';
 import { useFormAnswers } from './useFormAnswers';
-
-function ProgressCard({ title, answeredCount, fieldCount }) {
-  return (
-    <Card>
-      <Text variant="rowTitle">{title}</Text>
-      <View style={styles.progress}>
-        <ProgressBar
-          label="Questions answered"
-          value={answeredCount}
-          max={fieldCount}
-          style={styles.bar}
-        />
-        <Text variant="captionStrong">
-          {answeredCount} of {fieldCount} answered
-        </Text>
-      </View>
-    </Card>
-  );
-}
 
 function FormTask({ visitId, formId }) {
   const form = useDocumentSelector(({ configSnapshot }) =>
@@ -54,14 +37,18 @@ function FormTask({ visitId, formId }) {
       problem={describeRemainder(openFields.length, 'question', 'answer')}
       completion={completion}
     >
-      <ProgressCard
-        title={form.title}
-        answeredCount={countWhere(
-          visibleFields,
-          ({ id }) => !isBlankAnswer(answers[id]) && !errors[id],
-        )}
-        fieldCount={visibleFields.length}
-      />
+      <Card>
+        <Text variant="rowTitle">{form.title}</Text>
+        <ProgressCount
+          label="Questions answered"
+          value={countWhere(
+            visibleFields,
+            ({ id }) => !isBlankAnswer(answers[id]) && !errors[id],
+          )}
+          max={visibleFields.length}
+          suffix="answered"
+        />
+      </Card>
       <FormFields
         fields={form.fields}
         answers={answers}
@@ -83,13 +70,8 @@ function FormTask({ visitId, formId }) {
 export function FormFillScreen({ route }) {
   const { visitId, formId } = route.params;
   return (
-    <CountProvider visitId={visitId}>
+    <TaskProvider visitId={visitId}>
       <FormTask visitId={visitId} formId={formId} />
-    </CountProvider>
+    </TaskProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { flex: 1 },
-});

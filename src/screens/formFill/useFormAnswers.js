@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useDocumentSelector } from '../../components/counts';
-import { useEditVisit } from '../../components/tasks';
+import { useDocumentSelector, useEditVisit } from '../../components/tasks';
 import {
   getAnswersWithPhotos,
   listVisibleFields,

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Card, LongTextField, Switch, Text } from '../../components';
-import { CountProvider, useDocumentSelector } from '../../components/counts';
 import {
   PhotoField,
+  TaskProvider,
   TaskScreen,
+  useDocumentSelector,
   useEditVisit,
   useTaskCompletion,
 } from '../../components/tasks';
@@ -76,9 +77,9 @@ function MissionTask({ missionId }) {
 export function MissionScreen({ route }) {
   const { visitId, missionId } = route.params;
   return (
-    <CountProvider visitId={visitId}>
+    <TaskProvider visitId={visitId}>
       <MissionTask missionId={missionId} />
-    </CountProvider>
+    </TaskProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card, Chip, ChipRow, Icon, PhotoTile, Text } from '../../components';
-import { useDocumentSelector } from '../../components/counts';
+import { useDocumentSelector } from '../../components/tasks';
 import { formatCount } from '../../domain/formatting';
 import { PLACEMENT_TYPE_LABELS } from '../../domain/labels';
 import {

@@ -7,10 +7,11 @@ import {
   SelectField,
   useConfirm,
 } from '../../components';
-import { CountProvider, useDocumentSelector } from '../../components/counts';
 import {
   PhotoField,
+  TaskProvider,
   TaskScreen,
+  useDocumentSelector,
   useEditVisit,
   useTaskCompletion,
 } from '../../components/tasks';
@@ -140,8 +141,8 @@ function PlacementEditor({ placementId }) {
 export function PlacementEditorScreen({ route }) {
   const { visitId, placementId } = route.params;
   return (
-    <CountProvider visitId={visitId}>
+    <TaskProvider visitId={visitId}>
       <PlacementEditor placementId={placementId} />
-    </CountProvider>
+    </TaskProvider>
   );
 }

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import uuid from 'react-native-uuid';
 import { Button, EmptyState, SectionTitle } from '../../components';
-import { CountProvider, useDocumentSelector } from '../../components/counts';
-import { TaskScreen, useTaskCompletion } from '../../components/tasks';
+import {
+  TaskProvider,
+  TaskScreen,
+  useDocumentSelector,
+  useTaskCompletion,
+} from '../../components/tasks';
 import { formatCount } from '../../domain/formatting';
 import { getPlacementsProblem, isPlacementComplete } from '../../domain/tasks';
 import { PlacementCard } from './PlacementCard';
@@ -59,8 +63,8 @@ function PlacementList({ visitId }) {
 export function PlacementsScreen({ route }) {
   const { visitId } = route.params;
   return (
-    <CountProvider visitId={visitId}>
+    <TaskProvider visitId={visitId}>
       <PlacementList visitId={visitId} />
-    </CountProvider>
+    </TaskProvider>
   );
 }

@@ -7,16 +7,14 @@ import {
   YesNo,
 } from '../../components';
 import {
-  ComplianceCard,
-  CountProvider,
-  useDocumentSelector,
-  usePreviousDocument,
-} from '../../components/counts';
-import {
   ChecklistItemTitle,
+  ComplianceCard,
   PhotoField,
+  TaskProvider,
   TaskScreen,
+  useDocumentSelector,
   useEditVisit,
+  usePreviousDocument,
   useTaskCompletion,
 } from '../../components/tasks';
 import {
@@ -109,9 +107,9 @@ function PlanogramChecklist() {
 
 export function PlanogramScreen({ route }) {
   return (
-    <CountProvider visitId={route.params.visitId}>
+    <TaskProvider visitId={route.params.visitId}>
       <PlanogramChecklist />
-    </CountProvider>
+    </TaskProvider>
   );
 }
 

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, FieldError, Text, YesNo } from '../../components';
 import {
-  useDocumentSelector,
-  usePreviousDocument,
-} from '../../components/counts';
-import {
   ChecklistItemTitle,
   PhotoField,
+  useDocumentSelector,
   useEditVisit,
+  usePreviousDocument,
 } from '../../components/tasks';
 import {
   findEntry,

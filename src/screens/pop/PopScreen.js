@@ -1,10 +1,11 @@
 import { SectionTitle } from '../../components';
 import {
   ComplianceCard,
-  CountProvider,
+  TaskProvider,
+  TaskScreen,
   useDocumentSelector,
-} from '../../components/counts';
-import { TaskScreen, useTaskCompletion } from '../../components/tasks';
+  useTaskCompletion,
+} from '../../components/tasks';
 import { findOpenMaterial, summarizePop } from '../../domain/checklistProgress';
 import { getPopProblem } from '../../domain/tasks';
 import { MaterialCard } from './MaterialCard';
@@ -38,8 +39,8 @@ function PopChecklist() {
 
 export function PopScreen({ route }) {
   return (
-    <CountProvider visitId={route.params.visitId}>
+    <TaskProvider visitId={route.params.visitId}>
       <PopChecklist />
-    </CountProvider>
+    </TaskProvider>
   );
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { CountScreen } from '../../components/counts';
 import {
   ComplianceCard,
-  CountProvider,
-  CountScreen,
+  TaskProvider,
   useDocumentSelector,
-} from '../../components/counts';
+} from '../../components/tasks';
 import { indexBy } from '../../domain/collections';
 import { listPricedProducts } from '../../domain/configSnapshot';
 import { summarizePrices } from '../../domain/countProgress';
@@ -47,8 +47,8 @@ function PriceList() {
 
 export function PriceCheckScreen({ route }) {
   return (
-    <CountProvider visitId={route.params.visitId}>
+    <TaskProvider visitId={route.params.visitId}>
       <PriceList />
-    </CountProvider>
+    </TaskProvider>
   );
 }

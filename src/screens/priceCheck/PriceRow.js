@@ -2,10 +2,10 @@ import { useSelector } from 'react-redux';
 import { Chip, ChipRow, NumberInput } from '../../components';
 import {
   ProductRow,
-  useDocumentSelector,
   useNumberField,
   WarningFlag,
 } from '../../components/counts';
+import { useDocumentSelector } from '../../components/tasks';
 import { formatMoney, formatPercent } from '../../domain/formatting';
 import { createPriceField } from '../../domain/numberFields';
 import { comparePrice } from '../../domain/prices';

@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
-import {
-  CountProvider,
-  CountScreen,
-  useDocumentSelector,
-} from '../../components/counts';
+import { CountScreen } from '../../components/counts';
+import { TaskProvider, useDocumentSelector } from '../../components/tasks';
 import { listCategories } from '../../domain/configSnapshot';
 import {
   describeShelfRemainder,
@@ -74,8 +71,8 @@ function ShelfList({ visitId }) {
 export function ShelfScreen({ route }) {
   const { visitId } = route.params;
   return (
-    <CountProvider visitId={visitId}>
+    <TaskProvider visitId={visitId}>
       <ShelfList visitId={visitId} />
-    </CountProvider>
+    </TaskProvider>
   );
 }

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
+import { CountScreen } from '../../components/counts';
 import {
   ComplianceCard,
-  CountProvider,
-  CountScreen,
+  TaskProvider,
   useDocumentSelector,
-} from '../../components/counts';
+} from '../../components/tasks';
 import { listMustStockProducts } from '../../domain/configSnapshot';
 import { summarizeStock } from '../../domain/countProgress';
 import { createUnitsField } from '../../domain/numberFields';
@@ -38,8 +38,8 @@ function StockList() {
 
 export function StockScreen({ route }) {
   return (
-    <CountProvider visitId={route.params.visitId}>
+    <TaskProvider visitId={route.params.visitId}>
       <StockList />
-    </CountProvider>
+    </TaskProvider>
   );
 }

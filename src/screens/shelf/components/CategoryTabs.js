@@ -1,9 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { Tabs } from '../../../components';
-import {
-  useDocumentSelector,
-  useCloseKeypad,
-} from '../../../components/counts';
+import { useCloseKeypad } from '../../../components/counts';
+import { useDocumentSelector } from '../../../components/tasks';
 import { countCategoryProducts } from '../../../domain/countProgress';
 import { formatCategory } from '../../../domain/labels';
 

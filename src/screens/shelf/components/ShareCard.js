@@ -7,11 +7,11 @@ import {
   ProgressRing,
   Text,
 } from '../../../components';
+import { useNumberField } from '../../../components/counts';
 import {
   useDocumentSelector,
-  useNumberField,
   usePreviousDocument,
-} from '../../../components/counts';
+} from '../../../components/tasks';
 import {
   formatCount,
   formatNumber,

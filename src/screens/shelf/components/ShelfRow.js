@@ -4,10 +4,9 @@ import { Stepper, Switch, Text, Touchable } from '../../../components';
 import {
   ProductRow,
   useCloseKeypad,
-  useDocumentSelector,
   useNumberField,
-  useVisitId,
 } from '../../../components/counts';
+import { useDocumentSelector, useVisitId } from '../../../components/tasks';
 import { formatNumber } from '../../../domain/formatting';
 import { createFacingsField } from '../../../domain/numberFields';
 import { findEntry } from '../../../domain/visitDocument';

@@ -6,7 +6,7 @@ import {
   Card,
   ChipRow,
   FlagChips,
-  ProgressBar,
+  ProgressCount,
   Text,
   VisitStatusChip,
 } from '../../../components';
@@ -77,17 +77,12 @@ export function CheckInCard({ visit, visitDocument, tasks }) {
         </ChipRow>
       )}
       {requiredCount > 0 && (
-        <View style={styles.progressRow}>
-          <ProgressBar
-            label="Required tasks done"
-            value={doneCount}
-            max={requiredCount}
-            style={styles.bar}
-          />
-          <Text variant="captionStrong">
-            {doneCount} of {requiredCount} required
-          </Text>
-        </View>
+        <ProgressCount
+          label="Required tasks done"
+          value={doneCount}
+          max={requiredCount}
+          suffix="required"
+        />
       )}
     </Card>
   );
@@ -103,6 +98,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     marginBottom: 2,
   },
-  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { flex: 1 },
 });

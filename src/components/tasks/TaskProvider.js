@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import { useVisitDocument } from '../../store/useVisitDocument';
 import { selectPreviousVisit } from '../../store/visitSelectors';
 import { useLeaveWhenLocked } from '../visits/useLeaveWhenLocked';
-import { VisitContext } from './CountContext';
+import { VisitContext } from './VisitContext';
 
 /** Gives a task's screen its visit and the last visit's answers, and leaves once the visit is locked. */
-export function CountProvider({ visitId, children }) {
+export function TaskProvider({ visitId, children }) {
   const isLocked = useLeaveWhenLocked(visitId);
   const previousVisitId = useSelector(
     state => selectPreviousVisit(state, visitId)?.id,

@@ -4,7 +4,7 @@ import { formatNumber, formatPercent } from '../../domain/formatting';
 import { spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { Card } from '../layout/Card';
-import { useDocumentSelector } from './CountContext';
+import { useDocumentSelector } from './VisitContext';
 
 /** The live score of `summarize(visitDocument)`, over a line such as "3 of 8 `progressLabel`". */
 export function ComplianceCard({ title, progressLabel, summarize }) {

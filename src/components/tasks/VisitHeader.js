@@ -3,7 +3,7 @@ import { selectVisitStore } from '../../store/repVisitSelectors';
 import { selectVisit } from '../../store/visitSelectors';
 import { Header } from '../layout/Header';
 import { SaveFailureBanner } from '../sync/SaveFailureBanner';
-import { useVisitId } from './CountContext';
+import { useVisitId } from './VisitContext';
 
 /** A Header with the open visit's store as its subtitle, above the banner of a failed save. */
 export function VisitHeader(props) {

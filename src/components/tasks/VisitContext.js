@@ -5,9 +5,6 @@ import { selectVisitDocument } from '../../store/visitSelectors';
 /** `{ visitId, previousDocument }`. It does not change with an answer. */
 export const VisitContext = createContext(null);
 
-/** The result of `useKeypad`. It does not change with an answer. */
-export const KeypadContext = createContext(null);
-
 export function useVisitId() {
   return useContext(VisitContext).visitId;
 }
@@ -24,9 +21,4 @@ export function useDocumentSelector(select, isEqual) {
 /** Returns the document of the rep's last visit to this store, or null. */
 export function usePreviousDocument() {
   return useContext(VisitContext).previousDocument;
-}
-
-/** Returns the function that settles the typed value and closes the keypad. */
-export function useCloseKeypad() {
-  return useContext(KeypadContext).closeKeypad;
 }
