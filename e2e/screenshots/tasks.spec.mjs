@@ -1,4 +1,7 @@
-import { captureScreen } from '../support/captureScreen.mjs';
+import {
+  captureNarrowScreen,
+  captureScreen,
+} from '../support/captureScreen.mjs';
 import { test as base, expect } from '../support/fixtures.mjs';
 import {
   answerYesNo,
@@ -17,7 +20,6 @@ import {
 
 const STORE = { name: 'Northgate Market', lat: 45.5352, lng: -122.6555 };
 const REFERENCE_IMAGE_COUNT = 9;
-const NARROW_VIEWPORT = { width: 320, height: 568 };
 
 /** `phone` shows the demo rep's started visit, in airplane mode so that the demo data stays as it is. */
 const test = base.extend({
@@ -31,13 +33,6 @@ const test = base.extend({
     await provide(phone);
   },
 });
-
-async function captureNarrowScreen(page, name) {
-  const viewport = page.viewportSize();
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureScreen(page, `${name}-narrow`);
-  await page.setViewportSize(viewport);
-}
 
 test('camera and photo viewer', async ({ phone, consoleGuard }) => {
   const { page, device } = phone;

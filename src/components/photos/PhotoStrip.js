@@ -7,7 +7,7 @@ import { PhotoTile } from './PhotoTile';
  * Wrapping thumbnails that open the viewer, followed by `children`. `photos` are a visit's or a
  * report's, from `labelPhotos`. With `visitId`, the viewer can delete them while it is editable.
  */
-export function PhotoStrip({ photos, visitId, tileStyle, children }) {
+export function PhotoStrip({ photos, visitId, children }) {
   const navigation = useNavigation();
   return (
     <View style={styles.strip}>
@@ -15,7 +15,6 @@ export function PhotoStrip({ photos, visitId, tileStyle, children }) {
         <PhotoTile
           key={photo.id}
           photo={photo}
-          style={tileStyle}
           label={`Photo ${index + 1} of ${photos.length}, ${photo.label}`}
           onPress={() =>
             navigation.navigate('PhotoViewer', { photos, index, visitId })

@@ -69,7 +69,7 @@ export function useCheckIn(visitId, store) {
     return false;
   }
 
-  async function checkInAt(position) {
+  async function checkInAt(position, signal) {
     const expectedCheckIn = createCheckIn(store, position, clock.now());
     const flags = getDocumentFlags({
       checkIn: expectedCheckIn,
@@ -80,7 +80,9 @@ export function useCheckIn(visitId, store) {
     if (flags.length > 0) {
       haptics.triggerWarning();
     }
-    if (!warning || (await confirm({ ...warning, cancelLabel: 'Not now' }))) {
+    const isConfirmed =
+      !warning || (await confirm({ ...warning, cancelLabel: 'Not now' }));
+    if (isConfirmed && !signal.aborted) {
       await dispatch(checkIn(visitId, position)).catch(showSaveFailure);
     }
   }
@@ -95,7 +97,7 @@ export function useCheckIn(visitId, store) {
     });
     if (!signal.aborted) {
       setIsLocating(false);
-      await checkInAt(position);
+      await checkInAt(position, signal);
     }
   }
 

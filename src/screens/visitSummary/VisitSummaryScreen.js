@@ -8,6 +8,7 @@ import {
   Screen,
   ScrollBody,
   SkeletonList,
+  VisitAnswers,
   VisitNotices,
 } from '../../components';
 import { formatShortDate } from '../../domain/formatting';
@@ -60,6 +61,12 @@ export function VisitSummaryScreen({ route }) {
     );
   }
 
+  const summary = (
+    <>
+      <VisitNotices visit={visit} />
+      {renderResults()}
+    </>
+  );
   const isReadOnly = isVisitDone(initialVisit) && isVisitDone(visit);
   const subtitle =
     visit.date === today
@@ -77,10 +84,11 @@ export function VisitSummaryScreen({ route }) {
     >
       {isVisitDone(visit) && <SubmissionStatus visit={visit} />}
       <SaveFailureBanner visitId={visitId} />
-      <ScrollBody>
-        <VisitNotices visit={visit} />
-        {renderResults()}
-      </ScrollBody>
+      {visitDocument ? (
+        <VisitAnswers visitDocument={visitDocument} header={summary} />
+      ) : (
+        <ScrollBody>{summary}</ScrollBody>
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildPhoto,
   buildPlanogramItem,
+  buildProduct,
   buildVisitDocument,
 } from '../../../dev/testing/records';
 import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
@@ -46,6 +47,27 @@ test('a finished visit shows its change from the previous one', async () => {
 
   expect(await screen.findByText('1 of 1 target met')).toBeOnTheScreen();
   expect(screen.getByLabelText('+50 points on last visit')).toBeOnTheScreen();
+});
+
+test('a visit that was skipped after check-in shows its answers so far', async () => {
+  const products = ['Cola', 'Lime'].map(name =>
+    buildProduct({ name, minStock: 6 }),
+  );
+  const stockEntries = [{ productId: products[0].id, units: 17 }];
+  await renderVisit({
+    visits: [
+      {
+        status: 'skipped',
+        skipReason: 'entry_refused',
+        document: buildVisitDocument({ products }, { stockEntries }),
+      },
+    ],
+  });
+
+  await pressButton(/^Show Stock:/);
+
+  expect(screen.getByText('Skipped: Entry refused')).toBeOnTheScreen();
+  expect(screen.getByText(/^17/)).toBeOnTheScreen();
 });
 
 test('a submission goes from uploading to synced', async () => {
