@@ -181,3 +181,11 @@ async def test_a_file_past_a_limit_is_refused(supervisor, monkeypatch, limit_nam
 
     assert response.status_code == 413
     assert cause in response.json()["message"]
+
+
+async def test_apostrophes_and_quotes_do_not_hide_the_delimiter(supervisor):
+    content = 'SKU;Name;Price\n1;\'Old\' Brien\'s 1,5 L;2,50\n2;"12"" pizza";3,50\n'
+
+    preview = await preview_file(supervisor, "products", content)
+
+    assert list_values(preview, "name") == ["'Old' Brien's 1,5 L", '12" pizza']

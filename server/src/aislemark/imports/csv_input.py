@@ -6,7 +6,8 @@ import re
 from collections.abc import Iterator
 
 from bs4 import UnicodeDammit
-from clevercsv import Detector
+from clevercsv.consistency import ConsistencyDetector
+from clevercsv.dialect import SimpleDialect
 
 from aislemark.imports.cells import Cell
 from aislemark.imports.limits import create_unreadable_error
@@ -39,8 +40,12 @@ def read_csv_rows(data: bytes) -> Iterator[list[Cell]]:
 def detect_delimiter(sample: str) -> str:
     # clevercsv rejects NUL characters.
     lines = [line for line in sample.replace("\x00", "").splitlines() if line.strip()]
-    dialect = Detector().detect("\n".join(lines[:SAMPLE_LINE_COUNT]), delimiters=DELIMITERS)
-    return (dialect and dialect.delimiter) or ","
+    # Fixed dialects keep apostrophes and backslashes from being tried as quotes and escapes.
+    dialects = [SimpleDialect(delimiter, '"', "") for delimiter in DELIMITERS]
+    scores = ConsistencyDetector(skip=False).compute_consistency_scores(
+        "\n".join(lines[:SAMPLE_LINE_COUNT]), dialects
+    )
+    return str(max(dialects, key=lambda dialect: scores[dialect].Q or 0).delimiter)
 
 
 def iterate_rows(lines: Iterator[str], delimiter: str) -> Iterator[list[Cell]]:

@@ -21,5 +21,10 @@ def check_file_size(size: int) -> None:
     check_limit(size, MAXIMUM_FILE_SIZE, f"The file is larger than {limit_mb} MB.")
 
 
+def check_column_count(column_count: int) -> None:
+    description = f"The file has more than {MAXIMUM_COLUMN_COUNT:,} columns."
+    check_limit(column_count, MAXIMUM_COLUMN_COUNT, description)
+
+
 def create_unreadable_error(message: str) -> InvalidInputError:
     return InvalidInputError("unreadable_file", message)

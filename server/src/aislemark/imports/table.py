@@ -103,11 +103,7 @@ def rank_table(table: Table) -> tuple[bool, int]:
 
 def find_table(rows: Iterator[Row], known_headers: frozenset[str]) -> Table | None:
     first_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
-    limits.check_limit(
-        max(map(len, first_rows), default=0),
-        limits.MAXIMUM_COLUMN_COUNT,
-        f"The file has more than {limits.MAXIMUM_COLUMN_COUNT:,} columns.",
-    )
+    limits.check_column_count(max(map(len, first_rows), default=0))
     candidates = {
         index: texts
         for index, texts in enumerate(map(list_filled_cells, first_rows))
@@ -155,6 +151,7 @@ def iterate_data_rows(table: Table, problems: list[RowProblem]) -> Iterator[tupl
             description = f"The file has more than {limits.MAXIMUM_ROW_COUNT:,} rows."
             limits.check_limit(row_number, last_row_number, description)
         if len(row) != width:
+            limits.check_column_count(len(row))
             if row is MISQUOTED_ROW:
                 problems.append(skip_whole_row(row_number, [], MISQUOTED_REASON))
                 continue
