@@ -99,6 +99,27 @@ test('a parent that was created later is sent first', async () => {
   ]);
 });
 
+test('a group’s deletion is sent after the edits of its stores', async () => {
+  const app = await startSupervisor();
+  const [oldGroup, newGroup] = [buildGroup(), buildGroup()];
+  await app.setOnline(false);
+  await app.run(
+    saveRecordEdits([
+      { table: 'storeGroups', id: oldGroup.id, op: 'delete' },
+      { table: 'storeGroups', id: newGroup.id, changes: newGroup },
+      { table: 'stores', id: store.id, changes: { groupId: newGroup.id } },
+    ]),
+  );
+
+  await app.setOnline(true);
+
+  expect(listPushedItems(app).map(item => item.recordId)).toEqual([
+    newGroup.id,
+    store.id,
+    oldGroup.id,
+  ]);
+});
+
 test('a refused creation blocks only its dependents', async () => {
   const app = await startSupervisor();
   app.api.refuseRecord(newStore.id, 'That code is taken.');

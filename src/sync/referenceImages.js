@@ -14,7 +14,7 @@ async function downloadImage({ apiClient, files }, key, path) {
 
 /** Stores the next reference image for offline use. Returns false when all are stored. */
 export async function storeNextReferenceImage(context, retryState) {
-  const { storedImageKeys, deferredIds } = retryState;
+  const { storedImageKeys, missingImageKeys, deferredIds } = retryState;
   const key = (await listReferenceImageKeys(context.database)).find(
     candidate => !storedImageKeys.has(candidate) && !deferredIds.has(candidate),
   );
@@ -33,6 +33,7 @@ export async function storeNextReferenceImage(context, retryState) {
       throw error;
     }
     // The supervisor's phone has not uploaded the image yet.
+    missingImageKeys.add(key);
     deferredIds.add(key);
   }
   return true;

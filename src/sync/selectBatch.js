@@ -28,13 +28,26 @@ function listUnblockedItems(items) {
 }
 
 /**
+ * Holds back group deletions while other items are ready. A deletion changes the group's stores
+ * and forms on the server, so any of their edits that followed it would conflict.
+ */
+function postponeGroupDeletions(items) {
+  const otherItems = items.filter(
+    ({ table, op }) => table !== 'storeGroups' || op !== 'delete',
+  );
+  return otherItems.length > 0 ? otherItems : items;
+}
+
+/**
  * Returns the next queue items to send in one request. A visit document travels alone, and so
  * does an item in `isolatedIds`, so that it cannot make the server fail on other items.
  */
 export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
-  const readyItems = listUnblockedItems(
-    queueItems.filter(item => !isPhotoItem(item)),
-  ).filter(item => item.state !== 'failed' && !deferredIds.has(item.id));
+  const readyItems = postponeGroupDeletions(
+    listUnblockedItems(queueItems.filter(item => !isPhotoItem(item))).filter(
+      item => item.state !== 'failed' && !deferredIds.has(item.id),
+    ),
+  );
 
   const aloneIndex = readyItems.findIndex(
     item => isVisitItem(item) || isolatedIds.has(item.id),

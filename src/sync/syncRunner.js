@@ -20,6 +20,7 @@ export function createSyncRunner(context, onStatus) {
     deferredIds: new Set(),
     isolatedIds: new Set(),
     storedImageKeys: new Set(),
+    missingImageKeys: new Set(),
   };
   const errorsByStep = new Map();
   const pullListeners = [];
@@ -145,6 +146,10 @@ export function createSyncRunner(context, onStatus) {
     retryAll,
 
     requestPull() {
+      // The change may be the upload of a reference image that was missing.
+      retryState.missingImageKeys.forEach(key =>
+        retryState.deferredIds.delete(key),
+      );
       isPullRequested = true;
       errorsByStep.delete(pullIfRequested);
       run();

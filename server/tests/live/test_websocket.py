@@ -14,6 +14,7 @@ from websockets.exceptions import ConnectionClosed
 from aislemark.live import router
 from aislemark.live.listener import APPLICATION_NAME
 from tests.organizations.test_settings import ORGANIZATION
+from tests.support.images import upload_photo
 from tests.support.polling import POLL_TIMEOUT_SECONDS, wait_until
 
 SELECT_LISTENER = text(
@@ -74,6 +75,13 @@ async def test_a_supervisor_hears_a_committed_change(subscribe, tenant, supervis
 async def test_a_rep_hears_a_change_to_the_organization(subscribe, supervisor, rep):
     async with subscribe(rep) as websocket:
         await supervisor.put("/organization", json=ORGANIZATION)
+
+        assert await receive_type(websocket) == "changed"
+
+
+async def test_a_rep_hears_the_upload_of_a_reference_image(subscribe, supervisor, rep):
+    async with subscribe(rep) as websocket:
+        await upload_photo(supervisor)
 
         assert await receive_type(websocket) == "changed"
 

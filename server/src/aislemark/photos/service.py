@@ -77,6 +77,10 @@ async def store_photo(
         if await scope.connection.scalar(CLAIM_PHOTO, parameters):
             path = get_photo_path(settings, caller.org_id, photo_id, PhotoVariant.ORIGINAL)
             await write_file(path, content)
+            if visit_id is None:
+                # Phones usually pull the checklist item before its image arrives.
+                await scope.lock_changes()
+                scope.notify_all_reps()
         else:
             await check_repeated_upload(scope, parameters)
 
