@@ -23,6 +23,7 @@ function createDeviceDriver(page) {
     setClock: bindControl('clock', 'set'),
     advanceClock: bindControl('clock', 'advance'),
     openLink: bindControl('links', 'open'),
+    hasFile: bindControl('files', 'exists'),
     removeFile: bindControl('files', 'remove'),
     failStatements: bindControl('databases', 'failStatements'),
     stopFailing: bindControl('databases', 'stopFailing'),
