@@ -12,8 +12,8 @@ import { ScrollBody } from '../layout/ScrollBody';
 
 /**
  * The screen of an `editor` from `useRecordEditor`: header, notices, `children`, Delete and Save.
- * `describeDeletion(state, record)` returns the record's `name`, a `message` on what is affected,
- * and any `precedingEdits` to queue with the deletion.
+ * `describeDeletion(state, record)` returns the record's `name` or the question's `title`, a `message`
+ * on what is affected, and any `precedingEdits` to queue with the deletion.
  */
 export function RecordEditor({ editor, subtitle, describeDeletion, children }) {
   const store = useStore();

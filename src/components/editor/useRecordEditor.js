@@ -69,12 +69,14 @@ export function useRecordEditor({
     });
 
   async function saveValues(values) {
-    const isWholeRecord = isNew || Boolean(refusedData);
-    const changes = isWholeRecord
-      ? values
-      : pickChangedFields(values, openedRecord);
+    // An opened record disappears when the server refuses its queued creation.
+    const isSaved = !isNew && record !== undefined;
+    const changes =
+      isSaved && !refusedData
+        ? pickChangedFields(values, openedRecord)
+        : values;
     const hasConflict =
-      !isNew && hasConflictingChange(changes, openedRecord, record);
+      isSaved && hasConflictingChange(changes, openedRecord, record);
     if (hasConflict && !(await confirmOverwrite())) {
       return;
     }
@@ -94,9 +96,14 @@ export function useRecordEditor({
     }
   }
 
-  async function deleteRecord({ name, message, precedingEdits = [] }) {
+  async function deleteRecord({
+    name,
+    title = `Delete “${name}”?`,
+    message,
+    precedingEdits = [],
+  }) {
     const isConfirmed = await confirm({
-      title: `Delete “${name}”?`,
+      title,
       message,
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -75,7 +75,7 @@ export function RecordListScreen({
     </>
   );
   const importAction = importKind && {
-    icon: 'file-import-outline',
+    icon: 'file-upload-outline',
     label: `Import ${importKind}`,
     onPress: () => navigation.navigate('Import', { kind: importKind }),
   };
@@ -153,5 +153,9 @@ export function RecordListScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: 14 },
+  search: {
+    marginHorizontal: spacing.lg,
+    marginTop: 14,
+    marginBottom: spacing.xs,
+  },
 });

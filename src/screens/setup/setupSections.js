@@ -22,7 +22,7 @@ export const SETUP_SECTIONS = [
         selectCount: countRecords('products'),
       },
       {
-        icon: 'shape-outline',
+        icon: 'store-cog-outline',
         title: 'Store groups',
         subtitle: 'Assortment, planogram and POP',
         screenName: 'StoreGroups',

@@ -40,7 +40,7 @@ export function AssortmentItemEditorScreen() {
   const name = product?.name ?? 'Unsaved product';
 
   const describeDeletion = state => ({
-    name,
+    title: `Delete “${name}” from this assortment?`,
     message: describeAssortmentRemoval(
       selectAssortment(state, groupId).length - 1,
     ),

@@ -27,7 +27,7 @@ function describeDeletion(state, { id, name }) {
       ...selectGroupCounts(state, id),
       formCount,
     }),
-    // The server ungroups the stores too, but later offline edits of them would conflict with that.
+    // The server ungroups the stores too, but this phone must show that while offline.
     precedingEdits: selectGroupStores(state, id).map(store =>
       createGroupAssignment(store.id, null),
     ),

@@ -14,7 +14,7 @@ function GroupRow({ group }) {
     productCount > 0 ? formatCount(productCount, 'product') : 'All products';
   return (
     <ListRow
-      icon="shape-outline"
+      icon="store-cog-outline"
       title={group.name}
       subtitle={`${formatCount(storeCount, 'store')} · ${productText}`}
       onPress={() => navigation.navigate('StoreGroup', { groupId: group.id })}
@@ -48,7 +48,7 @@ export function StoreGroupsScreen({ navigation }) {
         onPress: () => navigation.navigate('StoreGroupEditor'),
       }}
       emptyState={{
-        icon: 'shape-outline',
+        icon: 'store-cog-outline',
         title: 'No store groups yet',
         message:
           'Group the stores of a chain or format to give them their own assortment, planogram and POP materials.',

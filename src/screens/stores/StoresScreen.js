@@ -21,7 +21,7 @@ export function StoresScreen({ navigation }) {
   const filters = useMemo(
     () => [
       {
-        icon: 'shape-outline',
+        icon: 'store-cog-outline',
         title: 'Group',
         allLabel: 'All groups',
         options: groupOptions,

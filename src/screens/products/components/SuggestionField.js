@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, TextField, Touchable, useSearch } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 
-const MAXIMUM_SUGGESTION_COUNT = 5;
+const MAXIMUM_SUGGESTION_COUNT = 10;
 
 const getTexts = text => [text];
 
@@ -16,7 +16,12 @@ export function SuggestionField({ suggestions, ...props }) {
   return (
     <View>
       <TextField {...props} />
-      <View style={styles.suggestions}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.suggestions}
+      >
         {shownTexts.map(text => (
           <Touchable
             key={text}
@@ -27,21 +32,16 @@ export function SuggestionField({ suggestions, ...props }) {
             <Chip tone="info" label={text} />
           </Touchable>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-  },
+  suggestions: { gap: spacing.sm },
   suggestion: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
 });

@@ -17,7 +17,7 @@ export function withGroup(GroupScreen) {
       <Screen header={<Header title={group?.name ?? 'Store group'} />}>
         <ScrollBody>
           <EmptyState
-            icon="shape-outline"
+            icon="store-cog-outline"
             title="This group no longer exists"
             action={{
               title: 'See all groups',

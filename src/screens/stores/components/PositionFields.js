@@ -21,13 +21,18 @@ function LocationNotice({ status, position, area }) {
   const { permissions } = useServices();
   if (status === 'denied') {
     return (
-      <Banner
-        tone="warning"
-        title="Location isn’t allowed"
-        message="Allow it for Aislemark, or type the coordinates."
-        trailing="Settings"
-        onPress={() => permissions.openSettings()}
-      />
+      <>
+        <Banner
+          tone="warning"
+          title="Location isn’t allowed"
+          message="Allow it for Aislemark, or type the coordinates."
+        />
+        <Button
+          variant="text"
+          title="Open Settings"
+          onPress={() => permissions.openSettings()}
+        />
+      </>
     );
   }
   if (status === 'noFix') {
