@@ -7,10 +7,16 @@ export const getNumberInput = (page, label) =>
 export const getKeypadButton = (page, name) =>
   page.getByRole('toolbar').getByRole('button', { name });
 
-/** Types `text` over the value of the input named `label`, key by key, and closes the keypad. */
+/** Types `text` over the value of the input that just took the focus, key by key. */
+export async function typeOverValue(page, text) {
+  // react-native-web selects the value in a zero-delay timer, which a keystroke can overtake.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+  await page.keyboard.type(text);
+}
+
+/** Types `text` over the value of the input named `label`, and closes the keypad. */
 export async function enterNumber(page, label, text) {
-  const input = getNumberInput(page, label);
-  await input.selectText();
-  await input.pressSequentially(text);
+  await getNumberInput(page, label).click();
+  await typeOverValue(page, text);
   await getKeypadButton(page, 'Done').click();
 }

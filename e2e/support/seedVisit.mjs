@@ -1,3 +1,4 @@
+const PUSH_BATCH_SIZE = 200;
 const STORE = {
   code: 'S1',
   name: 'Northgate Market',
@@ -49,14 +50,17 @@ export async function seedVisit(
       table,
       data: { groupId, [fieldName]: name, refImageKey: null, sortIndex },
     }));
-  await supervisor.push([
+  const items = [
     ...products.map(product => ({
       table: 'products',
       data: { ...PRODUCT, sku: product.name, ...product },
     })),
     ...createChecklistItems('planogramItems', 'text', planogramItems),
     ...createChecklistItems('popMaterials', 'name', popMaterials),
-  ]);
+  ];
+  for (let index = 0; index < items.length; index += PUSH_BATCH_SIZE) {
+    await supervisor.push(items.slice(index, index + PUSH_BATCH_SIZE));
+  }
   const visit = await supervisor.createRecord('visits', {
     storeId: store.id,
     repId: rep.id,

@@ -48,7 +48,7 @@ export function createFacingsField({ id, name, category }) {
       const message = getShelfTotalError(editedDocument, category);
       return (
         message && {
-          message: 'Check this count, or raise the total first.',
+          message: 'It would exceed the total facings.',
           isFinal: true,
           related: { fieldId: createTotalField(category).id, message },
         }

@@ -5,8 +5,18 @@ import { FieldError } from '../forms/FieldError';
 
 const MINIMUM_NAME_WIDTH = 124;
 
-/** A product's name and `caption` beside its controls, which wrap where the name would be too narrow. */
-export function ProductRow({ name, caption, flag, error, children }) {
+/**
+ * A product's name, `caption` and the last visit's `previousText` beside its controls, which wrap
+ * where the name would be too narrow. An `error` replaces the `flag` below them.
+ */
+export function ProductRow({
+  name,
+  caption,
+  previousText,
+  flag,
+  error,
+  children,
+}) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
@@ -15,7 +25,9 @@ export function ProductRow({ name, caption, flag, error, children }) {
           style={[styles.titles, { flexBasis: MINIMUM_NAME_WIDTH * fontScale }]}
         >
           <Text variant="rowTitle">{name}</Text>
-          <Text variant="caption">{caption}</Text>
+          <Text variant="caption">
+            {previousText ? `${caption} · last\u00a0${previousText}` : caption}
+          </Text>
         </View>
         {children}
       </View>

@@ -1,13 +1,14 @@
 import { listCategories } from '../../domain/configSnapshot';
 
 /**
- * Returns the rows of a product list, by category: `{ type: 'product', id, product, isFirst, isLast }`,
- * each category after a `{ type: 'heading', id, category }` when `hasHeadings`.
+ * Returns the rows of a product list, by category and with own brands first. A row is
+ * `{ type: 'product', id, product, isFirst, isLast }`, or `{ type: 'heading', id, category }` when `hasHeadings`.
  */
 export function buildProductRows(products, hasHeadings) {
   return listCategories({ products }).flatMap(category => {
     const rows = products
       .filter(product => product.category === category)
+      .sort((a, b) => Number(b.isOwnBrand) - Number(a.isOwnBrand))
       .map((product, index, categoryProducts) => ({
         type: 'product',
         id: product.id,

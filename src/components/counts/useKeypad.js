@@ -11,13 +11,13 @@ export function useKeypad(listRef) {
 
   return useMemo(() => {
     /** Centers the row at `rowIndex`; null stands for the list's header. */
-    const scrollToRow = rowIndex =>
+    const scrollToRow = (rowIndex, animated = true) =>
       rowIndex === null
-        ? listRef.current.scrollToTop({ animated: true })
+        ? listRef.current.scrollToTop({ animated })
         : listRef.current.scrollToIndex({
             index: rowIndex,
             viewPosition: 0.5,
-            animated: true,
+            animated,
           });
 
     const deactivateField = () => {
@@ -34,10 +34,11 @@ export function useKeypad(listRef) {
         return () => inputs.current.delete(fieldId);
       },
       async focusField({ id, rowIndex }) {
-        const scrollPromise = scrollToRow(rowIndex);
         // A mounted input takes the focus at once, so that the next keystroke reaches it.
-        if (!inputs.current.has(id)) {
-          await scrollPromise;
+        if (inputs.current.has(id)) {
+          scrollToRow(rowIndex);
+        } else {
+          await scrollToRow(rowIndex, false);
         }
         inputs.current.get(id)?.focus();
       },

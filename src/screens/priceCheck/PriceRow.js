@@ -36,10 +36,6 @@ export function PriceRow({ product }) {
   const isOutOfRange = comparison?.isInRange === false;
   // Further digits only raise a price, so one that is too low may still come into range.
   const isPending = !isSettled && comparison?.differenceCents < 0;
-  const hint =
-    previousValue === null
-      ? ''
-      : ` · last ${formatMoney(previousValue, currency)}`;
 
   const renderFlag = () => {
     if (comparison === null) {
@@ -64,7 +60,10 @@ export function PriceRow({ product }) {
   return (
     <ProductRow
       name={product.name}
-      caption={`Suggested ${formatMoney(product.suggestedPrice, currency)}${hint}`}
+      caption={`Suggested ${formatMoney(product.suggestedPrice, currency)}`}
+      previousText={
+        previousValue !== null && formatMoney(previousValue, currency)
+      }
       error={error}
       flag={renderFlag()}
     >

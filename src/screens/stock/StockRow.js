@@ -12,12 +12,11 @@ export function StockRow({ product }) {
   const { value, previousValue, error, isSettled, inputProps } =
     useNumberField(field);
   const isBelowMinimum = value !== null && field.hasWarning(value);
-  const hint =
-    previousValue === null ? '' : ` · last ${formatNumber(previousValue)}`;
   return (
     <ProductRow
       name={product.name}
-      caption={`Minimum ${formatNumber(product.minStock)}${hint}`}
+      caption={`Minimum ${formatNumber(product.minStock)}`}
+      previousText={previousValue !== null && formatNumber(previousValue)}
       error={error}
       flag={
         isBelowMinimum && (

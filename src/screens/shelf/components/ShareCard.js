@@ -21,11 +21,13 @@ import { createTotalField } from '../../../domain/numberFields';
 import { getCategoryShare } from '../../../domain/shelf';
 import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
 
-const MINIMUM_TEXT_WIDTH = 104;
+const MINIMUM_TEXT_WIDTH = 96;
+const NARROW_WINDOW_WIDTH = 360;
 
 /** A category's live share of shelf, with its total field and that field's error. */
 export function ShareCard({ category }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   const { error, previousValue, inputProps } = useNumberField(
     createTotalField(category),
   );
@@ -42,6 +44,7 @@ export function ShareCard({ category }) {
         <ProgressRing
           label="Share of shelf"
           value={sharePct}
+          size={isNarrow ? 60 : 84}
           text={isTotalBlank ? '–' : formatPercent(sharePct)}
         />
         <View
@@ -65,7 +68,7 @@ export function ShareCard({ category }) {
           <NumberInput
             {...inputProps}
             align="center"
-            width={88}
+            width={isNarrow ? 76 : 88}
             isDanger={error !== null}
           />
         </View>

@@ -43,8 +43,6 @@ export function ShelfRow({ product }) {
     visitDocument =>
       findEntry(visitDocument, 'shelfEntries', product.id)?.available ?? null,
   );
-  const hint =
-    previousValue === null ? '' : ` · last ${formatNumber(previousValue)}`;
 
   const changeAvailability = nextIsAvailable => {
     closeKeypad();
@@ -54,7 +52,8 @@ export function ShelfRow({ product }) {
   return (
     <ProductRow
       name={product.name}
-      caption={`${product.isOwnBrand ? 'Own' : 'Competitor'}${hint}`}
+      caption={product.isOwnBrand ? 'Own' : 'Competitor'}
+      previousText={previousValue !== null && formatNumber(previousValue)}
       error={error}
     >
       <View style={styles.controls}>
