@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { createContext, useContext, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectVisitDocument } from '../../store/visitSelectors';
 
@@ -9,11 +10,15 @@ export function useVisitId() {
   return useContext(VisitContext).visitId;
 }
 
-/** Returns `select(visitDocument)` for the open visit, and renders again only when that changes. */
+/**
+ * Returns `select(visitDocument)` for the open visit, and renders again only when that changes.
+ * A stable `select` runs once per edit of the document.
+ */
 export function useDocumentSelector(select, isEqual) {
   const visitId = useVisitId();
+  const selectOnce = useMemo(() => lruMemoize(select), [select]);
   return useSelector(
-    state => select(selectVisitDocument(state, visitId)),
+    state => selectOnce(selectVisitDocument(state, visitId)),
     isEqual,
   );
 }

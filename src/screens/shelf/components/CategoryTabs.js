@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Tabs } from '../../../components';
 import { useCloseKeypad } from '../../../components/counts';
@@ -7,13 +8,17 @@ import { formatCategory } from '../../../domain/labels';
 
 export function CategoryTabs({ categories, value, onChange }) {
   const closeKeypad = useCloseKeypad();
-  const counts = useDocumentSelector(visitDocument => {
-    const progress = countCategoryProducts(visitDocument);
-    return categories.map(category => {
-      const { countedCount, listedCount } = progress.get(category);
-      return `${countedCount}/${listedCount}`;
-    });
-  }, shallowEqual);
+  const formatCounts = useCallback(
+    visitDocument => {
+      const progress = countCategoryProducts(visitDocument);
+      return categories.map(category => {
+        const { countedCount, listedCount } = progress.get(category);
+        return `${countedCount}/${listedCount}`;
+      });
+    },
+    [categories],
+  );
+  const counts = useDocumentSelector(formatCounts, shallowEqual);
 
   return (
     <Tabs

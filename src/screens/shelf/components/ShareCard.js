@@ -1,3 +1,4 @@
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import {
@@ -31,11 +32,19 @@ export function ShareCard({ category }) {
   const { error, previousValue, inputProps } = useNumberField(
     createTotalField(category),
   );
-  const { ownFacings, totalFacings, sharePct } = useDocumentSelector(
+  const getShare = useCallback(
     visitDocument => getCategoryShare(visitDocument, category),
+    [category],
+  );
+  const { ownFacings, totalFacings, sharePct } = useDocumentSelector(
+    getShare,
     shallowEqual,
   );
   const previousDocument = usePreviousDocument();
+  const previousShare = useMemo(
+    () => previousDocument && getShare(previousDocument),
+    [previousDocument, getShare],
+  );
   const isTotalBlank = totalFacings === null;
 
   return (
@@ -57,7 +66,7 @@ export function ShareCard({ category }) {
           </Text>
           {previousValue !== null && (
             <Text variant="caption">
-              {`Last visit ${formatPercent(getCategoryShare(previousDocument, category).sharePct)}`}
+              {`Last visit ${formatPercent(previousShare.sharePct)}`}
             </Text>
           )}
         </View>
