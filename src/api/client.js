@@ -4,14 +4,16 @@ import { createReplyError, createUnreachableError } from './RequestError';
 const DEFAULT_TIMEOUT_MS = 30_000;
 const NO_CONTENT = 204;
 
-/** Sends a request that ends after `timeoutMs`, or when `parentSignal` aborts. */
-async function sendWithTimeout(http, config, timeoutMs, parentSignal) {
+/** Sends a request that ends after `timeoutMs`, or when one of `parentSignals` aborts. */
+async function sendWithTimeout(http, config, timeoutMs, parentSignals) {
   // axios's own timeout does not fire on Android when the server accepts and never answers.
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
-  parentSignal?.addEventListener('abort', abortRequest);
-  if (parentSignal?.aborted) {
+  parentSignals.forEach(signal =>
+    signal.addEventListener('abort', abortRequest),
+  );
+  if (parentSignals.some(signal => signal.aborted)) {
     abortRequest();
   }
   try {
@@ -20,7 +22,9 @@ async function sendWithTimeout(http, config, timeoutMs, parentSignal) {
     throw axios.isAxiosError(error) ? createUnreachableError(error) : error;
   } finally {
     clearTimeout(timer);
-    parentSignal?.removeEventListener('abort', abortRequest);
+    parentSignals.forEach(signal =>
+      signal.removeEventListener('abort', abortRequest),
+    );
   }
 }
 
@@ -65,7 +69,8 @@ export function createApiClient({
      * reply must be 204. Rejects with a RequestError.
      */
     async request({ schema, timeoutMs = DEFAULT_TIMEOUT_MS, ...config }) {
-      const response = await sendWithTimeout(http, config, timeoutMs, signal);
+      const signals = [signal, config.signal].filter(Boolean);
+      const response = await sendWithTimeout(http, config, timeoutMs, signals);
       if (response.status < 300) {
         return parseReply(response, schema);
       }

@@ -1,3 +1,4 @@
+import { createExportFileName } from '../domain/reports';
 import {
   zDashboard,
   zStoreReport,
@@ -69,6 +70,8 @@ export const {
   }),
 });
 
-export function getExportUrl(client, params) {
-  return client.getUrl('/reports/export.csv', params);
+/** `subjectName` names the file. */
+export function getExportDownload(params, subjectName) {
+  const fileName = createExportFileName(params, subjectName);
+  return { url: '/reports/export.csv', params, fileName };
 }

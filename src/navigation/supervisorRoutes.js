@@ -4,6 +4,9 @@ import { ChecklistScreen } from '../screens/checklists/ChecklistScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { StoreListScreen } from '../screens/dashboard/StoreListScreen';
 import { VisitListScreen } from '../screens/dashboard/VisitListScreen';
+import { ImportHistoryScreen } from '../screens/imports/ImportHistoryScreen';
+import { ImportResultScreen } from '../screens/imports/ImportResultScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
@@ -35,6 +38,9 @@ export const supervisorRoutes = {
     StoreReport: StoreReportScreen,
     VisitReport: VisitReportScreen,
     UnscoredAnswers: UnscoredAnswersScreen,
+    Import: ImportScreen,
+    ImportResult: ImportResultScreen,
+    ImportHistory: ImportHistoryScreen,
     Camera: CameraScreen,
     PhotoViewer: PhotoViewerScreen,
     Stores: StoresScreen,

@@ -12,13 +12,13 @@ export const DISCARD_CONFIRMATION = {
 };
 
 /** Asks before the screen is removed while `isDirty`; call the returned `allowLeave()` after a save. */
-export function useDiscardGuard(isDirty) {
+export function useDiscardGuard(isDirty, confirmation = DISCARD_CONFIRMATION) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirm(DISCARD_CONFIRMATION))) {
+    if (isLeaveAllowed.current || (await confirm(confirmation))) {
       navigation.dispatch(data.action);
     }
   });

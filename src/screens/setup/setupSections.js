@@ -30,4 +30,15 @@ export const SETUP_SECTIONS = [
       },
     ],
   },
+  {
+    title: 'Files',
+    rows: [
+      {
+        icon: 'file-import-outline',
+        title: 'Imports',
+        subtitle: 'Import a file, or see earlier results',
+        screenName: 'ImportHistory',
+      },
+    ],
+  },
 ];
