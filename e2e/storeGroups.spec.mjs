@@ -1,4 +1,3 @@
-import { getPhotoPath } from '../src/domain/filePaths.js';
 import {
   chooseInSheet,
   closeScreens,
@@ -49,7 +48,9 @@ test('a price override and a reference image reach a rep who then goes offline',
   await pollLiveRecords(rep, 'planogramItems').toHaveLength(1);
   const [{ refImageKey }] = (await rep.pull()).planogramItems;
   await expect
-    .poll(() => repPhone.device.hasFile(getPhotoPath(rep.id, refImageKey)))
+    .poll(() =>
+      repPhone.device.hasFile(`users/${rep.id}/photos/${refImageKey}.jpg`),
+    )
     .toBe(true);
   await repPhone.device.setAirplaneMode(true);
   await checkIn(repPhone, store);

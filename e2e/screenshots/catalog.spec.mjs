@@ -1,4 +1,3 @@
-import { zStoreInput } from '../../src/api/generated/schemas.js';
 import {
   captureNarrowScreen,
   captureScreen,
@@ -125,7 +124,7 @@ test('Offline and conflicting edits', async ({
       table: 'stores',
       recordId: store.id,
       baseVersion: store.version,
-      data: { ...zStoreInput.parse(store), address: '9 Pier Avenue' },
+      data: { ...store, address: '9 Pier Avenue' },
     },
   ]);
   await device.setAirplaneMode(false);
