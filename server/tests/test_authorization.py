@@ -27,6 +27,7 @@ USER_ROUTES = [
     "POST /visits/{visit_id}/submit",
 ]
 SUPERVISOR_ROUTES = [
+    "GET /forms/{form_id}/versions",
     "GET /imports",
     "POST /imports",
     "GET /imports/templates/{kind}.csv",
@@ -43,6 +44,7 @@ SUPERVISOR_ROUTES = [
     "GET /missions/{mission_id}",
     "PATCH /missions/{mission_id}",
     "PUT /organization",
+    "GET /organization/options",
     "GET /reports/dashboard",
     "GET /reports/export.csv",
     "GET /reports/stores",

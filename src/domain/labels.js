@@ -73,6 +73,15 @@ export const MISSION_RULE_LABELS = {
   sales_drop: { label: 'Sales drop', tone: 'info' },
 };
 
+export const FIELD_TYPE_LABELS = {
+  text: { label: 'Text', icon: 'text' },
+  number: { label: 'Number', icon: 'numeric' },
+  yes_no: { label: 'Yes or no', icon: 'toggle-switch-outline' },
+  single_choice: { label: 'Single choice', icon: 'radiobox-marked' },
+  photo: { label: 'Photo', icon: 'camera-outline' },
+  date: { label: 'Date', icon: 'calendar-outline' },
+};
+
 export const ROLE_LABELS = { rep: 'Field rep', supervisor: 'Supervisor' };
 
 export function formatCategory(category) {

@@ -4,9 +4,15 @@ import { ChecklistScreen } from '../screens/checklists/ChecklistScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { StoreListScreen } from '../screens/dashboard/StoreListScreen';
 import { VisitListScreen } from '../screens/dashboard/VisitListScreen';
+import { FormBuilderScreen } from '../screens/forms/FormBuilderScreen';
+import { FormPreviewScreen } from '../screens/forms/FormPreviewScreen';
+import { FormsScreen } from '../screens/forms/FormsScreen';
+import { FormVersionScreen } from '../screens/forms/FormVersionScreen';
+import { FormVersionsScreen } from '../screens/forms/FormVersionsScreen';
 import { ImportHistoryScreen } from '../screens/imports/ImportHistoryScreen';
 import { ImportResultScreen } from '../screens/imports/ImportResultScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
+import { OrganizationSettingsScreen } from '../screens/organization/OrganizationSettingsScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
@@ -20,6 +26,9 @@ import { StoreGroupsScreen } from '../screens/storeGroups/StoreGroupsScreen';
 import { StoreReportScreen } from '../screens/storeReport/StoreReportScreen';
 import { StoreEditorScreen } from '../screens/stores/StoreEditorScreen';
 import { StoresScreen } from '../screens/stores/StoresScreen';
+import { InviteScreen } from '../screens/team/InviteScreen';
+import { TeamMemberScreen } from '../screens/team/TeamMemberScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { UnscoredAnswersScreen } from '../screens/visitReport/UnscoredAnswersScreen';
 import { VisitReportScreen } from '../screens/visitReport/VisitReportScreen';
 
@@ -43,6 +52,15 @@ export const supervisorRoutes = {
     ImportHistory: ImportHistoryScreen,
     Camera: CameraScreen,
     PhotoViewer: PhotoViewerScreen,
+    Forms: FormsScreen,
+    FormBuilder: FormBuilderScreen,
+    FormPreview: FormPreviewScreen,
+    FormVersions: FormVersionsScreen,
+    FormVersion: FormVersionScreen,
+    Team: TeamScreen,
+    Invite: InviteScreen,
+    TeamMember: TeamMemberScreen,
+    OrganizationSettings: OrganizationSettingsScreen,
     Stores: StoresScreen,
     StoreEditor: StoreEditorScreen,
     Products: ProductsScreen,

@@ -13,6 +13,7 @@ from aislemark.auth.router import router as auth_router
 from aislemark.body_limits import BodyLimitMiddleware
 from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
+from aislemark.forms.router import router as forms_router
 from aislemark.imports.router import router as imports_router
 from aislemark.jobs import run_scheduler
 from aislemark.live.hub import ChangeHub
@@ -32,6 +33,7 @@ ROUTERS = [
     sync_router,
     visits_router,
     auth_router,
+    forms_router,
     imports_router,
     live_router,
     missions_router,

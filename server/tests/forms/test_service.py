@@ -129,3 +129,25 @@ async def test_fault_20_version_1_is_answered_after_version_2_dropped_its_field_
     [response] = await tenant.fetch_rows(FormResponseRow)
     [version] = await tenant.fetch_rows(FormVersion, FormVersion.form_version == 1)
     assert (response.form_version, response.answers, version.fields) == (1, answers, fields)
+
+
+async def test_versions_are_listed_newest_first_with_their_own_content(supervisor):
+    form_id = await create_form(supervisor, title="Cooler check", fields=[IS_COLD])
+    await edit_form(supervisor, form_id, title="Freezer check", fields=[COOLER_SIZE])
+    await create_form(supervisor, title="Another form")
+
+    versions = (await supervisor.get(f"/forms/{form_id}/versions")).json()
+
+    assert [(item["formVersion"], item["title"], item["fields"]) for item in versions] == [
+        (2, "Freezer check", [COOLER_SIZE]),
+        (1, "Cooler check", [IS_COLD]),
+    ]
+
+
+async def test_another_organization_cannot_list_the_versions(supervisor, other_tenant):
+    form_id = await create_form(supervisor)
+    other_supervisor = await other_tenant.create_user("supervisor")
+
+    response = await other_supervisor.get(f"/forms/{form_id}/versions")
+
+    assert (response.status_code, response.json()["code"]) == (404, "form_not_found")

@@ -41,3 +41,23 @@ async def test_an_invalid_setting_is_refused(supervisor, changes, code):
 
 async def test_a_rep_cannot_change_the_settings(rep):
     assert (await rep.put("/organization", json=ORGANIZATION)).status_code == 403
+
+
+async def test_time_zones_are_named_by_city_and_country_without_aliases(supervisor):
+    options = (await supervisor.get("/organization/options")).json()
+
+    time_zones = {option["value"]: option for option in options["timeZones"]}
+    assert time_zones["America/Chicago"] == {
+        "value": "America/Chicago",
+        "label": "Chicago",
+        "description": "United States · Central Time",
+    }
+    assert {"UTC", "US/Central", "Etc/GMT+6"} & time_zones.keys() == {"UTC"}
+
+
+async def test_only_current_currencies_are_listed(supervisor):
+    options = (await supervisor.get("/organization/options")).json()
+
+    names = {option["value"]: option["label"] for option in options["currencies"]}
+    assert names["EUR"] == "Euro"
+    assert "DEM" not in names

@@ -14,8 +14,17 @@ import { ScrollBody } from '../layout/ScrollBody';
  * The screen of an `editor` from `useRecordEditor`: header, notices, `children`, Delete and Save.
  * `describeDeletion(state, record)` returns the record's `name` or the question's `title`, a `message`
  * on what is affected, and any `precedingEdits` to queue with the deletion.
+ * `actions` go to the header, and `saveHint` above the button.
  */
-export function RecordEditor({ editor, subtitle, describeDeletion, children }) {
+export function RecordEditor({
+  editor,
+  subtitle,
+  actions,
+  saveTitle = `Save ${editor.noun}`,
+  saveHint,
+  describeDeletion,
+  children,
+}) {
   const store = useStore();
   const { noun, isNew, record, refusalMessage } = editor;
   const { errors, isSubmitting } = editor.form.formState;
@@ -27,15 +36,16 @@ export function RecordEditor({ editor, subtitle, describeDeletion, children }) {
         <Header
           title={`${isNew ? 'New' : 'Edit'} ${noun}`}
           subtitle={subtitle}
+          actions={actions}
         />
       }
       footer={
         <Footer
-          hint={hasErrors ? 'Correct the marked fields to save.' : null}
-          hintColor="danger"
+          hint={hasErrors ? 'Correct the marked fields to save.' : saveHint}
+          hintColor={hasErrors ? 'danger' : undefined}
         >
           <Button
-            title={`Save ${noun}`}
+            title={saveTitle}
             isLoading={isSubmitting}
             onPress={() => editor.saveRecord()}
           />

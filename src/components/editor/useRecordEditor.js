@@ -24,6 +24,7 @@ const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
  *
  * `noun` names the record in messages. `findErrors(values, id)` is as in `useSchemaForm`.
  * `beforeSave(values)` stores on the phone what the record refers to, before the edit is queued.
+ * `isSavedWhole` is for a record whose fields are valid only together, so that no save merges them.
  * `onSaved(id, isNew)` and `onDeleted()` leave the screen, by default back.
  */
 export function useRecordEditor({
@@ -33,6 +34,7 @@ export function useRecordEditor({
   newValues,
   findErrors,
   beforeSave,
+  isSavedWhole = false,
   onSaved,
   onDeleted,
 }) {
@@ -72,7 +74,7 @@ export function useRecordEditor({
     // An opened record disappears when the server refuses its queued creation.
     const isSaved = !isNew && record !== undefined;
     const changes =
-      isSaved && !refusedData
+      isSaved && !isSavedWhole && !refusedData
         ? pickChangedFields(values, openedRecord)
         : values;
     const hasConflict =

@@ -5,10 +5,17 @@ import { ScrollBody } from '../layout/ScrollBody';
 import { VisitHeader } from './VisitHeader';
 
 /** The cards of a task above Done. `completion` is from `useTaskCompletion`, and `problem` says what is left. */
-export function TaskScreen({ title, actions, problem, completion, children }) {
+export function TaskScreen({
+  title,
+  actions,
+  header = <VisitHeader title={title} actions={actions} />,
+  problem,
+  completion,
+  children,
+}) {
   return (
     <Screen
-      header={<VisitHeader title={title} actions={actions} />}
+      header={header}
       footer={
         <Footer
           hint={problem}

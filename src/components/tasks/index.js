@@ -1,5 +1,6 @@
 export { ChecklistItemTitle } from './ChecklistItemTitle';
 export { ComplianceCard } from './ComplianceCard';
+export { FormTaskScreen } from './FormTaskScreen';
 export { PhotoField } from './PhotoField';
 export { TaskProvider } from './TaskProvider';
 export { TaskScreen } from './TaskScreen';

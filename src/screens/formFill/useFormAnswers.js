@@ -30,5 +30,5 @@ export function useFormAnswers(form) {
     applyEdit(setFormAnswer, form, fieldId, isInvalid ? null : value);
   }
 
-  return { answers, visibleFields, changeAnswer };
+  return { answers, changeAnswer };
 }

@@ -7,6 +7,7 @@ import {
   NumberField,
   RecordEditor,
   SectionTitle,
+  SegmentedField,
   useRecordEditor,
 } from '../../components';
 import {
@@ -20,7 +21,6 @@ import {
   selectProducts,
 } from '../../store/catalogSelectors';
 import { selectOrganization } from '../../store/sessionSlice';
-import { SegmentedField } from './components/SegmentedField';
 import { SuggestionField } from './components/SuggestionField';
 
 const NEW_PRODUCT = {

@@ -15,6 +15,7 @@ const EDITOR_NAMES = {
   assortmentItems: 'AssortmentItemEditor',
   planogramItems: 'PlanogramItemEditor',
   popMaterials: 'PopMaterialEditor',
+  forms: 'FormBuilder',
 };
 
 /** Returns the Button props of the ways to resolve a failed queue item called `name`. */

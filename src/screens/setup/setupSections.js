@@ -28,6 +28,32 @@ export const SETUP_SECTIONS = [
         screenName: 'StoreGroups',
         selectCount: countRecords('storeGroups'),
       },
+      {
+        icon: 'clipboard-text-outline',
+        title: 'Forms',
+        subtitle: 'Your own questions for a visit',
+        screenName: 'Forms',
+        selectCount: countRecords('forms'),
+      },
+    ],
+  },
+  {
+    title: 'Your organization',
+    rows: [
+      {
+        icon: 'account-group-outline',
+        title: 'Team',
+        subtitle: 'Invitations, roles and last sync',
+        screenName: 'Team',
+        selectCount: state =>
+          selectRecords(state, 'users').filter(user => user.active).length,
+      },
+      {
+        icon: 'domain',
+        title: 'Organization',
+        subtitle: 'Time zone, currency and score targets',
+        screenName: 'OrganizationSettings',
+      },
     ],
   },
   {

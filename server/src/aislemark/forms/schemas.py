@@ -1,3 +1,4 @@
+import datetime as dt
 from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
@@ -85,3 +86,8 @@ class FormInput(FormContent):
 
 class FormRecord(FormInput, SyncedRecord):
     form_version: int
+
+
+class FormVersionRecord(FormContent):
+    form_version: int
+    created_at: dt.datetime

@@ -6,8 +6,9 @@ from sqlalchemy import and_, func, or_
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.catalog.references import check_record_exists, create_unknown_reference_error
+from aislemark.errors import NotFoundError
 from aislemark.forms.models import FormDefinition, FormVersion
-from aislemark.forms.schemas import FormContent, FormInput
+from aislemark.forms.schemas import FormContent, FormInput, FormVersionRecord
 from aislemark.rows import fetch_row, match_ids, upsert_synced_row
 from aislemark.scope import OrganizationScope
 
@@ -57,3 +58,15 @@ async def remove_group_from_forms(scope: OrganizationScope, group_id: UUID) -> N
             group_ids=remaining_group_ids, published=and_(FormDefinition.published, has_target)
         )
     )
+
+
+async def fetch_form_versions(scope: OrganizationScope, form_id: UUID) -> list[FormVersionRecord]:
+    result = await scope.connection.execute(
+        scope.select(FormVersion)
+        .where(FormVersion.form_id == form_id)
+        .order_by(FormVersion.form_version.desc())
+    )
+    versions = [FormVersionRecord.model_validate(row) for row in result]
+    if not versions:
+        raise NotFoundError("form_not_found", "This form hasn't reached the server yet.")
+    return versions

@@ -2,7 +2,12 @@ from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SupervisorCaller
 from aislemark.dependencies import Engine
-from aislemark.organizations.schemas import OrganizationInput, OrganizationRecord
+from aislemark.organizations.options import get_organization_options
+from aislemark.organizations.schemas import (
+    OrganizationInput,
+    OrganizationOptions,
+    OrganizationRecord,
+)
 from aislemark.organizations.service import update_organization
 from aislemark.scope import open_scope
 
@@ -15,3 +20,8 @@ async def save_organization(
 ) -> OrganizationRecord:
     async with open_scope(engine, caller.org_id) as scope:
         return await update_organization(scope, organization)
+
+
+@router.get("/organization/options")
+def list_organization_options(_caller: SupervisorCaller) -> OrganizationOptions:
+    return get_organization_options()

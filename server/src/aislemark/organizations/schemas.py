@@ -36,3 +36,14 @@ class OrganizationInput(ApiModel):
 
 class OrganizationRecord(OrganizationInput):
     id: UUID
+
+
+class SettingOption(ApiModel):
+    value: str
+    label: str
+    description: str
+
+
+class OrganizationOptions(ApiModel):
+    time_zones: list[SettingOption]
+    currencies: list[SettingOption]

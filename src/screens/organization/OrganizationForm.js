@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { zOrganizationInput, zScoreTargets } from '../../api/generated/schemas';
+import { useSaveOrganizationMutation } from '../../api/organization';
+import {
+  ControlledField,
+  FieldGroup,
+  FieldRow,
+  NumberField,
+  SectionTitle,
+  SelectField,
+  ServerFormScreen,
+  showToast,
+  Text,
+  TextField,
+  useDiscardGuard,
+  useSchemaForm,
+} from '../../components';
+import { SCORE_LABELS } from '../../domain/labels';
+import { mergeSettings } from '../../domain/organization';
+import { pickSchemaFields } from '../../domain/recordForms';
+import { selectOrganization } from '../../store/sessionSlice';
+import { syncNow } from '../../store/sessionThunks';
+
+const SCORE_NAMES = Object.keys(zScoreTargets.shape);
+
+// The operator can have set an alias or a former currency, which the server's lists omit.
+function includeValue(options, value) {
+  return options.some(option => option.value === value)
+    ? options
+    : [{ value, label: value }, ...options];
+}
+
+export function OrganizationForm({ header, timeZones, currencies }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [saveOrganization] = useSaveOrganizationMutation();
+  const settings = pickSchemaFields(
+    zOrganizationInput,
+    useSelector(selectOrganization),
+  );
+  const form = useSchemaForm({
+    schema: zOrganizationInput,
+    defaultValues: settings,
+  });
+  const { control } = form;
+  const { isDirty, defaultValues } = form.formState;
+  const allowLeave = useDiscardGuard(isDirty);
+
+  async function saveSettings(values) {
+    const { error } = await saveOrganization(
+      mergeSettings(values, defaultValues, settings),
+    );
+    if (error) {
+      form.setError('root', { message: error.message });
+      return;
+    }
+    dispatch(syncNow());
+    showToast({ title: 'Settings saved' });
+    allowLeave();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ServerFormScreen
+      header={header}
+      form={form}
+      submitTitle="Save settings"
+      onSubmit={saveSettings}
+    >
+      <FieldGroup>
+        <ControlledField
+          as={TextField}
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          isRequired
+        />
+        <ControlledField
+          as={SelectField}
+          control={control}
+          name="timeZone"
+          label="Time zone"
+          hint="Decides when a day ends in plans and reports."
+          options={includeValue(timeZones, defaultValues.timeZone)}
+        />
+        <ControlledField
+          as={SelectField}
+          control={control}
+          name="currency"
+          label="Currency"
+          hint="Changing it doesn’t convert any price."
+          options={includeValue(currencies, defaultValues.currency)}
+        />
+      </FieldGroup>
+      <SectionTitle title="Score targets" />
+      <FieldGroup>
+        <FieldRow>
+          {SCORE_NAMES.map(name => (
+            <ControlledField
+              key={name}
+              as={NumberField}
+              control={control}
+              name={`scoreTargets.${name}`}
+              label={SCORE_LABELS[name].label}
+              unit="%"
+              placeholder="None"
+            />
+          ))}
+        </FieldRow>
+        <Text variant="caption">
+          Leave one blank for no target. A visit keeps the targets that it had
+          at check-in.
+        </Text>
+      </FieldGroup>
+    </ServerFormScreen>
+  );
+}
