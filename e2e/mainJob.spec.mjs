@@ -19,17 +19,6 @@ const MISSION_TITLE = 'Restock Paper Kite';
 const getFilePath = name =>
   fileURLToPath(new URL(`files/${name}.csv`, import.meta.url));
 
-/** Returns the rows of `text` by header. No cell of this test's export needs quotes. */
-function parseCsv(text) {
-  const [headers, ...rows] = text
-    .trim()
-    .split(/\r?\n/)
-    .map(line => line.split(','));
-  return rows.map(cells =>
-    Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
-  );
-}
-
 async function importFiles(organization) {
   await organization.importFile('stores', getFilePath('stores'));
   await organization.importFile('products', getFilePath('products'));
@@ -111,7 +100,7 @@ test('store files go in, a rep audits offline, and scores, photos and a CSV come
   ).toContainText('47.2%');
   await expectLoadedPhotos(supervisorPage, 2);
 
-  const rows = parseCsv((await exportCsv(supervisorPage)).text);
+  const { rows } = await exportCsv(supervisorPage);
   const listRows = type => rows.filter(row => row['Row type'] === type);
   expect(listRows('Visit')).toMatchObject([
     {

@@ -25,14 +25,23 @@ export async function chooseFilter(page, filterName, optionName) {
   await page.getByRole('radio', { name: optionName }).click();
 }
 
-/** Presses "Export CSV", and returns the shared file's `name` and `text`. */
+/** Returns the rows of the CSV `text` as objects by header. No cell may need quotes. */
+function parseRows(text) {
+  const [headers, ...rows] = text
+    .trim()
+    .split('\r\n')
+    .map(line => line.split(','));
+  return rows.map(cells =>
+    Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
+  );
+}
+
+/** Presses "Export CSV", and returns the shared file's `name` and `rows`. */
 export async function exportCsv(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     getButton(page, 'Export CSV').click(),
   ]);
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
+  const text = await readFile(await download.path(), 'utf8');
+  return { name: download.suggestedFilename(), rows: parseRows(text) };
 }

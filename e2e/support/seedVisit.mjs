@@ -1,5 +1,5 @@
 const PUSH_BATCH_SIZE = 200;
-const STORE = {
+export const STORE = {
   code: 'S1',
   name: 'Northgate Market',
   address: '214 Alder Street',
@@ -9,7 +9,7 @@ const STORE = {
   lng: -122.6765,
   geofenceM: 150,
 };
-const PRODUCT = {
+export const PRODUCT = {
   brand: 'Fizz',
   category: 'Soft drinks',
   isOwnBrand: true,

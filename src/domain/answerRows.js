@@ -24,12 +24,15 @@ import { formatCategory, PLACEMENT_TYPE_LABELS } from './labels';
 import { listPlacementProducts } from './placements';
 import { comparePrice } from './prices';
 import { getCategoryShare } from './shelf';
-import { findEntry } from './visitDocument';
+import { findEntry, hasPhoto } from './visitDocument';
 
 const createPass = label => ({ label, tone: 'success', icon: 'check' });
 const createFailure = label => ({ label, tone: 'danger', icon: 'close' });
 
 const UNANSWERED = { verdict: { label: 'No answer', tone: 'neutral' } };
+const UNAVAILABLE = { verdict: { label: 'Not available', tone: 'neutral' } };
+
+export const isProblemRow = row => row.verdict?.tone === 'danger';
 
 /** Returns a row for each of `products`, with what `describeEntry(entry, product)` adds. */
 function listProductRows(products, entries, describeEntry) {
@@ -94,7 +97,12 @@ export function listStockRows({ configSnapshot, stockEntries }) {
   );
 }
 
-export function listPriceRows({ configSnapshot, priceEntries }, currency) {
+export function listPriceRows(visitDocument, currency) {
+  const { configSnapshot, priceEntries, shelfEntries } = visitDocument;
+  const shelfEntriesById = indexBy(shelfEntries, 'productId');
+  const needsNoPrice = row =>
+    row.value === undefined &&
+    shelfEntriesById.get(row.id)?.available === false;
   return listProductRows(
     listPricedProducts(configSnapshot),
     priceEntries,
@@ -110,23 +118,31 @@ export function listPriceRows({ configSnapshot, priceEntries }, currency) {
         verdict: isInRange ? undefined : createFailure('Out of range'),
       };
     },
-  );
+  ).map(row => (needsNoPrice(row) ? { ...row, ...UNAVAILABLE } : row));
 }
 
 export function listPlanogramRows(visitDocument) {
-  return visitDocument.configSnapshot.planogramItems.map(({ id, text }) => {
-    const answer = findEntry(visitDocument, 'planogramAnswers', id);
-    const verdict = answer?.compliant ? createPass('Yes') : createFailure('No');
-    return { id, title: text, ...(answer ? { verdict } : UNANSWERED) };
-  });
+  const rows = visitDocument.configSnapshot.planogramItems.map(
+    ({ id, text }) => {
+      const answer = findEntry(visitDocument, 'planogramAnswers', id);
+      const verdict = answer?.compliant
+        ? createPass('Yes')
+        : createFailure('No');
+      return { id, title: text, ...(answer ? { verdict } : UNANSWERED) };
+    },
+  );
+  const photoOwner = { ownerType: 'planogram' };
+  return hasPhoto(visitDocument, photoOwner)
+    ? [...rows, { id: 'photos', title: 'Photos', photoOwner }]
+    : rows;
 }
 
 function getPopVerdict(answer) {
+  if (answer?.present === false) {
+    return createFailure('Missing');
+  }
   if (answer === undefined || answer.correct === null) {
     return UNANSWERED.verdict;
-  }
-  if (!answer.present) {
-    return createFailure('Missing');
   }
   return answer.correct ? createPass('In place') : createFailure('Misplaced');
 }

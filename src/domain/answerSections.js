@@ -1,4 +1,5 @@
 import {
+  isProblemRow,
   listFormRows,
   listMissionRows,
   listPlacementRows,
@@ -61,4 +62,11 @@ export function listAnswerSections(visitDocument, currency) {
       .filter(task => task.type !== 'mission')
       .map(task => createTaskSection(visitDocument, task, currency)),
   ].filter(section => section.rows.length > 0);
+}
+
+/** Returns the `sections` that have a failed answer, each with those answers only. */
+export function listProblemSections(sections) {
+  return sections
+    .map(section => ({ ...section, rows: section.rows.filter(isProblemRow) }))
+    .filter(section => section.rows.length > 0);
 }

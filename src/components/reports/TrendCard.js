@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../domain/formatting';
 import { SCORE_LABELS } from '../../domain/labels';
 import { formatDateRange } from '../../domain/periods';
-import { listTrendPoints } from '../../domain/reports';
+import { isBelowTarget, listTrendPoints } from '../../domain/reports';
 import { spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { TrendChart } from '../charts/TrendChart';
@@ -18,7 +18,7 @@ const DEFINITIONS = {
 
 /** The trend of the score `scoreKey` in a KPI `report`, with its target and the previous mean. */
 export function TrendCard({ report, scoreKey }) {
-  const { trend, trendInterval, targets, previous } = report;
+  const { trend, trendInterval, targets, current, previous } = report;
   const points = useMemo(
     () => listTrendPoints(trend, scoreKey),
     [trend, scoreKey],
@@ -31,6 +31,8 @@ export function TrendCard({ report, scoreKey }) {
   });
   const notes = [
     DEFINITIONS[scoreKey],
+    isBelowTarget(current.scores[scoreKey], targets[scoreKey]) &&
+      `Below the ${formatPercent(targets[scoreKey])} target.`,
     previousScore === null
       ? `No score to compare with in ${previousRange}.`
       : `Compared with ${formatPercent(previousScore)} in ${previousRange}.`,

@@ -7,22 +7,23 @@ import { ProgressBar } from '../charts/ProgressBar';
 import { PointChange } from '../display/PointChange';
 import { Card } from '../layout/Card';
 
-const formatDoneCount = ({ doneCount, plannedCount }) =>
-  `${formatNumber(doneCount)} of ${formatNumber(plannedCount)}`;
-
-/** A KPI `report`'s done and planned visits, against the previous period. */
+/** A KPI `report`'s done and planned visits, against the previous period; nothing without a plan. */
 export function VisitsDoneCard({ report: { current, previous }, onPress }) {
   const donePct = calculateDonePct(current);
+  const previousDonePct = calculateDonePct(previous);
   const details = [
-    donePct !== null && `${formatPercent(donePct)} done`,
+    `${formatPercent(donePct)} done`,
+    previousDonePct !== null && `was ${formatPercent(previousDonePct)}`,
     current.skippedCount > 0 && `${formatNumber(current.skippedCount)} skipped`,
-    previous.plannedCount > 0 && `${formatDoneCount(previous)} before`,
   ]
     .filter(Boolean)
     .join(' · ');
+  if (donePct === null) {
+    return null;
+  }
   return (
     <Card
-      label={`Visits done: ${formatDoneCount(current)} planned, ${details}`}
+      label={`Visits done: ${current.doneCount} of ${current.plannedCount} planned, ${details}`}
       onPress={onPress}
       style={styles.card}
     >
@@ -36,16 +37,13 @@ export function VisitsDoneCard({ report: { current, previous }, onPress }) {
         </Text>
       </View>
       <ProgressBar label="Visits done" value={donePct} />
-      {details ? (
-        <View style={styles.row}>
-          <Text variant="caption" style={styles.details}>
-            {details}
-          </Text>
-          <PointChange
-            change={calculatePointChange(donePct, calculateDonePct(previous))}
-          />
-        </View>
-      ) : null}
+
+      <View style={styles.row}>
+        <Text variant="caption" style={styles.details}>
+          {details}
+        </Text>
+        <PointChange change={calculatePointChange(donePct, previousDonePct)} />
+      </View>
     </Card>
   );
 }

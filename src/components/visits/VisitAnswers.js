@@ -1,11 +1,15 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { listAnswerSections } from '../../domain/answerSections';
+import {
+  listAnswerSections,
+  listProblemSections,
+} from '../../domain/answerSections';
 import { TASK_ICONS } from '../../domain/labels';
 import { labelPhotos } from '../../domain/photos';
 import { selectOrganization } from '../../store/sessionSlice';
 import { Icon } from '../base/Icon';
+import { Button } from '../controls/Button';
 import { CardRow } from '../layout/CardRow';
 import { ListBody } from '../layout/ListBody';
 import { ListRow } from '../layout/ListRow';
@@ -40,13 +44,21 @@ export function VisitAnswers({
 }) {
   const { currency } = useSelector(selectOrganization);
   const [openSectionIds, setOpenSectionIds] = useState([]);
+  const [isProblemsOnly, setIsProblemsOnly] = useState(false);
   const sections = useMemo(
     () => listAnswerSections(visitDocument, currency),
     [visitDocument, currency],
   );
+  const problemSections = useMemo(
+    () => listProblemSections(sections),
+    [sections],
+  );
+  const hasProblems = problemSections.length > 0;
+  const shownSections =
+    isProblemsOnly && hasProblems ? problemSections : sections;
   const items = useMemo(
-    () => listItems(sections, openSectionIds),
-    [sections, openSectionIds],
+    () => listItems(shownSections, openSectionIds),
+    [shownSections, openSectionIds],
   );
   const labelledPhotos = useMemo(
     () => labelPhotos(photos, visitDocument),
@@ -59,6 +71,22 @@ export function VisitAnswers({
         ? ids.filter(id => id !== sectionId)
         : [...ids, sectionId],
     );
+
+  function toggleProblemsOnly() {
+    setIsProblemsOnly(!isProblemsOnly);
+    setOpenSectionIds(
+      isProblemsOnly ? [] : problemSections.map(({ id }) => id),
+    );
+  }
+
+  const problemsButton = hasProblems && (
+    <Button
+      variant="text"
+      title={isProblemsOnly ? 'Show all answers' : 'Show problems only'}
+      onPress={toggleProblemsOnly}
+      style={styles.problemsButton}
+    />
+  );
 
   const renderItem = ({ item: { section, row, isOpen, isLast } }) => (
     <View style={isLast && styles.sectionEnd}>
@@ -93,7 +121,9 @@ export function VisitAnswers({
               <PhotoGallery title="Photos" photos={labelledPhotos} />
             )}
           </View>
-          {items.length > 0 && <SectionTitle isInList title="Answers" />}
+          {items.length > 0 && (
+            <SectionTitle isInList title="Answers" right={problemsButton} />
+          )}
         </>
       }
       ListFooterComponent={<View style={styles.cards}>{footer}</View>}
@@ -104,5 +134,6 @@ export function VisitAnswers({
 
 const styles = StyleSheet.create({
   cards: { gap: 10 },
+  problemsButton: { flexShrink: 1, marginVertical: -6, paddingHorizontal: 0 },
   sectionEnd: { paddingBottom: 10 },
 });

@@ -3,8 +3,6 @@ import { useGetDashboardQuery } from '../../api/reports';
 import {
   EmptyState,
   FirstSyncGate,
-  HeaderPill,
-  PageHeader,
   QueryFallback,
   Screen,
   ScrollBody,
@@ -14,11 +12,10 @@ import {
   KpiOverview,
   KpiSkeleton,
   StaleNotice,
-  useCsvExport,
   useQueryRefresh,
   VisitsDoneCard,
 } from '../../components/reports';
-import { FilterPills } from './components/FilterPills';
+import { DashboardHeader } from './components/DashboardHeader';
 import { SetupChecklist } from './components/SetupChecklist';
 import { StoreSection } from './components/StoreSection';
 import { VisitSection } from './components/VisitSection';
@@ -27,10 +24,9 @@ import { DEFAULT_FILTER, useResolvedFilter } from './filter';
 export function DashboardScreen({ navigation }) {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [scoreKey, setScoreKey] = useState('overallScorePct');
-  const { params, subjectName, description } = useResolvedFilter(filter);
+  const { params, description } = useResolvedFilter(filter);
   const query = useGetDashboardQuery(params);
   const refreshProps = useQueryRefresh(query);
-  const { exportCsv, isExporting } = useCsvExport(params, subjectName);
   const report = query.currentData;
   const hasScores = report?.current.doneCount > 0;
 
@@ -43,12 +39,10 @@ export function DashboardScreen({ navigation }) {
     }
     return (
       <>
-        {report.current.plannedCount > 0 && (
-          <VisitsDoneCard
-            report={report}
-            onPress={() => navigation.navigate('VisitList', { filter })}
-          />
-        )}
+        <VisitsDoneCard
+          report={report}
+          onPress={() => navigation.navigate('VisitList', { filter })}
+        />
         {hasScores ? (
           <KpiOverview
             report={report}
@@ -78,23 +72,11 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen
       header={
-        <PageHeader
-          title="Dashboard"
-          right={
-            hasScores && (
-              <HeaderPill
-                icon={isExporting ? 'progress-download' : 'tray-arrow-up'}
-                title={isExporting ? 'Exporting…' : 'Export'}
-                label={isExporting ? 'Exporting' : 'Export CSV'}
-                onPress={exportCsv}
-              />
-            )
-          }
-          filters={
-            query.data?.hasSubmittedVisits !== false && (
-              <FilterPills filter={filter} onChange={setFilter} />
-            )
-          }
+        <DashboardHeader
+          filter={filter}
+          onFilterChange={setFilter}
+          isEmpty={query.data?.hasSubmittedVisits === false}
+          canExport={hasScores}
         />
       }
     >

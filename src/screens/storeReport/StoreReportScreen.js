@@ -62,7 +62,7 @@ export function StoreReportScreen({ route }) {
   const renderSummary = () => (
     <>
       <View style={styles.cards}>
-        {report.current.plannedCount > 0 && <VisitsDoneCard report={report} />}
+        <VisitsDoneCard report={report} />
         {doneCount > 0 ? (
           <KpiOverview
             report={report}
@@ -88,7 +88,9 @@ export function StoreReportScreen({ route }) {
       }
       footer={
         doneCount > 0 && (
-          <Footer summary={formatCount(doneCount, 'visit')}>
+          <Footer
+            hint={`${formatCount(doneCount, 'submitted visit')} · ${formatDateRange(params)}`}
+          >
             <Button
               title="Export CSV"
               icon="tray-arrow-up"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow, RowGroup, SectionTitle } from '../../../components';
+import { ListRow, MenuRow, RowGroup, SectionTitle } from '../../../components';
 import { VisitRow } from '../../../components/reports';
-import { formatNumber } from '../../../domain/formatting';
 
 /** The newest flagged visits, and the ways to all flagged and all visits. */
 export function VisitSection({ report: { flaggedVisits, current }, filter }) {
@@ -17,9 +16,10 @@ export function VisitSection({ report: { flaggedVisits, current }, filter }) {
           <VisitRow key={visit.id} visit={visit} isStoreShown />
         ))}
         {hasFlaggedVisits && (
-          <ListRow
+          <MenuRow
             icon="flag-outline"
-            title={`All flagged visits (${formatNumber(current.flaggedCount)})`}
+            title="All flagged visits"
+            count={current.flaggedCount}
             onPress={() => openList(true)}
           />
         )}
