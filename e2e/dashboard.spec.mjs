@@ -6,7 +6,7 @@ import {
   seedSubmittedVisit,
 } from './support/seedSubmittedVisit.mjs';
 import { getToday, seedVisit, STORE } from './support/seedVisit.mjs';
-import { getButton } from './support/visitSteps.mjs';
+import { getButton, goBack } from './support/visitSteps.mjs';
 
 const getRow = (page, name) => page.getByRole('button', { name });
 
@@ -82,6 +82,16 @@ test('acceptance 11: the Dashboard shows its empty state without a submitted vis
 
   await expect(page.getByText('No submitted visits yet.')).toBeVisible();
   await expect(page.getByText('0 of 4 done')).toBeVisible();
+});
+
+test('a set-up step opens its screen', async ({ supervisor, openPhone }) => {
+  const { page } = await openPhone(supervisor);
+
+  for (const [step, title] of [['Add your stores', 'Stores'], ['Add your products', 'Products'], ['Invite a rep', 'Team']]) {
+    await getRow(page, step).click();
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await goBack(page);
+  }
 });
 
 test('the Dashboard follows the set-up and the first visit live', async ({

@@ -102,12 +102,13 @@ test('reports on a narrow phone', async ({ openPhone }) => {
 });
 
 test('Dashboard of an empty organization', async ({
-  rep,
+  organization,
   openPhone,
   supervisor,
 }) => {
+  await organization.inviteUser();
   const { page } = await openPhone(supervisor);
-  await expect(getRows(page, `Invite a ${rep.role}, done`)).toBeVisible();
+  await expect(getRows(page, 'Invite a rep, done')).toBeVisible();
   await captureScreen(page, 'dashboard-empty');
 });
 

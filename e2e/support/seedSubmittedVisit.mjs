@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getToday, PRODUCT } from './seedVisit.mjs';
+import { getToday, PRODUCT, pushInBatches } from './seedVisit.mjs';
 
-const MAXIMUM_BATCH_SIZE = 200;
 const DAY_MS = 86_400_000;
 const VISIT_DURATION_MS = 20 * 60_000;
 
@@ -42,9 +41,7 @@ export async function seedProducts(supervisor, products) {
     recordId: id,
     data,
   }));
-  while (items.length > 0) {
-    await supervisor.push(items.splice(0, MAXIMUM_BATCH_SIZE));
-  }
+  await pushInBatches(supervisor, items);
   return listedProducts;
 }
 

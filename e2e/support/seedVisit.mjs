@@ -23,6 +23,12 @@ export function getToday() {
   return new Date().toISOString().slice(0, 10);
 }
 
+export async function pushInBatches(supervisor, items) {
+  for (let index = 0; index < items.length; index += PUSH_BATCH_SIZE) {
+    await supervisor.push(items.slice(index, index + PUSH_BATCH_SIZE));
+  }
+}
+
 /**
  * Plans today's visit of `rep` to a new store in a new group, and returns `{ group, store, visit }`.
  * `products` are overrides with a `name`; `planogramItems` and `popMaterials` are names.
@@ -58,9 +64,7 @@ export async function seedVisit(
     ...createChecklistItems('planogramItems', 'text', planogramItems),
     ...createChecklistItems('popMaterials', 'name', popMaterials),
   ];
-  for (let index = 0; index < items.length; index += PUSH_BATCH_SIZE) {
-    await supervisor.push(items.slice(index, index + PUSH_BATCH_SIZE));
-  }
+  await pushInBatches(supervisor, items);
   const visit = await supervisor.createRecord('visits', {
     storeId: store.id,
     repId: rep.id,

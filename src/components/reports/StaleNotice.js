@@ -14,8 +14,8 @@ export function StaleNotice({ query }) {
       isStrip
       icon="history"
       tone="warning"
-      title={isOffline ? 'Offline.' : 'Couldn’t update.'}
-      message={`Last updated ${formatDateTime(query.fulfilledTimeStamp)}.`}
+      title={isOffline ? 'Updates paused.' : 'Couldn’t update.'}
+      message={`As of ${formatDateTime(query.fulfilledTimeStamp)}.`}
       trailing={isOffline ? undefined : 'Retry'}
       onPress={() => query.refetch()}
     />
