@@ -87,9 +87,15 @@ test('acceptance 11: the Dashboard shows its empty state without a submitted vis
 test('a set-up step opens its screen', async ({ supervisor, openPhone }) => {
   const { page } = await openPhone(supervisor);
 
-  for (const [step, title] of [['Add your stores', 'Stores'], ['Add your products', 'Products'], ['Invite a rep', 'Team']]) {
+  for (const [step, title] of [
+    ['Add your stores', 'Stores'],
+    ['Add your products', 'Products'],
+    ['Invite a rep', 'Team'],
+  ]) {
     await getRow(page, step).click();
-    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: title, exact: true }),
+    ).toBeVisible();
     await goBack(page);
   }
 });
