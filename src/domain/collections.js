@@ -3,6 +3,20 @@ export function indexBy(items, keyName) {
   return new Map(items.map(item => [item[keyName], item]));
 }
 
+/** Returns a Map from each `keyName` value to its items, in their order. */
+export function groupBy(items, keyName) {
+  const groups = new Map();
+  for (const item of items) {
+    const group = groups.get(item[keyName]);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(item[keyName], [item]);
+    }
+  }
+  return groups;
+}
+
 export function countWhere(items, predicate) {
   return items.filter(predicate).length;
 }

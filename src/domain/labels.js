@@ -82,6 +82,14 @@ export const FIELD_TYPE_LABELS = {
   date: { label: 'Date', icon: 'calendar-outline' },
 };
 
+export const MISSION_STATUS_LABELS = {
+  suggested: { label: 'Suggested', tone: 'neutral' },
+  accepted: { label: 'Accepted', tone: 'info' },
+  assigned: { label: 'Assigned', tone: 'info', icon: 'calendar-check-outline' },
+  done: { label: 'Done', tone: 'success', icon: 'check' },
+  dismissed: { label: 'Deleted', tone: 'neutral', icon: 'trash-can-outline' },
+};
+
 export const ROLE_LABELS = { rep: 'Field rep', supervisor: 'Supervisor' };
 
 export function formatCategory(category) {

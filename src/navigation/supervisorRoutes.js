@@ -13,7 +13,11 @@ import { ImportHistoryScreen } from '../screens/imports/ImportHistoryScreen';
 import { ImportResultScreen } from '../screens/imports/ImportResultScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { OrganizationSettingsScreen } from '../screens/organization/OrganizationSettingsScreen';
+import { MissionDetailScreen } from '../screens/missions/MissionDetailScreen';
+import { MissionsScreen } from '../screens/missions/MissionsScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { PlanVisitsScreen } from '../screens/plan/PlanVisitsScreen';
 import { ProductEditorScreen } from '../screens/products/ProductEditorScreen';
 import { ProductsScreen } from '../screens/products/ProductsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
@@ -39,6 +43,8 @@ export const supervisorRoutes = {
       icon: 'view-dashboard-outline',
       component: DashboardScreen,
     },
+    { name: 'Plan', icon: 'calendar-month-outline', component: PlanScreen },
+    { name: 'Missions', icon: 'target', component: MissionsScreen },
     { name: 'Setup', icon: 'storefront-outline', component: SetupScreen },
   ],
   screens: {
@@ -50,6 +56,8 @@ export const supervisorRoutes = {
     Import: ImportScreen,
     ImportResult: ImportResultScreen,
     ImportHistory: ImportHistoryScreen,
+    PlanVisits: PlanVisitsScreen,
+    MissionDetail: MissionDetailScreen,
     Camera: CameraScreen,
     PhotoViewer: PhotoViewerScreen,
     Forms: FormsScreen,

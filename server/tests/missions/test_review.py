@@ -38,6 +38,17 @@ async def test_unchanged_missions_are_described_in_sentences(supervisor, create_
     ]
 
 
+async def test_a_filter_leaves_out_excluded_missions(create_mission, run_action, read_mission):
+    await create_mission()
+    excluded_ids = [await create_mission(), await create_mission()]
+
+    outcome = await run_action("dismiss", filter={}, excludedIds=excluded_ids)
+
+    assert outcome == (1, {})
+    for mission_id in excluded_ids:
+        assert (await read_mission(mission_id))["status"] == "suggested"
+
+
 async def test_a_filter_selects_only_matching_missions(create_mission, run_action, read_mission):
     await create_mission(title="Check Orange")
     other_id = await create_mission()

@@ -9,8 +9,15 @@ import {
 import { Text } from '../base/Text';
 import { PillRow } from './PillRow';
 
-/** A tab's large header, with a `right` slot and a scrolling row of HeaderPill `filters`. */
-export function PageHeader({ overline, title, subtitle, right, filters }) {
+/** A tab's large header, with a `right` slot, a scrolling row of HeaderPill `filters`, then `children`. */
+export function PageHeader({
+  overline,
+  title,
+  subtitle,
+  right,
+  filters,
+  children,
+}) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const renderDetail = text =>
@@ -43,6 +50,7 @@ export function PageHeader({ overline, title, subtitle, right, filters }) {
         {right}
       </View>
       {filters ? <PillRow>{filters}</PillRow> : null}
+      {children}
     </View>
   );
 }

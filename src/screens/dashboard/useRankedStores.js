@@ -1,22 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useListReportStoresInfiniteQuery } from '../../api/reports';
-import { useSearch } from '../../components';
+import { useDebouncedText, useSearch } from '../../components';
 import { usePagedItems } from '../../components/reports';
 import { selectSortedRecords } from '../../store/recordSelectors';
 
-const SEARCH_DELAY_MS = 300;
-
 const getSearchTexts = store => [store.name, store.code];
-
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 /**
  * Returns the `stores` that match `params` and the debounced `search`: the server's ranking of

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Card, LongTextField, Switch, Text } from '../../components';
+import {
+  Card,
+  LongTextField,
+  MissionBrief,
+  Switch,
+  Text,
+} from '../../components';
 import {
   PhotoField,
   TaskProvider,
@@ -10,7 +16,6 @@ import {
 } from '../../components/tasks';
 import { getMissionProblem } from '../../domain/tasks';
 import { findEntry, updateMissionAnswer } from '../../domain/visitDocument';
-import { MissionBrief } from './MissionBrief';
 
 function MissionTask({ missionId }) {
   const visitDocument = useDocumentSelector(current => current);

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { showSaveFailure, useConfirm } from '../../components';
-import { isPhotoItem, isVisitItem, SUBMISSION_TABLE } from '../../domain/queue';
+import {
+  isCreation,
+  isPhotoItem,
+  isVisitItem,
+  SUBMISSION_TABLE,
+} from '../../domain/queue';
 import { giveUpPhoto } from '../../store/captureThunks';
 import { discardFailedItem, retryFailedItem } from '../../store/recordThunks';
 import { selectUser } from '../../store/sessionSlice';
@@ -16,6 +21,7 @@ const EDITOR_NAMES = {
   planogramItems: 'PlanogramItemEditor',
   popMaterials: 'PopMaterialEditor',
   forms: 'FormBuilder',
+  visits: 'PlanVisits',
 };
 
 /** Returns the Button props of the ways to resolve a failed queue item called `name`. */
@@ -67,8 +73,10 @@ export function useFailedItemActions(item, name) {
     return [retryAction];
   }
 
+  // PlanVisits only creates visits, so it cannot correct a refused move.
+  const isEditable = item.table === 'visits' ? isCreation(item) : item.data;
   const editorName =
-    item.data && role === 'supervisor' && EDITOR_NAMES[item.table];
+    isEditable && role === 'supervisor' && EDITOR_NAMES[item.table];
   const editAction = {
     title: 'Edit',
     onPress: () =>

@@ -66,6 +66,8 @@ async def lock_missions(
     statement = select_missions(scope, selection.filter or MissionFilter(), *columns)
     if selection.ids is not None:
         statement = statement.where(match_ids(Mission.id, selection.ids))
+    if selection.excluded_ids:
+        statement = statement.where(~match_ids(Mission.id, selection.excluded_ids))
     result = await scope.connection.execute(statement.outerjoin_from(Mission, Visit))
     return [SelectedMission(*row) for row in result]
 

@@ -14,6 +14,8 @@ from aislemark.visits.models import VisitStatus
 
 MAXIMUM_SELECTED_ID_COUNT = 20_000
 
+SelectedIds = Annotated[list[UUID], Field(max_length=MAXIMUM_SELECTED_ID_COUNT)]
+
 
 class MissionFilter(ApiModel):
     # In a bulk action, a misspelled key would otherwise select every mission.
@@ -96,13 +98,18 @@ class MissionEdit(ApiModel):
 class MissionSelection(ApiModel):
     """Either the missions with these ids, or every mission that matches the filter."""
 
-    ids: Annotated[list[UUID], Field(max_length=MAXIMUM_SELECTED_ID_COUNT)] | None = None
+    ids: SelectedIds | None = None
     filter: MissionFilter | None = None
+    excluded_ids: SelectedIds = Field(
+        default_factory=list, description="Missions to leave out of the filter's matches."
+    )
 
     @model_validator(mode="after")
     def check_single_selector(self) -> Self:
         if (self.ids is None) == (self.filter is None):
             raise ValueError("Exactly one of ids and filter is required.")
+        if self.ids is not None and self.excluded_ids:
+            raise ValueError("excludedIds requires filter.")
         return self
 
 

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { countWhere } from '../../../domain/collections';
 import { formatCount } from '../../../domain/formatting';
+import { isActiveRep } from '../../../domain/planning';
 import { selectRecords } from '../../../store/recordSelectors';
 
 const STEPS = [
@@ -39,8 +40,6 @@ const STEPS = [
     screenName: 'Plan',
   },
 ];
-
-const isActiveRep = user => user.role === 'rep' && user.active;
 
 const selectCountsByNoun = state => ({
   store: selectRecords(state, 'stores').length,

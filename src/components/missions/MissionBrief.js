@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Chip, ChipRow, Icon, Text } from '../../components';
 import { MISSION_RULE_LABELS } from '../../domain/labels';
 import { spacing } from '../../theme';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Chip } from '../display/Chip';
+import { ChipRow } from '../display/ChipRow';
+import { Card } from '../layout/Card';
 
 function Detail({ icon, label, text }) {
   return text ? (
@@ -15,13 +19,14 @@ function Detail({ icon, label, text }) {
   ) : null;
 }
 
-/** What the supervisor asks for, and why. */
-export function MissionBrief({ mission }) {
+/** What the supervisor asks for, and why. `chip` follows the rule's chip. */
+export function MissionBrief({ mission, chip }) {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <ChipRow>
           <Chip {...MISSION_RULE_LABELS[mission.rule]} icon="target" />
+          {chip}
         </ChipRow>
         <Text role="heading" variant="figure">
           {mission.title}

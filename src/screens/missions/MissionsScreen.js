@@ -1,0 +1,170 @@
+import { useMemo, useState } from 'react';
+import { useListMissionsQuery } from '../../api/missions';
+import {
+  FilterPill,
+  HeaderPill,
+  PageHeader,
+  RecordPill,
+  Screen,
+  SearchPill,
+  Tabs,
+  useDebouncedText,
+} from '../../components';
+import { StaleNotice, useQueryRefresh } from '../../components/reports';
+import {
+  MISSION_RULE_LABELS,
+  MISSION_STATUS_LABELS,
+} from '../../domain/labels';
+import {
+  EMPTY_SELECTION,
+  resolveSelection,
+} from '../../domain/missionSelection';
+import { isOpenStatus, MissionActions } from './components/MissionActions';
+import { MissionList } from './components/MissionList';
+import { NoMissions } from './components/NoMissions';
+import { useMissionPage } from './useMissionPage';
+
+const NO_CRITERIA = { rule: undefined, storeId: null, groupId: null };
+const MAXIMUM_SEARCH_LENGTH = 200;
+const RULE_OPTIONS = Object.entries(MISSION_RULE_LABELS).map(
+  ([value, { label }]) => ({ value, label }),
+);
+
+/** Returns the selection in the list of `filter`, which starts empty, and its setter. */
+function useSelection(filter) {
+  const [state, setState] = useState({ filter, selection: EMPTY_SELECTION });
+  return [
+    state.filter === filter ? state.selection : EMPTY_SELECTION,
+    selection => setState({ filter, selection }),
+  ];
+}
+
+export function MissionsScreen({ navigation }) {
+  const [status, setStatus] = useState('suggested');
+  const [criteria, setCriteria] = useState(NO_CRITERIA);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedText(
+    searchText.trim().slice(0, MAXIMUM_SEARCH_LENGTH),
+  );
+  const filter = useMemo(
+    () => ({ ...criteria, search, status }),
+    [criteria, search, status],
+  );
+  const { query } = useMissionPage(filter, 0);
+  // A query without the status keeps the counts in place while another tab loads.
+  const countQuery = useListMissionsQuery({ ...criteria, search, limit: 1 });
+  const refreshProps = useQueryRefresh(query, countQuery);
+  const [selection, setSelection] = useSelection(filter);
+  const statusCounts = countQuery.currentData?.statusCounts;
+  const target = resolveSelection(
+    selection,
+    filter,
+    query.currentData?.totalCount ?? 0,
+  );
+  const isFiltered = Boolean(search) || Object.values(criteria).some(Boolean);
+
+  const updateCriteria = changes => setCriteria({ ...criteria, ...changes });
+  const importSales = () => navigation.navigate('Import', { kind: 'sales' });
+
+  function clearFilters() {
+    setCriteria(NO_CRITERIA);
+    setSearchText('');
+  }
+
+  const filters = (
+    <>
+      <FilterPill
+        icon="filter-variant"
+        title="Type"
+        allLabel="All types"
+        options={RULE_OPTIONS}
+        value={criteria.rule}
+        onChange={rule => updateCriteria({ rule })}
+      />
+      <RecordPill
+        table="stores"
+        value={criteria.storeId}
+        onChange={storeId =>
+          updateCriteria({
+            storeId,
+            groupId: storeId ? null : criteria.groupId,
+          })
+        }
+      />
+      <RecordPill
+        table="storeGroups"
+        value={criteria.groupId}
+        onChange={groupId =>
+          updateCriteria({
+            groupId,
+            storeId: groupId ? null : criteria.storeId,
+          })
+        }
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <PageHeader
+          title="Missions"
+          right={
+            <HeaderPill
+              icon="file-import-outline"
+              title="Import sales"
+              onPress={importSales}
+            />
+          }
+          filters={filters}
+        />
+      }
+      footer={
+        target.count > 0 && (
+          <MissionActions
+            isCountShown
+            status={status}
+            target={target}
+            onChanged={() => setSelection(EMPTY_SELECTION)}
+          />
+        )
+      }
+    >
+      <Tabs
+        options={Object.entries(MISSION_STATUS_LABELS).map(
+          ([value, { label }]) => ({
+            value,
+            label,
+            count: statusCounts?.[value],
+          }),
+        )}
+        value={status}
+        onChange={setStatus}
+      />
+      <StaleNotice query={query} />
+      <MissionList
+        filter={filter}
+        query={query}
+        selection={isOpenStatus(status) ? selection : null}
+        selectedCount={target.count}
+        onSelect={setSelection}
+        header={
+          <SearchPill
+            label="Search missions, stores, products"
+            value={searchText}
+            onChange={setSearchText}
+          />
+        }
+        emptyState={
+          <NoMissions
+            status={status}
+            isFiltered={isFiltered}
+            onClearFilters={clearFilters}
+            onImport={importSales}
+          />
+        }
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Chip,
+  ChipRow,
+  Icon,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../../components';
+import { formatCount, formatMoney } from '../../../domain/formatting';
+import { MISSION_RULE_LABELS } from '../../../domain/labels';
+import { selectOrganization } from '../../../store/sessionSlice';
+import { spacing } from '../../../theme';
+import { describeMissionVisit } from '../missionTexts';
+
+/** Returns the line on where a mission stands, as `{ icon, color, text }`, or null. */
+function describeProgress({ status, visit, result }) {
+  if (status === 'assigned') {
+    return {
+      icon: 'calendar-check-outline',
+      color: 'primary',
+      text: describeMissionVisit(visit),
+    };
+  }
+  if (!result) {
+    return null;
+  }
+  if (!result.done) {
+    return {
+      icon: 'alert',
+      color: 'warning',
+      text: `Not done: ${result.note}`,
+    };
+  }
+  const { length: photoCount } = result.photos;
+  const details = [
+    describeMissionVisit(result.visit),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+    result.note,
+  ];
+  return {
+    icon: 'check-circle',
+    color: 'success',
+    text: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** A mission that opens its details. With `onToggle`, it has a checkbox. */
+export function MissionCard({ mission, isSelected, onToggle }) {
+  const navigation = useNavigation();
+  const currency = useSelector(state => selectOrganization(state).currency);
+  const { id, title, storeName, salesAtRisk } = mission;
+  const progress = describeProgress(mission);
+  return (
+    <Card style={styles.card}>
+      {onToggle && (
+        <View style={styles.checkbox}>
+          <Checkbox
+            isLabelHidden
+            label={`${title}, ${storeName}`}
+            value={isSelected}
+            onChange={onToggle}
+          />
+        </View>
+      )}
+      <Touchable
+        onPress={() => navigation.navigate('MissionDetail', { missionId: id })}
+        style={[styles.content, !onToggle && styles.withoutCheckbox]}
+      >
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <Text variant="rowTitle">{title}</Text>
+            <Text variant="caption">{storeName}</Text>
+          </View>
+          {salesAtRisk !== null && (
+            <View style={styles.risk}>
+              <Text variant="value">
+                {formatMoney(salesAtRisk, currency, { isRounded: true })}
+              </Text>
+              <Text variant="caption">at risk</Text>
+            </View>
+          )}
+        </View>
+        <ChipRow>
+          <Chip {...MISSION_RULE_LABELS[mission.rule]} />
+          <Text variant="caption">{mission.reason}</Text>
+        </ChipRow>
+        {progress && (
+          <View style={styles.progress}>
+            <Icon name={progress.icon} size={16} color={progress.color} />
+            <Text
+              variant="caption"
+              color={progress.color}
+              numberOfLines={2}
+              style={styles.titles}
+            >
+              {progress.text}
+            </Text>
+          </View>
+        )}
+      </Touchable>
+    </Card>
+  );
+}
+
+/** Stands in for a mission whose page, `query`, is loading or failed to load. */
+export function PendingMissionCard({ query }) {
+  return (
+    <Card style={styles.pending}>
+      {query.isError ? (
+        <Button
+          variant="text"
+          icon="refresh"
+          title="This didn’t load. Retry"
+          onPress={() => query.refetch()}
+        />
+      ) : (
+        <>
+          <Skeleton width="65%" height={14} />
+          <Skeleton width="35%" height={10} />
+          <Skeleton width="50%" height={20} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
+  checkbox: { padding: spacing.xs },
+  content: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingVertical: 14,
+    paddingRight: spacing.lg,
+  },
+  withoutCheckbox: { paddingLeft: spacing.lg },
+  heading: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, gap: 1 },
+  risk: { alignItems: 'flex-end', gap: 1 },
+  progress: { flexDirection: 'row', gap: 6 },
+  pending: { justifyContent: 'center', minHeight: 98 },
+});

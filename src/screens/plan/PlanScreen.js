@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import {
+  FilterPill,
+  FirstSyncGate,
+  FloatingAddButton,
+  PageHeader,
+  Screen,
+  SyncBanner,
+} from '../../components';
+import { isActiveRep } from '../../domain/planning';
+import { selectToday } from '../../store/deviceSlice';
+import { selectUsers } from '../../store/planSelectors';
+import { DayList } from './components/DayList';
+import { VisitActions } from './components/VisitActions';
+import { WeekStrip } from './components/WeekStrip';
+import { useRepOptions } from './useRepOptions';
+
+/** The route's params hold the view: `date`, by default today, and the filter's `repId`. */
+export function PlanScreen({ navigation, route }) {
+  const today = useSelector(selectToday);
+  const users = useSelector(selectUsers);
+  const date = route.params?.date ?? today;
+  const filterRepId = route.params?.repId;
+  const filterReps = useMemo(
+    () => users.filter(user => isActiveRep(user) || user.id === filterRepId),
+    [users, filterRepId],
+  );
+  const repOptions = useRepOptions(filterReps, date);
+  const [actionTarget, setActionTarget] = useState(null);
+
+  const planVisits = repId =>
+    navigation.navigate('PlanVisits', {
+      date,
+      repId,
+      filterRepId,
+      isFromPlan: true,
+    });
+
+  return (
+    <Screen
+      header={
+        <PageHeader
+          title="Plan"
+          right={
+            <FilterPill
+              icon="account-outline"
+              title="Rep"
+              allLabel="All reps"
+              options={repOptions}
+              value={filterRepId}
+              onChange={repId => navigation.setParams({ repId })}
+            />
+          }
+        >
+          <WeekStrip
+            date={date}
+            repId={filterRepId}
+            onChange={newDate =>
+              navigation.setParams({
+                date: newDate === today ? undefined : newDate,
+              })
+            }
+          />
+        </PageHeader>
+      }
+    >
+      <SyncBanner />
+      <FirstSyncGate>
+        <DayList
+          date={date}
+          repId={filterRepId}
+          onPlan={planVisits}
+          onOpenActions={setActionTarget}
+        />
+        <FloatingAddButton
+          label="Add visits"
+          onPress={() => planVisits(filterRepId)}
+        />
+      </FirstSyncGate>
+      {actionTarget && (
+        <VisitActions
+          target={actionTarget}
+          onPlan={planVisits}
+          onClose={() => setActionTarget(null)}
+        />
+      )}
+    </Screen>
+  );
+}

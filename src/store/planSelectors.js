@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../domain/collections';
+import { isActiveRep, isVisitPlanned } from '../domain/planning';
+import { selectToday } from './deviceSlice';
+import { selectRecords, selectSortedRecords } from './recordSelectors';
+
+const selectVisits = state => selectRecords(state, 'visits');
+
+export const selectUsers = state =>
+  selectSortedRecords(state, 'users', 'displayName');
+
+export const selectActiveReps = createSelector([selectUsers], users =>
+  users.filter(isActiveRep),
+);
+
+export const selectVisitsByDate = createSelector([selectVisits], visits =>
+  groupBy(visits, 'date'),
+);
+
+/** Returns a store's planned visits from today on, earliest first. */
+export const selectUpcomingVisits = createSelector(
+  [selectVisits, selectToday, (_state, storeId) => storeId],
+  (visits, today, storeId) =>
+    visits
+      .filter(
+        visit =>
+          visit.storeId === storeId &&
+          isVisitPlanned(visit) &&
+          visit.date >= today,
+      )
+      .sort((a, b) => a.date.localeCompare(b.date)),
+);
