@@ -47,6 +47,8 @@ SUPERVISOR_ROUTES = [
     "GET /organization/options",
     "GET /reports/dashboard",
     "GET /reports/export.csv",
+    "GET /reports/products",
+    "GET /reports/shelf-share",
     "GET /reports/stores",
     "GET /reports/stores/{store_id}",
     "GET /reports/visits",

@@ -711,6 +711,7 @@ def upgrade() -> None:
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("suggested_price", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("in_range", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id", "product_id"],
@@ -729,6 +730,9 @@ def upgrade() -> None:
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("facings", sa.Integer(), nullable=True),
         sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("is_own_brand", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id", "product_id"],
             ["product.org_id", "product.id"],

@@ -22,6 +22,7 @@ from aislemark.live.router import router as live_router
 from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
 from aislemark.photos.router import router as photos_router
+from aislemark.reports.answers.router import router as answer_reports_router
 from aislemark.reports.router import router as reports_router
 from aislemark.settings import Settings
 from aislemark.sync.router import router as sync_router
@@ -38,6 +39,7 @@ ROUTERS = [
     live_router,
     missions_router,
     reports_router,
+    answer_reports_router,
     organization_router,
     photos_router,
     users_router,

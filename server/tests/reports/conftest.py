@@ -2,6 +2,8 @@ import datetime as dt
 
 import pytest
 
+from tests.support.sync import submit_visit
+
 
 @pytest.fixture
 def create_visit(tenant, rep, store_id):
@@ -26,3 +28,15 @@ def fetch_report(supervisor):
         return response.raise_for_status().json()
 
     return fetch
+
+
+@pytest.fixture
+def submit_document(tenant, rep, store_id):
+    """Submits a document in a new visit on 10 March 2026, and returns the visit's id."""
+
+    async def submit(document, date="2026-03-10", store_id=store_id):
+        visit_id = await tenant.create_visit(store_id, rep.user_id)
+        (await submit_visit(rep, visit_id, document, date=date)).raise_for_status()
+        return visit_id
+
+    return submit

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import CTE, Uuid, bindparam, column, func, insert, select
 from sqlalchemy.dialects.postgresql import JSONB
 
+from aislemark.database import JsonObject
 from aislemark.scope import ORG_ID, OrganizationScope
 from aislemark.visits import entry_models
 from aislemark.visits.document import VisitDocument
@@ -51,9 +52,31 @@ async def delete_entries(scope: OrganizationScope, visit_id: UUID) -> None:
         await scope.connection.execute(scope.delete(model).where(model.visit_id == visit_id))
 
 
+def build_shelf_rows(document: VisitDocument) -> list[JsonObject]:
+    """A listed product without an entry is unavailable, as it is in the visit's score."""
+    entries = {entry.product_id: entry for entry in document.shelf_entries}
+    rows = []
+    for product in document.config_snapshot.products:
+        entry = entries.get(product.id)
+        rows.append(
+            {
+                "product_id": product.id,
+                "facings": entry.facings if entry else None,
+                "available": entry.available if entry else False,
+                "brand": product.brand,
+                "category": product.category,
+                "is_own_brand": product.is_own_brand,
+            }
+        )
+    return rows
+
+
 async def insert_entries(scope: OrganizationScope, visit_id: UUID, document: VisitDocument) -> None:
-    entries = document.model_dump(include=set(ENTRY_MODELS))
+    entries = document.model_dump(include=ENTRY_MODELS.keys() - {"shelf_entries"})
+    entries["shelf_entries"] = build_shelf_rows(document)
     products = document.config_snapshot.products_by_id
     for entry in entries["price_entries"]:
-        entry["in_range"] = is_price_in_range(entry["price"], products[entry["product_id"]])
+        product = products[entry["product_id"]]
+        entry["suggested_price"] = product.suggested_price
+        entry["in_range"] = is_price_in_range(entry["price"], product)
     await scope.execute(INSERT_ENTRIES, entry_visit_id=visit_id, **entries)

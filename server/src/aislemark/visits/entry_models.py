@@ -40,12 +40,17 @@ def create_entry_keys(column_name: str, table_name: str) -> tuple[ForeignKeyCons
 
 
 class ShelfEntryRow(VisitEntry):
+    """One row for each listed product, answered or not, described as in the visit's snapshot."""
+
     __tablename__ = "shelf_entry"
     __table_args__ = create_entry_keys("product_id", "product")
 
     product_id: Mapped[UUID] = mapped_column(primary_key=True)
     facings: Mapped[int | None]
     available: Mapped[bool]
+    brand: Mapped[str]
+    category: Mapped[str]
+    is_own_brand: Mapped[bool]
 
 
 class ShelfTotalRow(VisitEntry):
@@ -70,6 +75,7 @@ class PriceEntryRow(VisitEntry):
 
     product_id: Mapped[UUID] = mapped_column(primary_key=True)
     price: Mapped[Decimal] = mapped_column(Numeric(10, 2))
+    suggested_price: Mapped[Decimal] = mapped_column(Numeric(10, 2))
     in_range: Mapped[bool]
 
 

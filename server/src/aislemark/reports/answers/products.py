@@ -1,0 +1,101 @@
+"""Availability and observed prices by product."""
+
+from typing import Any
+
+from sqlalchemy import Double, Select, func
+
+from aislemark.catalog.models import Product
+from aislemark.reports.answers.entries import select_entries
+from aislemark.reports.answers.product_schemas import (
+    ProductFilter,
+    ProductListQuery,
+    ProductSummary,
+    ProductSummaryPage,
+)
+from aislemark.reports.filters import ReportFilter
+from aislemark.scope import OrganizationScope
+from aislemark.text_search import match_word
+from aislemark.visits.entry_models import PriceEntryRow, ShelfEntryRow
+
+SHELF_AGGREGATES = (
+    ShelfEntryRow.product_id,
+    func.count().label("listed_count"),
+    func.count().filter(~ShelfEntryRow.available).label("unavailable_count"),
+)
+PRICE_AGGREGATES = (
+    PriceEntryRow.product_id,
+    func.count().label("price_count"),
+    func.count().filter(~PriceEntryRow.in_range).label("out_of_range_count"),
+    func.avg(PriceEntryRow.price).label("mean_price"),
+    func.min(PriceEntryRow.price).label("lowest_price"),
+    func.max(PriceEntryRow.price).label("highest_price"),
+    func.avg(PriceEntryRow.suggested_price).label("suggested_price"),
+)
+
+
+def select_product_summaries(
+    scope: OrganizationScope, report_filter: ReportFilter
+) -> Select[*tuple[Any, ...]]:
+    shelf = (
+        select_entries(scope, report_filter, ShelfEntryRow, *SHELF_AGGREGATES)
+        .group_by(ShelfEntryRow.product_id)
+        .subquery()
+    )
+    prices = (
+        select_entries(scope, report_filter, PriceEntryRow, *PRICE_AGGREGATES)
+        .group_by(PriceEntryRow.product_id)
+        .subquery()
+    )
+    available_count = shelf.c.listed_count - shelf.c.unavailable_count
+    price_difference = (prices.c.mean_price - prices.c.suggested_price) / prices.c.suggested_price
+    return (
+        scope.select(
+            Product,
+            Product.id,
+            Product.sku,
+            Product.name,
+            Product.brand,
+            Product.category,
+            Product.deleted_at.is_not(None).label("is_deleted"),
+            shelf.c.listed_count,
+            shelf.c.unavailable_count,
+            (100 * available_count / shelf.c.listed_count).cast(Double).label("availability_pct"),
+            func.coalesce(prices.c.price_count, 0).label("price_count"),
+            func.coalesce(prices.c.out_of_range_count, 0).label("out_of_range_count"),
+            func.round(prices.c.mean_price, 2).label("mean_price"),
+            prices.c.lowest_price,
+            prices.c.highest_price,
+            func.round(prices.c.suggested_price, 2).label("suggested_price"),
+            (100 * price_difference).cast(Double).label("price_difference_pct"),
+        )
+        .join(shelf, shelf.c.product_id == Product.id)
+        .outerjoin(prices, prices.c.product_id == Product.id)
+    )
+
+
+async def fetch_product_summaries(
+    scope: OrganizationScope, product_filter: ProductFilter
+) -> list[ProductSummary]:
+    """Returns every product that a matching done visit listed, in the filter's order."""
+    searched_columns = (Product.name, Product.sku, Product.brand, Product.category)
+    statement = select_product_summaries(scope, product_filter).where(
+        *(match_word(word, *searched_columns) for word in product_filter.search.split())
+    )
+    sort_column = statement.selected_columns[product_filter.sort.name.lower()]
+    order = sort_column.desc() if product_filter.descending else sort_column.asc()
+    result = await scope.connection.execute(
+        statement.order_by(order.nulls_last(), Product.name, Product.id)
+    )
+    return [ProductSummary.model_validate(row) for row in result.mappings()]
+
+
+async def fetch_product_page(
+    scope: OrganizationScope, query: ProductListQuery
+) -> ProductSummaryPage:
+    # Sorting aggregates every product anyway, so one pass yields both the page and the count.
+    summaries = await fetch_product_summaries(scope, query)
+    return ProductSummaryPage(
+        items=summaries[query.offset : query.offset + query.limit],
+        total_count=len(summaries),
+        next_offset=query.get_next_offset(len(summaries)),
+    )
