@@ -2,6 +2,7 @@ import {
   captureNarrowScreen,
   captureScreen,
 } from '../support/captureScreen.mjs';
+import { openSetup } from '../support/catalogSteps.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import {
   chooseColumn,
@@ -10,10 +11,10 @@ import {
   createCsvFile,
   getImportButton,
   openImport,
-  openImportHistory,
+  openPhoneOnImport,
   runImport,
 } from '../support/importSteps.mjs';
-import { getButton, goBack } from '../support/visitSteps.mjs';
+import { getButton, goBack, openTab } from '../support/visitSteps.mjs';
 
 const STORES = createCsvFile('stores-north.csv', [
   'Ship-to;Store name;Address;Latitude;Longitude;Opened',
@@ -49,17 +50,10 @@ async function overrideRecord(page, changes) {
   });
 }
 
-async function openStoresImport(openPhone, supervisor) {
-  const phone = await openPhone(supervisor);
-  await openImportHistory(phone.page);
-  await openImport(phone.page, 'Stores');
-  return phone;
-}
-
 test('the import flow', async ({ openPhone, supervisor }) => {
   test.slow();
   const { page } = await openPhone(supervisor);
-  await openImportHistory(page);
+  await openSetup(page, 'Imports');
   await waitForText(page, 'No imports yet');
   await captureScreen(page, 'imports-empty');
   await getButton(page, 'Import a file').click();
@@ -95,7 +89,7 @@ test('the import flow', async ({ openPhone, supervisor }) => {
   await chooseFile(page, SALES);
   await choosePeriodEnd(page, '2026-09-30');
   await captureScreen(page, 'import-questions');
-  await page.getByRole('radio', { name: 'A point marks' }).click();
+  await page.getByRole('radio', { name: 'like 1,234.56' }).click();
   await getButton(page, 'Continue').click();
   await getImportButton(page).waitFor();
   await page.getByText('Rows to import').scrollIntoViewIfNeeded();
@@ -108,10 +102,18 @@ test('the import flow', async ({ openPhone, supervisor }) => {
   await waitForText(page, '3 rows · 2 new missions');
   await captureScreen(page, 'imports');
   await captureNarrowScreen(page, 'imports');
+  await goBack(page);
+  await openTab(page, 'Missions');
+  await waitForText(page, 'Restock Cola 600 ml');
+  await captureScreen(page, 'missions-import-banner');
 });
 
 test('upload states', async ({ openPhone, supervisor }) => {
-  const { page, device } = await openStoresImport(openPhone, supervisor);
+  const { page, device } = await openPhoneOnImport(
+    openPhone,
+    supervisor,
+    'Stores',
+  );
   await chooseFile(page, createCsvFile('notes.txt', ['Call the buyer']));
   await waitForText(page, 'This file can’t be imported');
   await captureScreen(page, 'import-refused');
@@ -125,7 +127,11 @@ test('upload states', async ({ openPhone, supervisor }) => {
 });
 
 test('run states', async ({ openPhone, supervisor }) => {
-  const { page, device } = await openStoresImport(openPhone, supervisor);
+  const { page, device } = await openPhoneOnImport(
+    openPhone,
+    supervisor,
+    'Stores',
+  );
   await chooseFile(page, createCsvFile('stores.csv', ['Code,Name', '1,Mart']));
   await overrideRecord(page, { status: 'running', progressPct: 62 });
   await getImportButton(page).click();
@@ -151,7 +157,7 @@ test('Imports while loading, failed and offline', async ({
   const { page, device } = await openPhone(supervisor);
   const heldRoutes = [];
   await page.route(/\/imports\?/, route => heldRoutes.push(route));
-  await openImportHistory(page);
+  await openSetup(page, 'Imports');
   await captureScreen(page, 'imports-loading');
   await page.route(/\/imports\?/, route => route.fulfill({ status: 500 }));
   await Promise.all(heldRoutes.map(route => route.fulfill({ status: 500 })));

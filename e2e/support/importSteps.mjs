@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { getButton, openTab } from './visitSteps.mjs';
+import { openSetup } from './catalogSteps.mjs';
+import { chooseDate, getPickerField } from './planSteps.mjs';
+import { getButton } from './visitSteps.mjs';
 
 export const createCsvFile = (name, lines) => ({
   name,
@@ -10,12 +12,6 @@ export const createCsvFile = (name, lines) => ({
 export const getImportButton = page =>
   page.getByRole('button', { name: /^Import [\d,]+ / });
 
-/** Opens Imports from the tabs. */
-export async function openImportHistory(page) {
-  await openTab(page, 'Setup');
-  await page.getByRole('button', { name: /^Imports/ }).click();
-}
-
 /** Opens the import of the kind called `label`, such as "Stores", from Imports. */
 export async function openImport(page, label) {
   await getButton(page, 'Import a file').click();
@@ -23,6 +19,14 @@ export async function openImport(page, label) {
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(`^${label}`) })
     .click();
+}
+
+/** Opens a new phone of `supervisor` on the import of the kind called `label`. */
+export async function openPhoneOnImport(openPhone, supervisor, label) {
+  const phone = await openPhone(supervisor);
+  await openSetup(phone.page, 'Imports');
+  await openImport(phone.page, label);
+  return phone;
 }
 
 /** Picks `file`, a path or `{ name, mimeType, buffer }`, on Import. */
@@ -36,17 +40,15 @@ export async function chooseFile(page, file) {
 
 /** Reads the field called `label` from the column `header`, on the Columns step. */
 export async function chooseColumn(page, label, header) {
-  await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
+  await getPickerField(page, label).click();
   await page
     .getByRole('dialog')
     .getByRole('radio', { name: new RegExp(`^${header}(,|$)`) })
     .click();
 }
 
-export async function choosePeriodEnd(page, date) {
-  await page.getByRole('button', { name: 'Last day of the period' }).click();
-  await page.getByLabel('Selected date').fill(date);
-  await getButton(page, 'OK').click();
+export function choosePeriodEnd(page, date) {
+  return chooseDate(page, 'Last day of the period', date);
 }
 
 /** Starts the previewed import, and waits for its result. */

@@ -36,12 +36,18 @@ function parseRows(text) {
   );
 }
 
-/** Presses "Export CSV", and returns the shared file's `name` and `rows`. */
-export async function exportCsv(page) {
+/** Presses the button called `buttonName`, and returns the shared file's `name` and `text`. */
+export async function downloadCsv(page, buttonName) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Export CSV').click(),
+    getButton(page, buttonName).click(),
   ]);
   const text = await readFile(await download.path(), 'utf8');
-  return { name: download.suggestedFilename(), rows: parseRows(text) };
+  return { name: download.suggestedFilename(), text };
+}
+
+/** Presses "Export CSV", and returns the shared file's `name` and `rows`. */
+export async function exportCsv(page) {
+  const { name, text } = await downloadCsv(page, 'Export CSV');
+  return { name, rows: parseRows(text) };
 }

@@ -73,8 +73,11 @@ function applyPreview(flow, preview) {
   };
 }
 
+/** Ignores changes during a request, whose preview would not reflect them. */
 function changeAnswers(flow, changes) {
-  return { ...flow, error: null, answers: { ...flow.answers, ...changes } };
+  return flow.isWaiting
+    ? flow
+    : { ...flow, error: null, answers: { ...flow.answers, ...changes } };
 }
 
 function chooseColumn(flow, field, header) {

@@ -12,7 +12,7 @@ export const IMPORT_KINDS = {
     label: 'Stores',
     icon: 'storefront-outline',
     noun: 'store',
-    summary: 'Add and update stores, with their groups',
+    summary: 'Add and update stores and groups',
     rule: 'One row per store. A code that you already have updates that store, and blank cells change nothing.',
     requiredColumns: ['Store code', 'Name'],
     optionalColumns: [
@@ -47,7 +47,7 @@ export const IMPORT_KINDS = {
   },
   assortments: {
     label: 'Assortments',
-    icon: 'shape-outline',
+    icon: 'format-list-checks',
     noun: 'listing',
     summary: 'List the products that each store group carries',
     rule: 'One row per store group and product. Add the groups and the products first.',

@@ -4,8 +4,8 @@ const FORMAT_DESCRIPTIONS = {
   'DD/MM/YYYY': 'The day comes first',
   'MM/DD/YYYY': 'The month comes first',
   'YY/MM/DD': 'The year comes first',
-  '.': 'A point marks the decimals',
-  ',': 'A comma marks the decimals',
+  '.': 'Numbers look like 1,234.56',
+  ',': 'Numbers look like 1.234,56',
 };
 
 const NO_COLUMN_OPTION = { value: null, label: 'Don’t import' };

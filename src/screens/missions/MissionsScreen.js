@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useListMissionsQuery } from '../../api/missions';
 import {
   FilterPill,
   HeaderPill,
+  LatestImportBanner,
   PageHeader,
   RecordPill,
   Screen,
@@ -149,11 +151,14 @@ export function MissionsScreen({ navigation }) {
         selectedCount={target.count}
         onSelect={setSelection}
         header={
-          <SearchPill
-            label="Search missions, stores, products"
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <View style={styles.listHeader}>
+            <LatestImportBanner kind="sales" />
+            <SearchPill
+              label="Search missions, stores, products"
+              value={searchText}
+              onChange={setSearchText}
+            />
+          </View>
         }
         emptyState={
           <NoMissions
@@ -168,3 +173,5 @@ export function MissionsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { gap: 10 } });

@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   FilterPill,
   FirstSyncGate,
   FloatingAddButton,
+  IconButton,
   PageHeader,
   Screen,
   SyncBanner,
@@ -43,14 +45,26 @@ export function PlanScreen({ navigation, route }) {
         <PageHeader
           title="Plan"
           right={
-            <FilterPill
-              icon="account-outline"
-              title="Rep"
-              allLabel="All reps"
-              options={repOptions}
-              value={filterRepId}
-              onChange={repId => navigation.setParams({ repId })}
-            />
+            <View style={styles.actions}>
+              <View style={styles.filter}>
+                <FilterPill
+                  icon="account-outline"
+                  title="Rep"
+                  allLabel="All reps"
+                  options={repOptions}
+                  value={filterRepId}
+                  onChange={repId => navigation.setParams({ repId })}
+                />
+              </View>
+              <IconButton
+                icon="file-import-outline"
+                label="Import visits"
+                color="onHeader"
+                onPress={() =>
+                  navigation.navigate('Import', { kind: 'visits' })
+                }
+              />
+            </View>
           }
         >
           <WeekStrip
@@ -88,3 +102,8 @@ export function PlanScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', maxWidth: '70%' },
+  filter: { flexShrink: 1 },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip, ChipRow, ListRow } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Chip, ChipRow, ListRow, Text } from '../../../components';
 import { IMPORT_KINDS } from '../../../domain/importKinds';
 import {
   describeImportOrigin,
@@ -13,22 +14,26 @@ export function HistoryRow({ record }) {
   const { id, kind, result, status } = record;
   const { icon, label } = IMPORT_KINDS[kind];
   const skippedText = formatSkippedCount(result);
+  const chip = skippedText
+    ? { label: skippedText, tone: 'warning', icon: 'alert' }
+    : IMPORT_STATUS_LABELS[status];
   return (
     <ListRow
       icon={icon}
       title={record.fileName}
-      subtitle={describeImportOrigin(record)}
+      subtitle={
+        result ? `${label} · ${summarizeImportResult(kind, result)}` : label
+      }
       onPress={() => navigation.navigate('ImportResult', { importId: id })}
     >
       <ChipRow>
-        <Chip label={label} tone="info" />
-        {result ? (
-          <Chip label={summarizeImportResult(kind, result)} />
-        ) : (
-          <Chip {...IMPORT_STATUS_LABELS[status]} />
-        )}
-        {skippedText && <Chip label={skippedText} tone="warning" />}
+        <Text variant="small" style={styles.origin}>
+          {describeImportOrigin(record)}
+        </Text>
+        {chip && <Chip {...chip} />}
       </ChipRow>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ origin: { width: '100%' } });

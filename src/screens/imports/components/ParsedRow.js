@@ -29,8 +29,7 @@ const styles = StyleSheet.create({
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
     rowGap: 6,
   },
-  value: { maxWidth: '100%' },
+  value: { minWidth: '33.3%', maxWidth: '100%', paddingRight: spacing.sm },
 });

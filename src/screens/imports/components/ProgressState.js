@@ -1,18 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ProgressRing, Text } from '../../../components';
 import { formatPercent } from '../../../domain/formatting';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 
-/** A ring at `progressPct` above a `title` and a `message`, centered in a scrolling body. */
+const RING_SIZE = 120;
+
+/** A ring at `progressPct`, or a spinner for null, above a `title` and a `message`. */
 export function ProgressState({ progressPct, title, message }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.state}>
-      <ProgressRing
-        label={title}
-        value={progressPct}
-        text={formatPercent(progressPct)}
-        size={120}
-      />
+      {progressPct === null ? (
+        <ActivityIndicator
+          aria-label={title}
+          size="large"
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      ) : (
+        <ProgressRing
+          label={title}
+          value={progressPct}
+          text={formatPercent(progressPct)}
+          size={RING_SIZE}
+        />
+      )}
       <Text
         aria-live="polite"
         variant="header"
@@ -36,5 +48,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  spinner: { height: RING_SIZE },
   title: { marginTop: spacing.md },
 });

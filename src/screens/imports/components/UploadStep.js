@@ -53,7 +53,7 @@ export function UploadStep({ header, resetFlow, ...props }) {
           <UploadFailure {...props} />
         ) : (
           <ProgressState
-            progressPct={uploadPct}
+            progressPct={isUploaded ? null : uploadPct}
             title={isUploaded ? 'Checking the rows…' : 'Uploading the file…'}
             message={
               isUploaded
