@@ -83,6 +83,37 @@ module.exports = {
     ),
     restrictImports(['src/platform/**'], ['screens', 'navigation'], []),
     {
+      files: ['web/**'],
+      env: { browser: true },
+      rules: {
+        'react-native/no-inline-styles': 'off',
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: [
+                  '../**/dev/**',
+                  '../**/src/*',
+                  '!../**/src/api',
+                  '!../**/src/domain',
+                  '!../**/src/theme',
+                  '../**/src/theme/*',
+                  '!../**/src/theme/tokens*',
+                ],
+                message:
+                  'The portal shares only src/api, src/domain and the theme tokens.',
+              },
+              {
+                group: [...PORTABLE, '!@react-native-vector-icons/*'],
+                message: 'The portal is React DOM.',
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
       files: ['*.mjs'],
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },

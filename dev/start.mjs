@@ -9,6 +9,7 @@ import {
   startServer,
 } from './stack/backend.mjs';
 import { createCleanupStack } from './stack/cleanupStack.mjs';
+import { watchPortal } from './stack/portal.mjs';
 import { getLocalUrl, requireFreePort } from './stack/ports.mjs';
 import { startLivePreview } from './stack/preview.mjs';
 import {
@@ -79,6 +80,7 @@ async function runServices() {
     MEDIA_DIRECTORY: join(ROOT_DIRECTORY, 'media'),
     ...process.env,
     DATABASE_URL,
+    PORTAL_DIRECTORY: join(ROOT_DIRECTORY, 'build/portal-dev'),
     // Demo users' mail must never reach a real SMTP server.
     SMTP_URL: smtpUrl,
   };
@@ -86,6 +88,14 @@ async function runServices() {
 
   const server = await addService(() =>
     startServer({ port: serverPort, environment, stdio: TERMINAL_STDIO }),
+  );
+  const portalUrl = `${apiUrl}/portal`;
+  const portal = await addService(() =>
+    watchPortal({
+      outputDirectory: environment.PORTAL_DIRECTORY,
+      url: portalUrl,
+      stdio: TERMINAL_STDIO,
+    }),
   );
   const metro = await addService(() => startMetro(metroPort));
   const preview = await addService(() =>
@@ -98,6 +108,7 @@ async function runServices() {
   );
   console.log(`
   Preview  ${preview.url}
+  Portal   ${portalUrl}
   Server   ${apiUrl}
   Mail     ${mailUrl}
   Metro    ${getLocalUrl(metroPort)}
@@ -108,6 +119,7 @@ Press Ctrl-C to stop.`);
     interrupted.then(() => interruption.signal.reason),
     server.exited.then(() => new SetupError('The server has stopped.')),
     preview.exited.then(() => new SetupError('The preview has stopped.')),
+    portal.exited.then(() => new SetupError('The portal’s build has stopped.')),
     metro.exited.then(() => new SetupError('Metro has stopped.')),
   ]);
 }

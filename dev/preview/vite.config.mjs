@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig, transformWithOxc } from 'vite';
+import { defineConfig } from 'vite';
+import { jsxPlugin } from '../../scripts/jsxPlugin.mjs';
 import { API_PATH, MAIL_PATH } from './proxyPaths.mjs';
 
 // `.web.js` selects the browser files that React Native libraries ship.
@@ -16,19 +17,6 @@ const createProxyRoute = (prefix, target) => ({
     rewrite: path => path.slice(prefix.length),
   },
 });
-
-const jsxPlugin = {
-  name: 'jsx-in-js',
-  enforce: 'pre',
-  transform: {
-    filter: { id: { include: /\.js$/, exclude: /\/node_modules\// } },
-    handler: (code, id) =>
-      transformWithOxc(code, id, {
-        lang: 'jsx',
-        jsx: { runtime: 'automatic' },
-      }),
-  },
-};
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { createConsoleGuard } from './consoleGuard.mjs';
 import { createOrganization } from './organization.mjs';
 import { launchApp, signInByLink } from './phone.mjs';
+import { PORTAL_CONTEXT_OPTIONS, signInToPortal } from './portal.mjs';
 
 export { expect };
 
@@ -38,6 +39,31 @@ export const test = base.extend({
         await signInByLink(stack, phone, user.email);
       }
       return phone;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  /**
+   * `openPortal(user?, path?)` resolves to a page of a new browser at /portal`path`, signed in as
+   * `user.email`, or signed out without `user`. `page.goto` takes paths such as '/portal/visits'.
+   */
+  openPortal: async ({ browser, stack, consoleGuard }, provide) => {
+    const contexts = [];
+    await provide(async (user, path = '') => {
+      const context = await browser.newContext({
+        ...PORTAL_CONTEXT_OPTIONS,
+        baseURL: stack.apiUrl,
+      });
+      contexts.push(context);
+      context.on('page', consoleGuard.watchPage);
+      const page = await context.newPage();
+      if (user) {
+        await signInToPortal(stack, page, user.email);
+      }
+      if (!user || path) {
+        await page.goto(`/portal${path}`);
+      }
+      return page;
     });
     await Promise.all(contexts.map(context => context.close()));
   },

@@ -12,6 +12,7 @@ import {
   startServer,
 } from '../../dev/stack/backend.mjs';
 import { createCleanupStack } from '../../dev/stack/cleanupStack.mjs';
+import { buildPortal } from '../../dev/stack/portal.mjs';
 import { findFreePort, getLocalUrl } from '../../dev/stack/ports.mjs';
 import { buildPreview, startBuiltPreview } from '../../dev/stack/preview.mjs';
 
@@ -36,6 +37,7 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: mailCatcher.smtpUrl,
     MEDIA_DIRECTORY: join(directory, 'media'),
+    PORTAL_DIRECTORY: join(directory, 'portal'),
   };
   await createDatabase(environment);
   cleanups.add(() => dropDatabase(environment));
@@ -86,6 +88,7 @@ async function startPreview({ cleanups, directory, mode, backend }) {
  *
  * @param {object} [options]
  * @param {boolean} [options.isSeeded] Whether to load the demo organizations.
+ * @param {boolean} [options.hasPortal] Whether to build the portal for the server to serve.
  * @param {'development' | 'production' | null} [options.previewMode] null starts no preview.
  * @param {number} [options.workerCount] The number of server processes.
  * @returns {Promise<{ apiUrl, mailUrl, previewUrl, serverPid, environment, stop }>}
@@ -93,6 +96,7 @@ async function startPreview({ cleanups, directory, mode, backend }) {
  */
 export async function startStack({
   isSeeded = false,
+  hasPortal = false,
   previewMode = 'development',
   workerCount = 1,
 } = {}) {
@@ -106,6 +110,9 @@ export async function startStack({
       isSeeded,
       workerCount,
     });
+    if (hasPortal) {
+      await buildPortal(backend.environment.PORTAL_DIRECTORY);
+    }
     const previewUrl =
       previewMode &&
       (await startPreview({ cleanups, directory, mode: previewMode, backend }));

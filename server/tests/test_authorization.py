@@ -18,7 +18,15 @@ PUBLIC_ROUTES = [
     "POST /auth/link",
     "POST /auth/verify",
 ]
+# Public too, and tested in test_portal.py.
+PORTAL_ROUTES = [
+    "GET /",
+    "GET /portal",
+    "GET /portal/assets/{file_name}",
+    "GET /portal/{page_path:path}",
+]
 USER_ROUTES = [
+    "GET /auth/profile",
     "POST /auth/sign-out",
     "POST /photos",
     "GET /photos/{photo_id}",
@@ -49,6 +57,7 @@ SUPERVISOR_ROUTES = [
     "GET /reports/export.csv",
     "GET /reports/products",
     "GET /reports/shelf-share",
+    "GET /reports/filter-options",
     "GET /reports/stores",
     "GET /reports/stores/{store_id}",
     "GET /reports/visits",
@@ -90,7 +99,7 @@ def test_every_route_has_exactly_one_rule(app):
         for method in route.methods
     }
 
-    assert sorted(routes) == sorted(PUBLIC_ROUTES + USER_ROUTES + SUPERVISOR_ROUTES)
+    assert sorted(routes) == sorted(PUBLIC_ROUTES + PORTAL_ROUTES + USER_ROUTES + SUPERVISOR_ROUTES)
 
 
 @pytest.mark.parametrize("route", PUBLIC_ROUTES)

@@ -1,4 +1,5 @@
-import { zSessionReply } from './generated/schemas';
+import { zProfile, zSessionReply } from './generated/schemas';
+import { LIVE_TAG, serverApi } from './serverApi';
 
 export function requestSignInLink(client, email) {
   return client.request({ method: 'post', url: '/auth/link', data: { email } });
@@ -17,3 +18,12 @@ export function verifySignIn(client, credentials) {
 export function revokeSession(client) {
   return client.request({ method: 'post', url: '/auth/sign-out' });
 }
+
+export const { useGetProfileQuery } = serverApi.injectEndpoints({
+  endpoints: build => ({
+    getProfile: build.query({
+      query: () => ({ url: '/auth/profile', schema: zProfile }),
+      providesTags: [LIVE_TAG],
+    }),
+  }),
+});

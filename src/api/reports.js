@@ -1,6 +1,7 @@
 import { createExportFileName } from '../domain/reports';
 import {
   zDashboard,
+  zFilterOptions,
   zStoreReport,
   zStoreSummaryPage,
   zVisitDetail,
@@ -31,6 +32,7 @@ function definePagedQuery(build, url, schema) {
 /** A report's `params` are `{ from, to, storeId, groupId, repId }`; null ones are not sent. */
 export const {
   useGetDashboardQuery,
+  useGetFilterOptionsQuery,
   useGetStoreReportQuery,
   useGetVisitReportQuery,
   useListReportStoresInfiniteQuery,
@@ -42,6 +44,11 @@ export const {
       url: '/reports/dashboard',
       params,
       schema: zDashboard,
+    })),
+    getFilterOptions: defineLiveQuery(build, params => ({
+      url: '/reports/filter-options',
+      params,
+      schema: zFilterOptions,
     })),
     getStoreReport: defineLiveQuery(build, ({ storeId, ...params }) => ({
       url: `/reports/stores/${storeId}`,

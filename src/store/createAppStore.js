@@ -2,7 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { serverApi } from '../api/serverApi';
 import { signedOut } from './actions';
 import { deviceSlice } from './deviceSlice';
-import { createLiveRefetchListener } from './liveRefetch';
+import { createLiveRefetchListener } from '../api/liveRefetch';
 import { numberEntrySlice } from './numberEntrySlice';
 import { reduceRecords } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';

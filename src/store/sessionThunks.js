@@ -4,7 +4,7 @@ import { RequestError } from '../api/RequestError';
 import { serverApi } from '../api/serverApi';
 import { openWorkspace } from '../sync/openWorkspace';
 import { localDataChanged, signedOut } from './actions';
-import { serverChanged } from './liveRefetch';
+import { serverChanged } from '../api/liveRefetch';
 import { signedIn, startFailed } from './sessionSlice';
 import {
   readSession,

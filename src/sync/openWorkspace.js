@@ -1,7 +1,7 @@
 import { createApiClient } from '../api/client';
 import { migrateDatabase } from '../database/migrations';
 import { listQueueItems } from '../database/queueItems';
-import { createLiveUpdates } from './liveUpdates';
+import { createLiveUpdates } from '../api/liveUpdates';
 import { loadLocalData } from './loadLocalData';
 import { createSyncRunner } from './syncRunner';
 

@@ -1,5 +1,5 @@
 import { RequestError } from '../api/RequestError';
-import { getRetryDelayMs, QUEUE_BACKOFF } from './backoff';
+import { getRetryDelayMs, QUEUE_BACKOFF } from '../api/backoff';
 import { uploadNextPhoto } from './photoUpload';
 import { pullChanges } from './pull';
 import { pushNextBatch } from './push';

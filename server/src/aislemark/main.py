@@ -8,7 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from aislemark import health
+from aislemark import health, portal
 from aislemark.auth.router import router as auth_router
 from aislemark.body_limits import BodyLimitMiddleware
 from aislemark.database import create_engine
@@ -31,6 +31,7 @@ from aislemark.visits.router import router as visits_router
 
 ROUTERS = [
     health.router,
+    portal.router,
     sync_router,
     visits_router,
     auth_router,

@@ -41,6 +41,9 @@ class Settings(DatabaseSettings):
         default=None, description="an address such as 'Aislemark <audit@example.com>'"
     )
     media_directory: Path = Field(default=Path("media"), description="a writable directory")
+    portal_directory: Path = Field(
+        default=Path("build/portal"), description="the output of `npm run build:portal`"
+    )
 
     @field_validator("public_url")
     @classmethod

@@ -9,13 +9,15 @@ from aislemark.auth.links import send_sign_in_link
 from aislemark.auth.schemas import (
     CodeVerification,
     LinkVerification,
+    Profile,
     SessionReply,
     SignInLinkRequest,
 )
-from aislemark.auth.sessions import revoke_session
+from aislemark.auth.sessions import fetch_profile, revoke_session
 from aislemark.auth.verification import verify_code, verify_link
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.rendering import render_template
+from aislemark.scope import open_scope
 
 router = APIRouter(tags=["auth"])
 
@@ -36,6 +38,12 @@ async def verify_sign_in(
     return await verify_code(engine, settings, verification.email, verification.code)
 
 
+@router.get("/auth/profile")
+async def get_profile(engine: Engine, caller: SignedInCaller) -> Profile:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_profile(scope, caller.user_id)
+
+
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 async def sign_out(engine: Engine, caller: SignedInCaller) -> None:
     await revoke_session(engine, caller)
@@ -52,7 +60,7 @@ async def get_sign_in_page(token: str = "") -> HTMLResponse:
             "Cache-Control": "no-store",
             "Content-Security-Policy": (
                 f"default-src 'none'; style-src 'nonce-{nonce}'; img-src data:; "
-                "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+                "base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
             ),
             "Referrer-Policy": "no-referrer",
             "X-Content-Type-Options": "nosniff",

@@ -20,7 +20,10 @@ class CodeVerification(ApiModel):
     code: Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 
 
-class SessionReply(ApiModel):
-    session_token: str
+class Profile(ApiModel):
     user: UserRecord
     organization: OrganizationRecord
+
+
+class SessionReply(Profile):
+    session_token: str

@@ -11,10 +11,13 @@ from sqlalchemy import bindparam, func
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.models import UserSession
+from aislemark.auth.schemas import Profile
 from aislemark.errors import UnauthorizedError
+from aislemark.organizations.service import fetch_organization
 from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.settings import Settings
 from aislemark.users.models import Role, User
+from aislemark.users.schemas import UserRecord
 
 SESSION_LIFETIME = dt.timedelta(days=30)
 RENEWAL_INTERVAL = dt.timedelta(hours=1)
@@ -84,6 +87,13 @@ async def authenticate_session(engine: AsyncEngine, settings: Settings, token: s
                 .values(expires_at=renewed_expiry)
             )
     return Caller(org_id, session.user_id, session_id, session.role)
+
+
+async def fetch_profile(scope: OrganizationScope, user_id: UUID) -> Profile:
+    result = await scope.connection.execute(scope.select(User).where(User.id == user_id))
+    return Profile(
+        user=UserRecord.model_validate(result.one()), organization=await fetch_organization(scope)
+    )
 
 
 async def revoke_session(engine: AsyncEngine, caller: Caller) -> None:

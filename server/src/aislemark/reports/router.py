@@ -8,6 +8,7 @@ from aislemark.auth.dependencies import SupervisorCaller
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.reports.dashboard import fetch_dashboard
 from aislemark.reports.export import stream_export
+from aislemark.reports.filter_options import FilterOptions, FilterOptionsQuery, fetch_filter_options
 from aislemark.reports.filters import PeriodFilter, ReportFilter, StoreListQuery, VisitListQuery
 from aislemark.reports.schemas import (
     Dashboard,
@@ -34,6 +35,14 @@ async def get_dashboard(
 ) -> Dashboard:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_dashboard(scope, period)
+
+
+@router.get("/reports/filter-options")
+async def get_filter_options(
+    engine: Engine, caller: SupervisorCaller, query: Annotated[FilterOptionsQuery, Query()]
+) -> FilterOptions:
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_filter_options(scope, query)
 
 
 @router.get("/reports/visits")

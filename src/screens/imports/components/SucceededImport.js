@@ -12,7 +12,7 @@ import {
   describeImportOrigin,
   formatImportedCount,
 } from '../../../domain/importResults';
-import { serverChanged } from '../../../store/liveRefetch';
+import { serverChanged } from '../../../api/liveRefetch';
 import { syncNow } from '../../../store/sessionThunks';
 import { useOpenImportedRecords } from '../useOpenImportedRecords';
 import { ResultCounts } from './ResultCounts';

@@ -1,5 +1,5 @@
 import { createAction, createListenerMiddleware } from '@reduxjs/toolkit';
-import { LIVE_TAG, serverApi } from '../api/serverApi';
+import { LIVE_TAG, serverApi } from './serverApi';
 
 const REFETCH_DELAY_MS = 1000;
 

@@ -5,7 +5,7 @@ const SILENCE_TIMEOUT_MS = 60_000;
 const SESSION_INVALID_CLOSE_CODE = 4401;
 
 /**
- * Keeps a WebSocket open while the phone is online, until `signal` aborts. Calls `onConnect` after
+ * Keeps a WebSocket open while the device is online, until `signal` aborts. Calls `onConnect` after
  * each connection, because changes may have been missed, and `onChange` on each announced change.
  */
 export function createLiveUpdates({

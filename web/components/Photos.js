@@ -1,0 +1,153 @@
+// A photo is a report photo of the API with a `label`, and optionally a `caption` and the
+// `referenceImageKeys` of what it should look like.
+import { useState } from 'react';
+import { useGetPhotoUrlsQuery } from '../../src/api/photos';
+import { formatDateTime } from '../../src/domain/formatting';
+import { formatPhotoPosition } from '../../src/domain/photos';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Icon } from './Icon';
+import styles from './Photos.module.css';
+
+const MISSING_PHOTO_LABELS = {
+  pending: { label: 'Still uploading', icon: 'cloud-upload-outline' },
+  lost: { label: 'Photo missing', icon: 'image-off-outline' },
+  failed: { label: 'Couldn’t load the photo', icon: 'image-broken-variant' },
+  loading: { label: 'Loading…', icon: 'image-outline' },
+};
+const INDEX_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
+function Picture({ url, state, alt }) {
+  const [failedUrl, setFailedUrl] = useState(null);
+  if (url && url !== failedUrl) {
+    return (
+      <img
+        src={url}
+        alt={alt}
+        loading="lazy"
+        onError={() => setFailedUrl(url)}
+      />
+    );
+  }
+  const { label, icon } = MISSING_PHOTO_LABELS[url ? 'failed' : state];
+  return (
+    <span className={styles.placeholder}>
+      <Icon name={icon} size={24} />
+      {label}
+    </span>
+  );
+}
+
+export function PhotoThumbnail({ photo, onClick }) {
+  return (
+    <button type="button" className={styles.thumbnail} onClick={onClick}>
+      <Picture url={photo.urls?.thumbnailUrl} state={photo.state} alt="" />
+      <span className={styles.label}>{photo.label}</span>
+      {photo.caption && <span className="secondary">{photo.caption}</span>}
+    </button>
+  );
+}
+
+function ReferenceImage({ imageKey }) {
+  const { currentData, isError } = useGetPhotoUrlsQuery(imageKey, {
+    refetchOnMountOrArgChange: true,
+  });
+  return (
+    <figure>
+      <Picture
+        url={currentData?.url}
+        state={isError ? 'failed' : 'loading'}
+        alt="Reference image"
+      />
+      <figcaption>Reference</figcaption>
+    </figure>
+  );
+}
+
+/** Shows the photo `photoId` of `photos`. `renderDetails(photo)` adds to the footer. */
+export function PhotoViewer({
+  photos,
+  photoId,
+  onSelect,
+  onClose,
+  renderDetails,
+}) {
+  const index = photos.findIndex(({ id }) => id === photoId);
+  const photo = photos[index];
+  if (!photo) {
+    return null;
+  }
+  const moveBy = step => onSelect(photos.at((index + step) % photos.length).id);
+
+  return (
+    <Dialog
+      isWide
+      title={photo.label}
+      onClose={onClose}
+      onKeyDown={({ key }) => key in INDEX_STEPS && moveBy(INDEX_STEPS[key])}
+      actions={
+        <>
+          <div className={styles.details}>{renderDetails?.(photo)}</div>
+          {photos.length > 1 && (
+            <>
+              <span className="secondary">
+                {index + 1} of {photos.length}
+              </span>
+              <Button icon="arrow-left" onClick={() => moveBy(-1)}>
+                Previous
+              </Button>
+              <Button icon="arrow-right" onClick={() => moveBy(1)}>
+                Next
+              </Button>
+            </>
+          )}
+        </>
+      }
+    >
+      <div className={styles.comparison}>
+        <figure>
+          <Picture
+            key={photo.id}
+            url={photo.urls?.url}
+            state={photo.state}
+            alt={photo.label}
+          />
+          <figcaption>
+            <Icon name="clock-outline" size={16} />
+            {formatDateTime(photo.takenAt)}
+            <Icon name="map-marker-outline" size={16} />
+            {formatPhotoPosition(photo)}
+          </figcaption>
+        </figure>
+        {photo.referenceImageKeys?.map(imageKey => (
+          <ReferenceImage key={imageKey} imageKey={imageKey} />
+        ))}
+      </div>
+    </Dialog>
+  );
+}
+
+/** Thumbnails that open the viewer. */
+export function PhotoGrid({ photos, renderDetails }) {
+  const [photoId, setPhotoId] = useState(null);
+  return (
+    <>
+      <div className={styles.grid}>
+        {photos.map(photo => (
+          <PhotoThumbnail
+            key={photo.id}
+            photo={photo}
+            onClick={() => setPhotoId(photo.id)}
+          />
+        ))}
+      </div>
+      <PhotoViewer
+        photos={photos}
+        photoId={photoId}
+        onSelect={setPhotoId}
+        onClose={() => setPhotoId(null)}
+        renderDetails={renderDetails}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(10.5rem, 1fr));
+  gap: var(--space-md);
+}
+.thumbnail {
+  display: flex;
+  flex-direction: column;
+  min-width: 0;
+  border-radius: var(--radius-input);
+  break-inside: avoid;
+}
+.thumbnail > :first-child {
+  width: 100%;
+  margin-bottom: 6px;
+  aspect-ratio: 4 / 3;
+  border-radius: var(--radius-input);
+  background: var(--color-background);
+  object-fit: cover;
+}
+.thumbnail:hover > :first-child {
+  opacity: 0.88;
+}
+.thumbnail > span {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.label {
+  font: var(--font-caption-strong);
+}
+.placeholder {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: var(--space-xs);
+  color: var(--color-text-secondary);
+  font: var(--font-caption);
+}
+.comparison {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(15rem, 1fr));
+  gap: var(--space-md);
+}
+.comparison figure {
+  overflow: hidden;
+  border-radius: var(--radius-button);
+  background: var(--color-photo-background);
+  color: var(--color-on-photo);
+}
+.comparison figure > :first-child {
+  display: grid;
+  width: 100%;
+  height: 62vh;
+  color: var(--color-on-photo-secondary);
+  object-fit: contain;
+}
+.comparison figcaption {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+  padding: 10px var(--space-md);
+  font: var(--font-caption);
+}
+.details {
+  flex: 1;
+}

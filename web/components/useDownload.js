@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { z } from 'zod';
+import { RequestError } from '../../src/api/RequestError';
+import { useSession } from '../session/SessionContext';
+import { showToast } from './Toasts';
+
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+/** Leaves a file as bytes, and parses an error reply. */
+function decodeReply(bytes, headers) {
+  return headers['content-type'] === 'application/json'
+    ? JSON.parse(new TextDecoder().decode(bytes))
+    : bytes;
+}
+
+function saveFile(bytes, fileName) {
+  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+  Object.assign(document.createElement('a'), {
+    href,
+    download: fileName,
+  }).click();
+  setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
+}
+
+/** Returns `[download, isDownloading]`. `download({ url, params, fileName })` saves a CSV route. */
+export function useDownload() {
+  const { apiClient } = useSession();
+  const [isDownloading, setIsDownloading] = useState(false);
+
+  async function download({ url, params, fileName }) {
+    setIsDownloading(true);
+    try {
+      const bytes = await apiClient.request({
+        url,
+        params,
+        responseType: 'arraybuffer',
+        transformResponse: decodeReply,
+        schema: z.instanceof(ArrayBuffer),
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+      });
+      saveFile(bytes, fileName);
+    } catch (error) {
+      if (!(error instanceof RequestError)) {
+        throw error;
+      }
+      showToast({
+        tone: 'danger',
+        title: 'Couldn’t download the file',
+        message: error.message,
+      });
+    } finally {
+      setIsDownloading(false);
+    }
+  }
+
+  return [download, isDownloading];
+}
