@@ -133,3 +133,16 @@ async def test_unassign_returns_only_assigned_missions_to_accepted(
     assert await run_action("unassign", filter={}) == (1, {"not_assigned": 1})
     mission = await read_mission(mission_id)
     assert (mission["status"], mission["visit"]) == ("accepted", None)
+
+
+async def test_upcoming_visits_are_the_stores_planned_ones_from_today(
+    tenant, supervisor, store_id, plan_visit
+):
+    later_id, today_id = await plan_visit(date=dt.date(2999, 1, 1)), await plan_visit()
+    await plan_visit(date=dt.date(2020, 1, 1))
+    await plan_visit(status="in_progress")
+    await plan_visit(store_id=await tenant.create_store())
+
+    response = await supervisor.get(f"/missions/upcoming-visits?storeId={store_id}")
+
+    assert [visit["id"] for visit in response.json()] == [today_id, later_id]

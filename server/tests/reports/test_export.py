@@ -1,10 +1,9 @@
-import csv
-import io
 from uuid import uuid4
 
 import pytest
 
 from aislemark.reports.export import BATCH_SIZE
+from tests.support.csv_files import download_rows
 from tests.support.documents import (
     VISIT_DATE,
     build_check_in,
@@ -22,9 +21,8 @@ from tests.support.sync import submit_visit
 @pytest.fixture
 def export_rows(supervisor):
     async def export(row_type, **parameters):
-        response = await supervisor.get("/reports/export.csv", params=parameters)
-        text = response.raise_for_status().content.decode("utf-8-sig")
-        return [row for row in csv.DictReader(io.StringIO(text)) if row["Row type"] == row_type]
+        rows = await download_rows(supervisor, "/reports/export.csv", **parameters)
+        return [row for row in rows if row["Row type"] == row_type]
 
     return export
 

@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 
 from aislemark.reports.answers.product_schemas import ProductSort
+from tests.support.csv_files import download_rows
 from tests.support.documents import build_listed_product, build_product_document, build_snapshot
 from tests.support.sync import reject_visit
 
@@ -99,3 +100,13 @@ async def test_another_organization_sees_no_product(cola_and_water, other_tenant
     supervisor = await other_tenant.create_user("supervisor")
 
     assert (await supervisor.get("/reports/products")).json()["items"] == []
+
+
+async def test_the_export_has_the_figures_of_the_search(supervisor, cola_and_water):
+    [row] = await download_rows(supervisor, "/reports/products.csv", search="cola")
+
+    assert (row["Product"], row["Visits listed"], row["Mean price"]) == (
+        "Cola 600 ml",
+        "1",
+        "20.00",
+    )

@@ -4,20 +4,24 @@ import datetime as dt
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import ColumnElement, and_
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from aislemark.catalog.models import Store
 from aislemark.errors import ConflictError
 from aislemark.missions.bulk import Decision, SelectedMission, change_missions
 from aislemark.missions.models import MissionStatus
+from aislemark.missions.results import VISIT_COLUMNS
 from aislemark.missions.schemas import (
     MissionAssignment,
     MissionBulkReply,
     MissionSelection,
+    MissionVisit,
     UnchangedReason,
 )
 from aislemark.organizations.service import fetch_organization
 from aislemark.scope import OrganizationScope
+from aislemark.users.models import User
 from aislemark.visits.models import Visit, VisitStatus
 from aislemark.visits.records import create_visit_not_found_error
 
@@ -40,13 +44,30 @@ async def fetch_chosen_visit(scope: OrganizationScope, visit_id: UUID) -> dict[U
     return {visit.store_id: visit_id}
 
 
-async def fetch_next_visits(scope: OrganizationScope) -> dict[UUID, UUID]:
-    """Returns the id of each store's first planned visit from today on, by store id."""
+async def match_upcoming_visits(scope: OrganizationScope) -> ColumnElement[bool]:
+    """Matches the planned visits from the organization's today on."""
     organization = await fetch_organization(scope)
     today = dt.datetime.now(ZoneInfo(organization.time_zone)).date()
+    return and_(
+        Visit.status == VisitStatus.PLANNED, Visit.date >= today, Visit.deleted_at.is_(None)
+    )
+
+
+async def fetch_upcoming_visits(scope: OrganizationScope, store_id: UUID) -> list[MissionVisit]:
+    result = await scope.connection.execute(
+        scope.select(Visit, *VISIT_COLUMNS)
+        .join(User)
+        .where(Visit.store_id == store_id, await match_upcoming_visits(scope))
+        .order_by(Visit.date, Visit.id)
+    )
+    return [MissionVisit.model_validate(row) for row in result]
+
+
+async def fetch_next_visits(scope: OrganizationScope) -> dict[UUID, UUID]:
+    """Returns the id of each store's first upcoming visit, by store id."""
     result = await scope.connection.execute(
         scope.select(Visit, Visit.store_id, Visit.id)
-        .where(Visit.status == VisitStatus.PLANNED, Visit.date >= today, Visit.deleted_at.is_(None))
+        .where(await match_upcoming_visits(scope))
         .ext(distinct_on(Visit.store_id))
         .order_by(Visit.store_id, Visit.date, Visit.id)
     )

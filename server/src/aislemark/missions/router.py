@@ -4,18 +4,26 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
-from aislemark.missions.assignment import assign_selection, unassign_selection
+from aislemark.missions.assignment import (
+    assign_selection,
+    fetch_upcoming_visits,
+    unassign_selection,
+)
+from aislemark.missions.export import open_mission_export
 from aislemark.missions.listing import fetch_mission, fetch_mission_page
 from aislemark.missions.review import accept_selection, dismiss_selection, edit_mission
 from aislemark.missions.schemas import (
     MissionAssignment,
     MissionBulkReply,
     MissionEdit,
+    MissionFilter,
     MissionListQuery,
     MissionPage,
     MissionRecord,
     MissionSelection,
+    MissionVisit,
 )
 from aislemark.scope import open_scope
 
@@ -32,6 +40,26 @@ async def list_missions(
     """Lists missions by sales at risk, highest first, and those without an estimate last."""
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_mission_page(scope, settings, query)
+
+
+@router.get("/export.csv", response_class=CsvResponse)
+async def export_missions(
+    engine: Engine,
+    settings: AppSettings,
+    caller: SupervisorCaller,
+    mission_filter: Annotated[MissionFilter, Query()],
+) -> CsvResponse:
+    chunks = await open_mission_export(engine, settings, caller.org_id, mission_filter)
+    return create_csv_response("missions", chunks)
+
+
+@router.get("/upcoming-visits")
+async def list_upcoming_visits(
+    engine: Engine, caller: SupervisorCaller, store_id: Annotated[UUID, Query(alias="storeId")]
+) -> list[MissionVisit]:
+    """Lists the visits that a store's missions can be assigned to, earliest first."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_upcoming_visits(scope, store_id)
 
 
 @router.post("/accept")

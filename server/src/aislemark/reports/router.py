@@ -2,9 +2,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from fastapi.responses import StreamingResponse
 
 from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.reports.dashboard import fetch_dashboard
 from aislemark.reports.export import stream_export
@@ -23,10 +23,6 @@ from aislemark.reports.visit_list import fetch_visit_page
 from aislemark.scope import open_scope
 
 router = APIRouter(tags=["reports"])
-
-
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
 
 
 @router.get("/reports/dashboard")
@@ -80,10 +76,7 @@ async def export_visits(
     engine: Engine, caller: SupervisorCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> CsvResponse:
     """Streams every answer of the submitted and synced visits that match the filter."""
-    return CsvResponse(
-        stream_export(engine, caller.org_id, report_filter),
-        headers={"Content-Disposition": 'attachment; filename="aislemark-visits.csv"'},
-    )
+    return create_csv_response("visits", stream_export(engine, caller.org_id, report_filter))
 
 
 @router.get("/visits/{visit_id}")
