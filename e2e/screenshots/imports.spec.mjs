@@ -106,6 +106,8 @@ test('the import flow', async ({ openPhone, supervisor }) => {
   await openTab(page, 'Missions');
   await waitForText(page, 'Restock Cola 600 ml');
   await captureScreen(page, 'missions-import-banner');
+  await openTab(page, 'Plan');
+  await captureNarrowScreen(page, 'plan-import-button');
 });
 
 test('upload states', async ({ openPhone, supervisor }) => {
