@@ -1,4 +1,6 @@
 import asyncio
+import ssl
+import subprocess
 
 import httpx
 import pytest
@@ -31,6 +33,7 @@ def settings(database_url, mail_server, tmp_path_factory):
         smtp_url=f"smtp://127.0.0.1:{mail_server.port}",
         secret_key="a-secret-key-that-only-these-tests-use",
         media_directory=tmp_path_factory.mktemp("media"),
+        webhook_allowed_hosts="127.0.0.1",
     )
 
 
@@ -98,3 +101,22 @@ def run_command(environment):
     return lambda *arguments, **overrides: asyncio.to_thread(
         CliRunner().invoke, cli, arguments, env=environment | overrides
     )
+
+
+@pytest.fixture(scope="session")
+def certificate_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("tls") / "certificate.pem"
+    command = "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=test -days 1"
+    names = "subjectAltName=IP:127.0.0.1,DNS:receiver.test"
+    options = ["-addext", names, "-keyout", path, "-out", path]
+    subprocess.run([*command.split(), *options], check=True, capture_output=True)
+    return path
+
+
+@pytest.fixture
+def tls_context(certificate_path, monkeypatch):
+    """A server context whose certificate the client trusts."""
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    context.load_cert_chain(certificate_path)
+    return context

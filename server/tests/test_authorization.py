@@ -6,8 +6,10 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import APIRoute
 
+from aislemark.integrations.models import ApiKeyScope
 from aislemark.main import ROUTERS
 from aislemark.sync.schemas import PushTable
+from tests.support.api_keys import create_api_key, create_key_client
 from tests.support.sync import build_item, push_items
 
 PUBLIC_ROUTES = [
@@ -34,8 +36,8 @@ USER_ROUTES = [
     "POST /sync/push",
     "POST /visits/{visit_id}/submit",
 ]
-SUPERVISOR_ROUTES = [
-    "GET /forms/{form_id}/versions",
+# These admit a supervisor, or an API key with that scope.
+IMPORT_ROUTES = [
     "GET /imports",
     "POST /imports",
     "GET /imports/templates/{kind}.csv",
@@ -43,20 +45,15 @@ SUPERVISOR_ROUTES = [
     "POST /imports/{import_id}/preview",
     "POST /imports/{import_id}/run",
     "GET /imports/{import_id}/skipped-rows.csv",
-    "GET /missions",
-    "POST /missions/accept",
-    "POST /missions/assign",
-    "POST /missions/dismiss",
     "POST /missions/import",
-    "POST /missions/unassign",
+]
+REPORT_ROUTES = [
+    "GET /missions",
     "GET /missions/export.csv",
-    "GET /missions/upcoming-visits",
     "GET /missions/{mission_id}",
-    "PATCH /missions/{mission_id}",
-    "PUT /organization",
-    "GET /organization/options",
     "GET /reports/dashboard",
     "GET /reports/export.csv",
+    "GET /reports/filter-options",
     "GET /reports/form-responses",
     "GET /reports/form-responses.csv",
     "GET /reports/form-summary",
@@ -66,15 +63,37 @@ SUPERVISOR_ROUTES = [
     "GET /reports/products",
     "GET /reports/products.csv",
     "GET /reports/shelf-share",
-    "GET /reports/filter-options",
     "GET /reports/stores",
     "GET /reports/stores/{store_id}",
     "GET /reports/visits",
+    "GET /visits/{visit_id}",
+]
+ROUTES_BY_KEY_SCOPE = {"imports": IMPORT_ROUTES, "reports": REPORT_ROUTES}
+SUPERVISOR_ROUTES = [
+    *IMPORT_ROUTES,
+    *REPORT_ROUTES,
+    "GET /api-keys",
+    "POST /api-keys",
+    "DELETE /api-keys/{key_id}",
+    "GET /forms/{form_id}/versions",
+    "POST /missions/accept",
+    "POST /missions/assign",
+    "POST /missions/dismiss",
+    "POST /missions/unassign",
+    "GET /missions/upcoming-visits",
+    "PATCH /missions/{mission_id}",
+    "PUT /organization",
+    "GET /organization/options",
     "GET /users",
     "POST /users",
     "PATCH /users/{user_id}",
-    "GET /visits/{visit_id}",
     "POST /visits/{visit_id}/reject",
+    "GET /webhook-deliveries",
+    "POST /webhook-deliveries/{delivery_id}/resend",
+    "GET /webhooks",
+    "POST /webhooks",
+    "DELETE /webhooks/{webhook_id}",
+    "POST /webhooks/{webhook_id}/test",
 ]
 
 REP_TABLES = ["visitProgress", "lostPhotos"]
@@ -136,6 +155,30 @@ async def test_a_supervisor_route_refuses_a_rep(rep, route):
 @pytest.mark.parametrize("route", SUPERVISOR_ROUTES)
 async def test_a_supervisor_route_admits_a_supervisor(supervisor, route):
     assert (await request_route(supervisor, route)).status_code in (200, 404, 422)
+
+
+@pytest.mark.parametrize("key_scope", ApiKeyScope)
+async def test_an_api_key_is_admitted_on_exactly_the_routes_of_its_scope(
+    app, supervisor, key_scope
+):
+    client = create_key_client(app, await create_api_key(supervisor, key_scope))
+
+    for route in USER_ROUTES + SUPERVISOR_ROUTES:
+        response = await request_route(client, route)
+        if route in ROUTES_BY_KEY_SCOPE[key_scope]:
+            assert response.status_code in (200, 404, 422), route
+        else:
+            assert (response.status_code, response.json()["code"]) == (403, "api_key_scope"), route
+
+
+@pytest.mark.parametrize("key_scope", ApiKeyScope)
+async def test_a_revoked_api_key_is_refused_on_every_route(app, supervisor, key_scope):
+    key = await create_api_key(supervisor, key_scope)
+    await supervisor.delete(f"/api-keys/{key['id']}")
+    client = create_key_client(app, key)
+
+    for route in USER_ROUTES + SUPERVISOR_ROUTES:
+        assert (await request_route(client, route)).status_code in (401, 403), route
 
 
 def test_every_push_table_has_exactly_one_rule():

@@ -1,6 +1,7 @@
 import pytest
 
 from aislemark.body_limits import BYTES_PER_MB
+from tests.support.api_keys import create_api_key, create_key_client
 
 IMPORT_PATHS = ["/imports/stores", "/missions/import"]
 
@@ -36,6 +37,16 @@ async def test_a_declared_size_over_the_limit_is_refused_unread(supervisor, path
         "code": "too_large",
         "message": f"This upload is over the limit of {limit_mb} MB.",
     }
+
+
+@pytest.mark.parametrize("path", IMPORT_PATHS)
+async def test_an_import_with_a_reports_key_is_refused_unread(app, supervisor, path):
+    client = create_key_client(app, await create_api_key(supervisor, "reports"))
+    body = CountingBody(1)
+
+    response = await post_declared_body(client, path, body)
+
+    assert (response.status_code, body.read_mb) == (403, 0)
 
 
 async def test_a_body_at_the_limit_is_read(supervisor):

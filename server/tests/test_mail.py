@@ -1,6 +1,4 @@
 import socket
-import ssl
-import subprocess
 
 import pytest
 from aiosmtpd.smtp import AuthResult
@@ -11,24 +9,6 @@ from aislemark.settings import Settings
 from tests.support.mail import run_mail_server
 
 ENCODED_CREDENTIALS = "audit%40example.com:p%2Fss%40word"
-
-
-@pytest.fixture(scope="module")
-def certificate_path(tmp_path_factory):
-    path = tmp_path_factory.mktemp("tls") / "certificate.pem"
-    command = "openssl req -x509 -newkey rsa:2048 -nodes -subj /CN=test -days 1"
-    options = ["-addext", "subjectAltName=IP:127.0.0.1", "-keyout", path, "-out", path]
-    subprocess.run([*command.split(), *options], check=True, capture_output=True)
-    return path
-
-
-@pytest.fixture
-def tls_context(certificate_path, monkeypatch):
-    """A server context whose certificate the client trusts."""
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
-    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(certificate_path)
-    return context
 
 
 @pytest.fixture

@@ -138,6 +138,12 @@ def upgrade() -> None:
         ),
         sa.Column("active", sa.Boolean(), server_default="true", nullable=False),
         sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -154,6 +160,137 @@ def upgrade() -> None:
     )
     op.create_index(
         "uq_user_account_email", "user_account", [sa.literal_column("lower(email)")], unique=True
+    )
+    op.create_table(
+        "api_key",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("reports", "imports", name="apikeyscope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("token_suffix", sa.Text(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "creator_id"],
+            ["user_account.org_id", "user_account.id"],
+            name=op.f("fk_api_key_user_account"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organization.id"], name=op.f("fk_api_key_organization")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_api_key")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_api_key_token_hash")),
+    )
+    op.create_table(
+        "report_subscription",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "weekly", "daily", "none", name="reportfrequency", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_end_date", sa.Date(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["user_account.org_id", "user_account.id"],
+            name=op.f("fk_report_subscription_user_account"),
+        ),
+        sa.PrimaryKeyConstraint("org_id", "user_id", name=op.f("pk_report_subscription")),
+    )
+    op.create_table(
+        "webhook",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("events", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organization.id"], name=op.f("fk_webhook_organization")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_webhook")),
+    )
+    op.create_table(
+        "webhook_delivery",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("webhook_id", sa.Uuid(), nullable=False),
+        sa.Column("event_type", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "next_attempt_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=True,
+        ),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("response_status", sa.Integer(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "webhook_id"],
+            ["webhook.org_id", "webhook.id"],
+            name=op.f("fk_webhook_delivery_webhook"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organization.id"], name=op.f("fk_webhook_delivery_organization")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "id", name=op.f("pk_webhook_delivery")),
+    )
+    op.create_index(
+        "ix_webhook_delivery_due",
+        "webhook_delivery",
+        ["org_id", "webhook_id", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_webhook_delivery_org_id_created_at"),
+        "webhook_delivery",
+        ["org_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "assortment_item",
@@ -234,6 +371,7 @@ def upgrade() -> None:
         ),
         sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("api_key_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -275,6 +413,11 @@ def upgrade() -> None:
             ["org_id", "user_id"],
             ["user_account.org_id", "user_account.id"],
             name=op.f("fk_import_run_user_account"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "api_key_id"],
+            ["api_key.org_id", "api_key.id"],
+            name=op.f("fk_import_run_api_key"),
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organization.id"], name=op.f("fk_import_run_organization")
@@ -930,6 +1073,16 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_assortment_item_org_id_updated_at"), table_name="assortment_item")
     op.drop_table("assortment_item")
+    op.drop_index(op.f("ix_webhook_delivery_org_id_created_at"), table_name="webhook_delivery")
+    op.drop_index(
+        "ix_webhook_delivery_due",
+        table_name="webhook_delivery",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("webhook_delivery")
+    op.drop_table("report_subscription")
+    op.drop_table("api_key")
+    op.drop_table("webhook")
     op.drop_index("uq_user_account_email", table_name="user_account")
     op.drop_index(op.f("ix_user_account_org_id_updated_at"), table_name="user_account")
     op.drop_table("user_account")

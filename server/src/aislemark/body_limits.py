@@ -4,7 +4,7 @@ from fastapi import Request
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
-from aislemark.auth.dependencies import bearer_scheme, check_supervisor_role, get_caller
+from aislemark.auth.dependencies import bearer_scheme, get_import_caller
 from aislemark.errors import ApiError, TooLargeError, handle_error
 
 BYTES_PER_MB = 1024 * 1024
@@ -19,11 +19,11 @@ def is_import(request: Request) -> bool:
 
 
 async def select_limit_mb(request: Request) -> int:
-    """Returns the limit of request. It grants IMPORT_LIMIT_MB only to a signed-in supervisor."""
+    """Returns the limit of request. It grants IMPORT_LIMIT_MB only to a caller who may import."""
     if is_import(request):
         state = request.app.state
         credentials = await bearer_scheme(request)
-        check_supervisor_role(await get_caller(state.engine, state.settings, credentials))
+        await get_import_caller(state.engine, state.settings, credentials)
         return IMPORT_LIMIT_MB
     return PHOTO_LIMIT_MB if request.scope["path"] == "/photos" else DEFAULT_LIMIT_MB
 

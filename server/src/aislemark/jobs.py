@@ -11,10 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from aislemark.auth.models import SignInToken, UserSession
 from aislemark.auth.tokens import HAS_RECENT_FAILURES
 from aislemark.imports.uploads import clean_up_imports
+from aislemark.integrations.attempts import delete_old_deliveries
 from aislemark.settings import Settings
 
 CLEANUP_LOCK_KEY = 0x41_49_53_4C_01
 IMPORT_CLEANUP_LOCK_KEY = 0x41_49_53_4C_02
+DELIVERY_CLEANUP_LOCK_KEY = 0x41_49_53_4C_03
 
 
 async def delete_expired_credentials(engine: AsyncEngine) -> None:
@@ -34,6 +36,13 @@ async def delete_stale_imports(engine: AsyncEngine, settings: Settings) -> None:
             await clean_up_imports(connection, settings)
 
 
+async def prune_deliveries(engine: AsyncEngine) -> None:
+    async with engine.begin() as connection:
+        lock = select(func.pg_try_advisory_xact_lock(DELIVERY_CLEANUP_LOCK_KEY))
+        if await connection.scalar(lock):
+            await delete_old_deliveries(connection)
+
+
 @contextmanager
 def run_scheduler(engine: AsyncEngine, settings: Settings) -> Iterator[AsyncIOScheduler]:
     scheduler = AsyncIOScheduler(timezone=dt.UTC)
@@ -44,6 +53,7 @@ def run_scheduler(engine: AsyncEngine, settings: Settings) -> Iterator[AsyncIOSc
     scheduler.add_job(
         delete_stale_imports, "cron", [engine, settings], minute="*/15", misfire_grace_time=None
     )
+    scheduler.add_job(prune_deliveries, "cron", [engine], minute=20, misfire_grace_time=None)
     scheduler.start()
     try:
         yield scheduler

@@ -15,6 +15,8 @@ from aislemark.database import create_engine
 from aislemark.errors import ErrorReply, register_error_handler
 from aislemark.forms.router import router as forms_router
 from aislemark.imports.router import router as imports_router
+from aislemark.integrations.dispatcher import run_dispatcher
+from aislemark.integrations.router import router as integrations_router
 from aislemark.jobs import run_scheduler
 from aislemark.live.hub import ChangeHub
 from aislemark.live.listener import run_change_listener
@@ -37,6 +39,7 @@ ROUTERS = [
     auth_router,
     forms_router,
     imports_router,
+    integrations_router,
     live_router,
     missions_router,
     reports_router,
@@ -58,7 +61,10 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         # Imported modules live forever, and scanning them adds about 0.1 s to a full collection.
         gc.freeze()
         try:
-            async with run_change_listener(app.state.settings.database_url, app.state.change_hub):
+            async with (
+                run_change_listener(app.state.settings.database_url, app.state.change_hub),
+                run_dispatcher(app.state.engine, app.state.settings),
+            ):
                 with run_scheduler(app.state.engine, app.state.settings) as app.state.scheduler:
                     yield
         finally:

@@ -4,9 +4,10 @@ A field's description completes the sentence "Set NAME to", which start-up error
 """
 
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import AnyUrl, Field, HttpUrl, NameEmail, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MINIMUM_SECRET_KEY_LENGTH = 32
 
@@ -44,6 +45,15 @@ class Settings(DatabaseSettings):
     portal_directory: Path = Field(
         default=Path("build/portal"), description="the output of `npm run build:portal`"
     )
+    webhook_allowed_hosts: Annotated[frozenset[str], NoDecode] = Field(
+        default=frozenset(),
+        description="the private hosts that webhooks may reach, separated by commas",
+    )
+
+    @field_validator("webhook_allowed_hosts", mode="before")
+    @classmethod
+    def split_hosts(cls, hosts: object) -> object:
+        return hosts.lower().replace(",", " ").split() if isinstance(hosts, str) else hosts
 
     @field_validator("public_url")
     @classmethod

@@ -12,6 +12,7 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from aislemark.auth.dependencies import Principal
 from aislemark.commands import exit_with_error, run_with_database
 from aislemark.database import JsonObject
 from aislemark.errors import NotFoundError, convert_validation_error
@@ -83,7 +84,9 @@ async def execute_import(
         run = (
             None
             if is_dry_run
-            else await create_run(scope, request.kind, file_name, None, ImportStatus.RUNNING)
+            else await create_run(
+                scope, request.kind, file_name, Principal(scope.org_id), ImportStatus.RUNNING
+            )
         )
     report = await (run_import(engine, request, run) if run else preview_import(engine, request))
     output = report.get_outcome().counts.model_dump(by_alias=True, exclude_none=True)

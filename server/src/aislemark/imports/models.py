@@ -27,13 +27,15 @@ class ImportRun(Entity):
     __tablename__ = "import_run"
     __table_args__ = (
         create_foreign_key("user_id", "user_account"),
+        create_foreign_key("api_key_id", "api_key"),
         Index(None, "org_id", "created_at"),
     )
 
     kind: Mapped[ImportKind]
     file_name: Mapped[str]
-    # Null for an import from the command line.
+    # One of these two is set, or neither for an import from the command line.
     user_id: Mapped[UUID | None]
+    api_key_id: Mapped[UUID | None]
     status: Mapped[ImportStatus]
     progress_pct: Mapped[int] = mapped_column(server_default="0")
     error_message: Mapped[str | None]

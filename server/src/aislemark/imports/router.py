@@ -10,7 +10,7 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Form, Query, Response, UploadFile
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.auth.dependencies import ImportCaller
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.errors import ApiError, NotFoundError
 from aislemark.imports.downloads import build_template, compress_skipped_rows
@@ -93,7 +93,7 @@ async def run_in_background(
 
 @router.post("/imports", status_code=HTTPStatus.CREATED)
 async def upload_import(
-    caller: SupervisorCaller,
+    caller: ImportCaller,
     engine: Engine,
     settings: AppSettings,
     kind: Annotated[ImportKind, Form()],
@@ -104,7 +104,7 @@ async def upload_import(
     report = await preview_import(engine, request)
     async with open_scope(engine, caller.org_id) as scope:
         file_name = file.filename or UNNAMED_FILE
-        run = await create_run(scope, kind, file_name, caller.user_id, ImportStatus.UPLOADED)
+        run = await create_run(scope, kind, file_name, caller, ImportStatus.UPLOADED)
         upload_path = get_upload_path(settings, caller.org_id, run.id)
         await asyncio.to_thread(write_upload, upload_path, request.data)
     return await save_preview(engine, caller.org_id, run.id, report)
@@ -112,7 +112,7 @@ async def upload_import(
 
 @router.post("/imports/{import_id}/preview")
 async def preview_uploaded_import(
-    caller: SupervisorCaller,
+    caller: ImportCaller,
     engine: Engine,
     settings: AppSettings,
     import_id: UUID,
@@ -127,7 +127,7 @@ async def preview_uploaded_import(
 
 @router.post("/imports/{import_id}/run", status_code=HTTPStatus.ACCEPTED)
 async def run_uploaded_import(
-    caller: SupervisorCaller,
+    caller: ImportCaller,
     engine: Engine,
     settings: AppSettings,
     background_tasks: BackgroundTasks,
@@ -135,7 +135,7 @@ async def run_uploaded_import(
     options: ImportOptions,
 ) -> ImportRecord:
     """Starts the import, or restarts a failed one. A repeat only returns the current state."""
-    run = RunContext(caller.org_id, import_id, caller.user_id)
+    run = RunContext(caller.org_id, import_id, caller)
     async with open_scope(engine, caller.org_id) as scope:
         has_started = await start_run(scope, run)
         record = await fetch_record(scope, import_id)
@@ -149,7 +149,7 @@ async def run_uploaded_import(
 
 @router.get("/imports")
 async def list_imports(
-    caller: SupervisorCaller,
+    caller: ImportCaller,
     engine: Engine,
     kind: ImportKind | None = None,
     limit: Annotated[int, Query(ge=1, le=100)] = 50,
@@ -164,12 +164,12 @@ async def list_imports(
 
 
 @router.get("/imports/templates/{kind}.csv", response_class=Response, responses=CSV_RESPONSES)
-async def download_import_template(_caller: SupervisorCaller, kind: ImportKind) -> Response:
+async def download_import_template(_caller: ImportCaller, kind: ImportKind) -> Response:
     return create_csv_response(build_template(kind), f"{kind}-template.csv")
 
 
 @router.get("/imports/{import_id}")
-async def get_import(caller: SupervisorCaller, engine: Engine, import_id: UUID) -> ImportRecord:
+async def get_import(caller: ImportCaller, engine: Engine, import_id: UUID) -> ImportRecord:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_record(scope, import_id)
 
@@ -177,9 +177,7 @@ async def get_import(caller: SupervisorCaller, engine: Engine, import_id: UUID) 
 @router.get(
     "/imports/{import_id}/skipped-rows.csv", response_class=Response, responses=CSV_RESPONSES
 )
-async def download_skipped_rows(
-    caller: SupervisorCaller, engine: Engine, import_id: UUID
-) -> Response:
+async def download_skipped_rows(caller: ImportCaller, engine: Engine, import_id: UUID) -> Response:
     """Every skipped row of the run or, before it, of the last preview."""
     async with open_scope(engine, caller.org_id) as scope:
         compressed = await scope.connection.scalar(
@@ -193,7 +191,7 @@ async def download_skipped_rows(
 
 @router.post("/missions/import")
 async def import_missions(
-    caller: SupervisorCaller,
+    caller: ImportCaller,
     engine: Engine,
     file: UploadFile,
     period_end: Annotated[dt.date | None, Form(alias="periodEnd")] = None,
@@ -207,7 +205,7 @@ async def import_missions(
     request = ImportRequest(caller.org_id, ImportKind.SALES, await file.read(), options)
     async with open_scope(engine, caller.org_id) as scope:
         file_name = file.filename or UNNAMED_FILE
-        run = await create_run(scope, request.kind, file_name, caller.user_id, ImportStatus.RUNNING)
+        run = await create_run(scope, request.kind, file_name, caller, ImportStatus.RUNNING)
     report = await run_import(engine, request, run)
     outcome = report.get_outcome()
     missions = await asyncio.to_thread(

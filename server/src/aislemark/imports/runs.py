@@ -11,10 +11,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import Update, and_, func
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from aislemark.auth.dependencies import Principal
 from aislemark.errors import ApiError, ConflictError, NotFoundError
 from aislemark.imports.cells import format_cell
 from aislemark.imports.models import ImportKind, ImportRun, ImportStatus
 from aislemark.imports.schemas import ImportRecord
+from aislemark.integrations.models import ApiKey
 from aislemark.scope import OrganizationScope, open_scope
 from aislemark.users.models import User
 
@@ -28,6 +30,7 @@ IS_INTERRUPTED = and_(
     ImportRun.status == ImportStatus.RUNNING,
     ImportRun.heartbeat_at < func.now() - HEARTBEAT_TIMEOUT,
 )
+IMPORTER_NAME = func.coalesce(User.display_name, ApiKey.name + " (API key)").label("user_name")
 INTERRUPTED_VALUES = {"status": ImportStatus.FAILED, "error_message": INTERRUPTED_MESSAGE}
 
 
@@ -35,7 +38,7 @@ INTERRUPTED_VALUES = {"status": ImportStatus.FAILED, "error_message": INTERRUPTE
 class RunContext:
     org_id: UUID
     id: UUID
-    user_id: UUID | None
+    principal: Principal
     progress_pct: int = 0
 
     def build_update(self, scope: OrganizationScope) -> Update:
@@ -53,10 +56,10 @@ async def create_run(
     scope: OrganizationScope,
     kind: ImportKind,
     file_name: str,
-    user_id: UUID | None,
+    principal: Principal,
     status: ImportStatus,
 ) -> RunContext:
-    run = RunContext(scope.org_id, uuid4(), user_id)
+    run = RunContext(scope.org_id, uuid4(), principal)
     # A name that is invalid in the file system's encoding holds surrogates, which UTF-8 rejects.
     file_name = format_cell(file_name.encode(errors="replace").decode())[:MAXIMUM_FILE_NAME_LENGTH]
     await scope.insert_rows(
@@ -66,7 +69,8 @@ async def create_run(
                 "id": run.id,
                 "kind": kind,
                 "file_name": file_name,
-                "user_id": user_id,
+                "user_id": principal.user_id,
+                "api_key_id": principal.api_key_id,
                 "status": status,
             }
         ],
@@ -84,7 +88,8 @@ async def start_run(scope: OrganizationScope, run: RunContext) -> bool:
         )
         .values(
             status=ImportStatus.RUNNING,
-            user_id=run.user_id,
+            user_id=run.principal.user_id,
+            api_key_id=run.principal.api_key_id,
             progress_pct=0,
             error_message=None,
             heartbeat_at=func.now(),
@@ -142,8 +147,9 @@ async def fetch_records(
         getattr(ImportRun, name) for name in ImportRecord.model_fields if name != "user_name"
     ]
     result = await scope.connection.execute(
-        scope.select(ImportRun, *columns, User.display_name.label("user_name"))
-        .outerjoin(User)
+        scope.select(ImportRun, *columns, IMPORTER_NAME)
+        .outerjoin_from(ImportRun, User)
+        .outerjoin_from(ImportRun, ApiKey)
         .where(*conditions)
         .order_by(ImportRun.created_at.desc())
         .limit(limit)

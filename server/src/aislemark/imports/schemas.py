@@ -153,7 +153,9 @@ class ImportRecord(ApiModel):
     id: UUID
     kind: ImportKind
     file_name: str
-    user_name: str | None = Field(description="Null for an import from the command line.")
+    user_name: str | None = Field(
+        description="The supervisor or API key. Null for an import from the command line."
+    )
     created_at: dt.datetime
     status: ImportStatus
     progress_pct: int

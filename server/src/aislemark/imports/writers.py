@@ -15,6 +15,7 @@ from aislemark.imports.parsing import RowValues
 from aislemark.imports.references import References
 from aislemark.imports.runs import RunContext
 from aislemark.imports.schemas import ImportCounts
+from aislemark.integrations.events import publish_new_missions
 from aislemark.missions.generation import NewMission, apply_mission_changes, plan_missions
 from aislemark.missions.sales_rows import count_stored_rows, stage_rows, store_staged_rows
 from aislemark.scope import OrganizationScope
@@ -156,7 +157,7 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
             VisitEvent,
             ["id", "visit_id", "status", "submission_revision", "user_id"],
             (
-                (uuid4(), visit["id"], visit["status"], 0, request.run.user_id)
+                (uuid4(), visit["id"], visit["status"], 0, request.run.principal.user_id)
                 for visit in new_visits
             ),
         )
@@ -183,6 +184,7 @@ async def write_sales(request: WriteRequest) -> WriteOutcome:
             run.progress_pct = EVALUATED_PROGRESS_PCT + progress_span * start // row_count
             await store_staged_rows(scope, run.id, range(start, start + SALES_BATCH_SIZE))
         run.progress_pct = STORED_PROGRESS_PCT
+        await publish_new_missions(scope, changes.new_missions)
         await apply_mission_changes(scope, changes)
     counts = ImportCounts(
         created_count=row_count - stored_count,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.auth.dependencies import ReportCaller, SupervisorCaller
 from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.missions.assignment import (
@@ -34,7 +34,7 @@ router = APIRouter(prefix="/missions", tags=["missions"])
 async def list_missions(
     engine: Engine,
     settings: AppSettings,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     query: Annotated[MissionListQuery, Query()],
 ) -> MissionPage:
     """Lists missions by sales at risk, highest first, and those without an estimate last."""
@@ -46,7 +46,7 @@ async def list_missions(
 async def export_missions(
     engine: Engine,
     settings: AppSettings,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     mission_filter: Annotated[MissionFilter, Query()],
 ) -> CsvResponse:
     chunks = await open_mission_export(engine, settings, caller.org_id, mission_filter)
@@ -100,7 +100,7 @@ async def unassign_missions(
 
 @router.get("/{mission_id}")
 async def get_mission(
-    engine: Engine, settings: AppSettings, caller: SupervisorCaller, mission_id: UUID
+    engine: Engine, settings: AppSettings, caller: ReportCaller, mission_id: UUID
 ) -> MissionRecord:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_mission(scope, settings, mission_id)

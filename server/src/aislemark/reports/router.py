@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.auth.dependencies import ReportCaller
 from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.reports.dashboard import fetch_dashboard
@@ -27,7 +27,7 @@ router = APIRouter(tags=["reports"])
 
 @router.get("/reports/dashboard")
 async def get_dashboard(
-    engine: Engine, caller: SupervisorCaller, period: Annotated[PeriodFilter, Query()]
+    engine: Engine, caller: ReportCaller, period: Annotated[PeriodFilter, Query()]
 ) -> Dashboard:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_dashboard(scope, period)
@@ -35,7 +35,7 @@ async def get_dashboard(
 
 @router.get("/reports/filter-options")
 async def get_filter_options(
-    engine: Engine, caller: SupervisorCaller, query: Annotated[FilterOptionsQuery, Query()]
+    engine: Engine, caller: ReportCaller, query: Annotated[FilterOptionsQuery, Query()]
 ) -> FilterOptions:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_filter_options(scope, query)
@@ -43,7 +43,7 @@ async def get_filter_options(
 
 @router.get("/reports/visits")
 async def list_report_visits(
-    engine: Engine, caller: SupervisorCaller, query: Annotated[VisitListQuery, Query()]
+    engine: Engine, caller: ReportCaller, query: Annotated[VisitListQuery, Query()]
 ) -> VisitPage:
     """Lists the visits that were started or skipped, newest first."""
     async with open_scope(engine, caller.org_id) as scope:
@@ -52,7 +52,7 @@ async def list_report_visits(
 
 @router.get("/reports/stores")
 async def list_report_stores(
-    engine: Engine, caller: SupervisorCaller, query: Annotated[StoreListQuery, Query()]
+    engine: Engine, caller: ReportCaller, query: Annotated[StoreListQuery, Query()]
 ) -> StoreSummaryPage:
     """Lists the stores that have a matching visit, lowest overall score first."""
     async with open_scope(engine, caller.org_id) as scope:
@@ -62,7 +62,7 @@ async def list_report_stores(
 @router.get("/reports/stores/{store_id}")
 async def get_store_report(
     engine: Engine,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     store_id: UUID,
     period: Annotated[PeriodFilter, Query()],
 ) -> StoreReport:
@@ -73,7 +73,7 @@ async def get_store_report(
 
 @router.get("/reports/export.csv", response_class=CsvResponse)
 async def export_visits(
-    engine: Engine, caller: SupervisorCaller, report_filter: Annotated[ReportFilter, Query()]
+    engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> CsvResponse:
     """Streams every answer of the submitted and synced visits that match the filter."""
     return create_csv_response("visits", stream_export(engine, caller.org_id, report_filter))
@@ -81,7 +81,7 @@ async def export_visits(
 
 @router.get("/visits/{visit_id}")
 async def get_visit(
-    engine: Engine, settings: AppSettings, caller: SupervisorCaller, visit_id: UUID
+    engine: Engine, settings: AppSettings, caller: ReportCaller, visit_id: UUID
 ) -> VisitDetail:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_visit_detail(scope, settings, visit_id)

@@ -24,6 +24,7 @@ class User(SyncedEntity):
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(server_default="true")
     last_sync_at: Mapped[dt.datetime | None]
+    created_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
 
 
 def match_email(email: str) -> ColumnElement[bool]:

@@ -8,6 +8,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.sessions import Caller
+from aislemark.integrations.events import publish_visit_event
+from aislemark.integrations.models import WebhookEvent
 from aislemark.photos.models import PhotoFile
 from aislemark.rows import AnyRow
 from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
@@ -84,3 +86,4 @@ async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: U
             await record_event(
                 scope, visit_id, VisitStatus.SYNCED, delivery.submission_revision, user_id=None
             )
+            await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)

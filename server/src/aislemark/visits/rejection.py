@@ -3,6 +3,8 @@
 from uuid import UUID
 
 from aislemark.errors import ConflictError
+from aislemark.integrations.events import publish_visit_event
+from aislemark.integrations.models import WebhookEvent
 from aislemark.rows import fetch_row
 from aislemark.scope import OrganizationScope
 from aislemark.visits.changes import record_event, update_visit
@@ -54,3 +56,4 @@ async def store_rejection(
         user_id=supervisor_id,
         note=rejection.note,
     )
+    await publish_visit_event(scope, WebhookEvent.VISIT_REJECTED, visit_id)

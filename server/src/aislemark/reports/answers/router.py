@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from aislemark.auth.dependencies import SupervisorCaller
+from aislemark.auth.dependencies import ReportCaller
 from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.reports.answers.exports import (
@@ -42,7 +42,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 @router.get("/products")
 async def list_report_products(
-    engine: Engine, caller: SupervisorCaller, query: Annotated[ProductListQuery, Query()]
+    engine: Engine, caller: ReportCaller, query: Annotated[ProductListQuery, Query()]
 ) -> ProductSummaryPage:
     """Lists the products that a matching visit listed, by default most often unavailable first."""
     async with open_scope(engine, caller.org_id) as scope:
@@ -51,7 +51,7 @@ async def list_report_products(
 
 @router.get("/shelf-share")
 async def get_shelf_share(
-    engine: Engine, caller: SupervisorCaller, report_filter: Annotated[ReportFilter, Query()]
+    engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> ShelfShareReport:
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_shelf_share(scope, report_filter)
@@ -59,7 +59,7 @@ async def get_shelf_share(
 
 @router.get("/products.csv", response_class=CsvResponse)
 async def export_products(
-    engine: Engine, caller: SupervisorCaller, product_filter: Annotated[ProductFilter, Query()]
+    engine: Engine, caller: ReportCaller, product_filter: Annotated[ProductFilter, Query()]
 ) -> CsvResponse:
     async with open_scope(engine, caller.org_id) as scope:
         products = await fetch_product_summaries(scope, product_filter)
@@ -70,7 +70,7 @@ async def export_products(
 async def list_report_photos(
     engine: Engine,
     settings: AppSettings,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     query: Annotated[PhotoListQuery, Query()],
 ) -> PhotoPage:
     """Lists the photos of the matching visits, newest first."""
@@ -80,7 +80,7 @@ async def list_report_photos(
 
 @router.get("/photos.csv", response_class=CsvResponse)
 async def export_photos(
-    engine: Engine, caller: SupervisorCaller, photo_filter: Annotated[PhotoFilter, Query()]
+    engine: Engine, caller: ReportCaller, photo_filter: Annotated[PhotoFilter, Query()]
 ) -> CsvResponse:
     return create_csv_response(
         "photos", await open_photo_export(engine, caller.org_id, photo_filter)
@@ -89,7 +89,7 @@ async def export_photos(
 
 @router.get("/forms")
 async def list_report_forms(
-    engine: Engine, caller: SupervisorCaller, report_filter: Annotated[ReportFilter, Query()]
+    engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> list[ReportForm]:
     """Lists the forms by title. A deleted form is listed when it has a matching response."""
     async with open_scope(engine, caller.org_id) as scope:
@@ -100,7 +100,7 @@ async def list_report_forms(
 async def get_form_summary(
     engine: Engine,
     settings: AppSettings,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     form_filter: Annotated[FormVersionFilter, Query()],
 ) -> FormSummary:
     async with open_scope(engine, caller.org_id) as scope:
@@ -111,7 +111,7 @@ async def get_form_summary(
 async def list_form_responses(
     engine: Engine,
     settings: AppSettings,
-    caller: SupervisorCaller,
+    caller: ReportCaller,
     query: Annotated[FormResponseQuery, Query()],
 ) -> FormResponsePage:
     async with open_scope(engine, caller.org_id) as scope:
@@ -120,7 +120,7 @@ async def list_form_responses(
 
 @router.get("/form-responses.csv", response_class=CsvResponse)
 async def export_form_responses(
-    engine: Engine, caller: SupervisorCaller, form_filter: Annotated[FormResponseFilter, Query()]
+    engine: Engine, caller: ReportCaller, form_filter: Annotated[FormResponseFilter, Query()]
 ) -> CsvResponse:
     """Streams one row for each response, with a column for each field of the version."""
     chunks = await open_response_export(engine, caller.org_id, form_filter)
