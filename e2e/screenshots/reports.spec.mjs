@@ -1,4 +1,7 @@
-import { captureScreen } from '../support/captureScreen.mjs';
+import {
+  captureQueryStates,
+  captureScreen,
+} from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { chooseFilter, showAnswers } from '../support/reportSteps.mjs';
 import { getButton, goBack } from '../support/visitSteps.mjs';
@@ -117,27 +120,11 @@ test('reports while loading, failing and offline', async ({
   consoleGuard,
 }) => {
   consoleGuard.allowMessage(/status of 500/);
-  const { page, device } = await openDashboard(openPhone);
+  const phone = await openDashboard(openPhone);
+  const { page, device } = phone;
 
-  /** Captures the screen that `openScreen` loads, with its requests held, failed and retried. */
   async function captureStates(name, loadedText, openScreen) {
-    let failRequests;
-    const failure = new Promise(resolve => {
-      failRequests = resolve;
-    });
-    await page.route(/\/(reports|visits)\//, async route => {
-      await failure;
-      await route.fulfill({ status: 500 });
-    });
-    await openScreen();
-    await captureScreen(page, `${name}-loading`);
-    failRequests();
-    await expect(page.getByText('This didn’t load')).toBeVisible();
-    await captureScreen(page, `${name}-error`);
-    await page.unrouteAll({ behavior: 'wait' });
-    await device.setAirplaneMode(true);
-    await captureScreen(page, `${name}-offline`);
-    await device.setAirplaneMode(false);
+    await captureQueryStates(phone, name, /\/(reports|visits)\//, openScreen);
     await expect(page.getByText(loadedText).last()).toBeVisible();
   }
 

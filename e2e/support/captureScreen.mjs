@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/stack/processes.mjs';
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'build/screenshots');
@@ -42,4 +43,30 @@ export async function captureNarrowScreen(page, name) {
   await page.setViewportSize(NARROW_VIEWPORT);
   await captureScreen(page, `${name}-narrow`);
   await page.setViewportSize(viewport);
+}
+
+/** Captures the screen that `openScreen` loads, with the requests to `urlPattern` held, failed and retried. */
+export async function captureQueryStates(
+  { page, device },
+  name,
+  urlPattern,
+  openScreen,
+) {
+  let failRequests;
+  const failure = new Promise(resolve => {
+    failRequests = resolve;
+  });
+  await page.route(urlPattern, async route => {
+    await failure;
+    await route.fulfill({ status: 500 });
+  });
+  await openScreen();
+  await captureScreen(page, `${name}-loading`);
+  failRequests();
+  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  await page.unrouteAll({ behavior: 'wait' });
+  await device.setAirplaneMode(true);
+  await captureScreen(page, `${name}-offline`);
+  await device.setAirplaneMode(false);
 }

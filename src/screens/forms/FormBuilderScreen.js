@@ -53,7 +53,7 @@ export function FormBuilderScreen({ navigation }) {
       saveHint={
         record &&
         isNewVersion(values, record) &&
-        'Saving makes a new version. Started visits and past answers keep theirs.'
+        'Saving makes a new version. Past answers keep theirs.'
       }
       describeDeletion={describeDeletion}
     >

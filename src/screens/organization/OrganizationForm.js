@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { zOrganizationInput, zScoreTargets } from '../../api/generated/schemas';
 import { useSaveOrganizationMutation } from '../../api/organization';
@@ -13,7 +12,6 @@ import {
   showToast,
   Text,
   TextField,
-  useDiscardGuard,
   useSchemaForm,
 } from '../../components';
 import { SCORE_LABELS } from '../../domain/labels';
@@ -32,7 +30,6 @@ function includeValue(options, value) {
 }
 
 export function OrganizationForm({ header, timeZones, currencies }) {
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const [saveOrganization] = useSaveOrganizationMutation();
   const settings = pickSchemaFields(
@@ -44,8 +41,7 @@ export function OrganizationForm({ header, timeZones, currencies }) {
     defaultValues: settings,
   });
   const { control } = form;
-  const { isDirty, defaultValues } = form.formState;
-  const allowLeave = useDiscardGuard(isDirty);
+  const { defaultValues } = form.formState;
 
   async function saveSettings(values) {
     const { error } = await saveOrganization(
@@ -53,14 +49,11 @@ export function OrganizationForm({ header, timeZones, currencies }) {
     );
     if (error) {
       form.setError('root', { message: error.message });
-      return;
+      return false;
     }
-    dispatch(syncNow());
+    await dispatch(syncNow());
     showToast({ title: 'Settings saved' });
-    allowLeave();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    return true;
   }
 
   return (
@@ -98,6 +91,10 @@ export function OrganizationForm({ header, timeZones, currencies }) {
       </FieldGroup>
       <SectionTitle title="Score targets" />
       <FieldGroup>
+        <Text variant="caption">
+          Leave one blank for no target. A visit keeps the targets that it had
+          at check-in.
+        </Text>
         <FieldRow>
           {SCORE_NAMES.map(name => (
             <ControlledField
@@ -111,10 +108,6 @@ export function OrganizationForm({ header, timeZones, currencies }) {
             />
           ))}
         </FieldRow>
-        <Text variant="caption">
-          Leave one blank for no target. A visit keeps the targets that it had
-          at check-in.
-        </Text>
       </FieldGroup>
     </ServerFormScreen>
   );

@@ -8,7 +8,6 @@ import {
   ServerFormScreen,
   showToast,
   TextField,
-  useDiscardGuard,
   useSchemaForm,
 } from '../../components';
 import { MemberFields } from './components/MemberFields';
@@ -16,20 +15,17 @@ import { MemberFields } from './components/MemberFields';
 const EMAIL_MESSAGE = 'Enter an email address, like name@company.com.';
 const invitationSchema = zInvitation.extend({ email: z.email(EMAIL_MESSAGE) });
 
-export function InviteScreen({ navigation }) {
+export function InviteScreen() {
   const [inviteUser] = useInviteUserMutation();
   const form = useSchemaForm({
     schema: invitationSchema,
     defaultValues: { email: '', displayName: '', role: 'rep' },
   });
-  const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   async function sendInvitation(invitation) {
     const { data: member, error } = await inviteUser(invitation);
     if (member) {
       showToast({ title: 'Invitation sent', message: member.email });
-      allowLeave();
-      navigation.goBack();
     } else if (error.code === 'invalid_input') {
       // Only the address can pass the schema here and fail on the server, as a reserved domain does.
       form.setError('email', { message: EMAIL_MESSAGE });
@@ -37,6 +33,7 @@ export function InviteScreen({ navigation }) {
       const name = error.code === 'email_taken' ? 'email' : 'root';
       form.setError(name, { message: error.message });
     }
+    return !error;
   }
 
   return (

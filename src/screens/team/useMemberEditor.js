@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { zInvitation } from '../../api/generated/schemas';
 import { useChangeUserMutation } from '../../api/users';
 import {
   showToast,
   useConfirm,
-  useDiscardGuard,
   useExclusiveAction,
   useSchemaForm,
 } from '../../components';
@@ -25,7 +23,6 @@ const memberSchema = zInvitation.omit({ email: true });
 /** The form and actions that change a team `member` on the server. */
 export function useMemberEditor(member) {
   const { id: userId, displayName, active } = member;
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const [changeUser] = useChangeUserMutation();
@@ -42,7 +39,6 @@ export function useMemberEditor(member) {
     schema: memberSchema,
     defaultValues: pickSchemaFields(memberSchema, member),
   });
-  const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   async function saveMember(values) {
     const changes = pickChangedFields(values, form.formState.defaultValues);
@@ -51,21 +47,18 @@ export function useMemberEditor(member) {
       isNewRole &&
       !(await confirm(describeRoleChange(member, isSelf, plannedVisitCount)))
     ) {
-      return;
+      return false;
     }
     const { error } = await changeUser({ userId, ...changes });
     if (error) {
       const name = error.code === 'last_supervisor' ? 'role' : 'root';
       form.setError(name, { message: error.message });
-      return;
+      return false;
     }
     showToast({ title: `${values.displayName} saved` });
     // The pull brings the signed-in user's own new role, which replaces the navigator.
     dispatch(syncNow());
-    allowLeave();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    return true;
   }
 
   async function toggleActiveState() {

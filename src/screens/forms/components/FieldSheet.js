@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { zFormField } from '../../../api/generated/schemas';
 import {
   BottomSheet,
   Button,
   ControlledField,
   DISCARD_CONFIRMATION,
+  FieldError,
   FieldRow,
   NumberField,
   OptionField,
@@ -48,10 +50,17 @@ export function FieldSheet({ field, fields, onChange, onClose }) {
     defaultValues: createFieldDraft(field),
     findErrors: draft => findFieldErrors(draft, fields),
   });
-  const { control } = form;
-  const { isDirty } = form.formState;
-  const [type, sourceId] = form.watch(['type', 'sourceId']);
+  const { control, trigger } = form;
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const [type, minimum, sourceId] = form.watch(['type', 'minimum', 'sourceId']);
   const isNew = !findField(fields, field.id);
+
+  // An edit revalidates only its own input, and these values decide the errors of others.
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger();
+    }
+  }, [isSubmitted, trigger, type, minimum, sourceId]);
 
   async function applyDraft(draft) {
     const result = saveField(
@@ -86,10 +95,17 @@ export function FieldSheet({ field, fields, onChange, onClose }) {
       title={isNew ? 'New field' : 'Edit field'}
       onClose={confirmClose}
       footer={
-        <Button
-          title={isNew ? 'Add to form' : 'Update field'}
-          onPress={() => submitDraft()}
-        />
+        <>
+          <FieldError
+            message={
+              Object.keys(errors).length > 0 && 'Correct the marked fields.'
+            }
+          />
+          <Button
+            title={isNew ? 'Add to form' : 'Update field'}
+            onPress={() => submitDraft()}
+          />
+        </>
       }
     >
       <ControlledField
