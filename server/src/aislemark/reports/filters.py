@@ -1,6 +1,7 @@
 """The filter that every report shares, and the conditions that define its counts."""
 
 import datetime as dt
+from enum import StrEnum
 from typing import Annotated, Any, Self
 from uuid import UUID
 
@@ -57,12 +58,69 @@ class PeriodFilter(ReportFilter):
         return self
 
 
-class VisitListQuery(PageQuery, ReportFilter):
+class VisitListStatus(StrEnum):
+    UNREVIEWED = "unreviewed"
+    MISSED = "missed"
+    SKIPPED = "skipped"
+
+
+class VisitSort(StrEnum):
+    DATE = "date"
+    FLAGS = "flags"
+    STORE = "store"
+    REP = "rep"
+    OVERALL_SCORE = "overallScorePct"
+
+
+class VisitSelection(ReportFilter):
     flagged_only: bool = Field(default=False, description="Only submitted visits with a flag.")
+    status: VisitListStatus | None = Field(
+        default=None, description="By default, every visit that was started or skipped."
+    )
+    sort: VisitSort = VisitSort.DATE
+    descending: bool = True
 
 
-class StoreListQuery(PageQuery, ReportFilter):
+class VisitListQuery(PageQuery, VisitSelection):
+    pass
+
+
+class VisitQueueQuery(VisitSelection):
+    visit_id: UUID
+
+
+class SummarySort(StrEnum):
+    NAME = "name"
+    DONE_COUNT = "doneCount"
+    SHARE_OF_SHELF = "shareOfShelfPct"
+    AVAILABILITY = "availabilityPct"
+    STOCK = "stockCompliancePct"
+    PLANOGRAM = "planogramCompliancePct"
+    PRICE = "priceCompliancePct"
+    POP = "popCompliancePct"
+    OVERALL_SCORE = "overallScorePct"
+
+
+class SummaryListQuery(PageQuery, ReportFilter):
+    sort: SummarySort = SummarySort.OVERALL_SCORE
+    descending: bool = False
+
+
+class StoreListQuery(SummaryListQuery):
     search: SearchText = Field(default="", description="Words of the store's name or code.")
+    include_unvisited: bool = Field(
+        default=False,
+        description="Also the stores without a matching visit, unless `repId` is set.",
+    )
+
+
+class BreakdownKey(StrEnum):
+    GROUP = "group"
+    REP = "rep"
+
+
+class BreakdownQuery(SummaryListQuery):
+    by: BreakdownKey
 
 
 def select_visits(

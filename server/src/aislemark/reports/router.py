@@ -3,23 +3,33 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from aislemark.auth.dependencies import ReportCaller
+from aislemark.auth.dependencies import ReportCaller, SupervisorCaller
 from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
+from aislemark.reports.breakdown import fetch_breakdown_page
 from aislemark.reports.dashboard import fetch_dashboard
 from aislemark.reports.export import stream_export
 from aislemark.reports.filter_options import FilterOptions, FilterOptionsQuery, fetch_filter_options
-from aislemark.reports.filters import PeriodFilter, ReportFilter, StoreListQuery, VisitListQuery
+from aislemark.reports.filters import (
+    BreakdownQuery,
+    PeriodFilter,
+    ReportFilter,
+    StoreListQuery,
+    VisitListQuery,
+    VisitQueueQuery,
+)
 from aislemark.reports.schemas import (
+    BreakdownPage,
     Dashboard,
     StoreReport,
     StoreSummaryPage,
     VisitDetail,
     VisitPage,
+    VisitQueue,
 )
 from aislemark.reports.stores import fetch_store_page, fetch_store_report
 from aislemark.reports.visit_detail import fetch_visit_detail
-from aislemark.reports.visit_list import fetch_visit_page
+from aislemark.reports.visit_list import fetch_visit_page, fetch_visit_queue
 from aislemark.scope import open_scope
 
 router = APIRouter(tags=["reports"])
@@ -45,16 +55,34 @@ async def get_filter_options(
 async def list_report_visits(
     engine: Engine, caller: ReportCaller, query: Annotated[VisitListQuery, Query()]
 ) -> VisitPage:
-    """Lists the visits that were started or skipped, newest first."""
+    """Lists visits, by default those that were started or skipped, newest first."""
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_visit_page(scope, query)
+
+
+@router.get("/reports/visit-queue")
+async def get_visit_queue(
+    engine: Engine, caller: SupervisorCaller, query: Annotated[VisitQueueQuery, Query()]
+) -> VisitQueue:
+    """Returns the ids around one visit in the order of `/reports/visits`, to step through them."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_visit_queue(scope, query)
+
+
+@router.get("/reports/breakdown")
+async def list_report_breakdown(
+    engine: Engine, caller: ReportCaller, query: Annotated[BreakdownQuery, Query()]
+) -> BreakdownPage:
+    """Lists the store groups or the reps that have a matching visit."""
+    async with open_scope(engine, caller.org_id) as scope:
+        return await fetch_breakdown_page(scope, query)
 
 
 @router.get("/reports/stores")
 async def list_report_stores(
     engine: Engine, caller: ReportCaller, query: Annotated[StoreListQuery, Query()]
 ) -> StoreSummaryPage:
-    """Lists the stores that have a matching visit, lowest overall score first."""
+    """Lists the stores that have a matching visit, by default lowest overall score first."""
     async with open_scope(engine, caller.org_id) as scope:
         return await fetch_store_page(scope, query)
 

@@ -58,6 +58,15 @@ class StoreSummaryPage(Page):
     items: list[StoreSummary]
 
 
+class BreakdownRow(VisitSummary):
+    id: UUID | None = Field(description="Null, like `name`, for the stores without a group.")
+    name: str | None
+
+
+class BreakdownPage(Page):
+    items: list[BreakdownRow]
+
+
 class StoreReport(KpiReport):
     store: StoreRecord
     group_name: str | None
@@ -80,6 +89,7 @@ class VisitListItem(ApiModel):
     scores: VisitScores | None = Field(description="Set while the visit is submitted or synced.")
     flags: list[VisitFlag]
     rejection_note: str | None = Field(description="Set from a rejection until the next submit.")
+    reviewed_at: dt.datetime | None
     skip_reason: SkipReason | None
     skip_note: str | None
     photo_count: int
@@ -87,6 +97,12 @@ class VisitListItem(ApiModel):
 
 class VisitPage(Page):
     items: list[VisitListItem]
+
+
+class VisitQueue(ApiModel):
+    visit_ids: list[UUID] = Field(description="The visit and up to 1000 on each side of it.")
+    offset: int = Field(description="The index of the first of `visitIds` in the whole list.")
+    total_count: int
 
 
 class Dashboard(KpiReport):
@@ -122,6 +138,7 @@ class VisitHistoryEntry(ApiModel):
 
 
 class VisitDetail(VisitListItem):
+    reviewer_name: str | None
     document: VisitDocument | None
     photos: list[ReportPhoto]
     history: list[VisitHistoryEntry] = Field(description="Oldest first.")

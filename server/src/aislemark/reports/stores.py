@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, func
+from pydantic.alias_generators import to_snake
+from sqlalchemy import ColumnElement, RowMapping, Select, and_, func, or_
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.catalog.schemas import StoreRecord
@@ -17,6 +18,7 @@ from aislemark.reports.filters import (
     PeriodFilter,
     ReportFilter,
     StoreListQuery,
+    SummarySort,
     select_visits,
 )
 from aislemark.reports.kpis import fetch_kpi_report
@@ -26,22 +28,38 @@ from aislemark.text_search import match_word
 from aislemark.visits.models import Visit, VisitFlag
 
 GROUP_NAME = StoreGroup.name.label("group_name")
+STORE_COLUMNS = [
+    Store.id,
+    Store.code,
+    Store.name,
+    Store.deleted_at.is_not(None).label("is_deleted"),
+    GROUP_NAME,
+]
 
 
 def select_ranked_store_ids(
-    scope: OrganizationScope, report_filter: ReportFilter
+    scope: OrganizationScope, report_filter: ReportFilter, sort: SummarySort, *, descending: bool
 ) -> Select[*tuple[Any, ...]]:
-    """Selects each store with a matching visit, lowest mean overall score first."""
-    mean_score = func.avg(Visit.overall_score_pct).filter(IS_DONE).label("mean_score")
-    means = (
-        select_visits(scope, report_filter, Visit.store_id, mean_score)
+    """Selects every store in order, with `figure` and, if it has a matching visit, `store_id`."""
+    aggregate: Any = (
+        func.count()
+        if sort in (SummarySort.NAME, SummarySort.DONE_COUNT)
+        else func.avg(getattr(Visit, to_snake(sort)))
+    )
+    figures = (
+        select_visits(
+            scope, report_filter, Visit.store_id, aggregate.filter(IS_DONE).label("figure")
+        )
         .group_by(Visit.store_id)
         .subquery()
     )
+    column = Store.name if sort is SummarySort.NAME else figures.c.figure
     return (
-        scope.select(Store, Store.id, means.c.mean_score)
-        .join(means, means.c.store_id == Store.id)
-        .order_by(means.c.mean_score.nulls_last(), Store.name, Store.id)
+        scope.select(Store, Store.id, figures.c.figure, figures.c.store_id)
+        .outerjoin(figures, figures.c.store_id == Store.id)
+        .order_by(
+            (column.desc() if descending else column.asc()).nulls_last(), Store.name, Store.id
+        )
     )
 
 
@@ -58,47 +76,62 @@ async def fetch_store_summaries(
     scope: OrganizationScope, report_filter: ReportFilter, store_ids: Sequence[UUID]
 ) -> list[StoreSummary]:
     """Returns the summaries in the order of store_ids."""
-    store_columns = [
-        Store.id,
-        Store.code,
-        Store.name,
-        Store.deleted_at.is_not(None).label("is_deleted"),
-        GROUP_NAME,
-    ]
     flag_lists = func.jsonb_agg(Visit.flags.distinct()).filter(IS_FLAGGED).label("flag_lists")
     result = await scope.connection.execute(
-        select_visits(scope, report_filter, *store_columns, *STATUS_AGGREGATES, flag_lists)
+        select_visits(scope, report_filter, *STORE_COLUMNS, *STATUS_AGGREGATES, flag_lists)
         .join(Store)
         .outerjoin(StoreGroup)
         .where(Visit.store_id.in_(store_ids))
-        .group_by(*store_columns, Visit.status)
+        .group_by(*STORE_COLUMNS, Visit.status)
     )
     rows_by_store = defaultdict(list)
     for row in result.mappings():
         rows_by_store[row["id"]].append(row)
-    return [
-        build_store_summary(rows_by_store[store_id])
-        for store_id in store_ids
-        if store_id in rows_by_store
-    ]
+    summaries = {store_id: build_store_summary(rows) for store_id, rows in rows_by_store.items()}
+    if unvisited_ids := set(store_ids) - summaries.keys():
+        result = await scope.connection.execute(
+            scope.select(Store, *STORE_COLUMNS)
+            .outerjoin(StoreGroup)
+            .where(Store.id.in_(unvisited_ids))
+        )
+        for row in result.mappings():
+            summaries[row["id"]] = StoreSummary(**row, **dict(summarize_rows([])), flags=[])
+    return [summaries[store_id] for store_id in store_ids]
+
+
+def match_listed_stores(
+    query: StoreListQuery, has_visit: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    if not query.include_unvisited or query.rep_id:
+        return has_visit
+    conditions: list[ColumnElement[bool]] = [Store.deleted_at.is_(None)]
+    if query.store_id:
+        conditions.append(Store.id == query.store_id)
+    if query.group_id:
+        conditions.append(Store.group_id == query.group_id)
+    return or_(has_visit, and_(*conditions))
 
 
 async def fetch_lowest_scoring_stores(
     scope: OrganizationScope, report_filter: ReportFilter, limit: int
 ) -> list[StoreSummary]:
-    ranking = select_ranked_store_ids(scope, report_filter)
+    ranking = select_ranked_store_ids(
+        scope, report_filter, SummarySort.OVERALL_SCORE, descending=False
+    )
     store_ids = await scope.connection.scalars(
         ranking.where(
-            Store.deleted_at.is_(None), ranking.selected_columns.mean_score.is_not(None)
+            Store.deleted_at.is_(None), ranking.selected_columns.figure.is_not(None)
         ).limit(limit)
     )
     return await fetch_store_summaries(scope, report_filter, store_ids.all())
 
 
 async def fetch_store_page(scope: OrganizationScope, query: StoreListQuery) -> StoreSummaryPage:
+    ranking = select_ranked_store_ids(scope, query, query.sort, descending=query.descending)
     result = await scope.connection.scalars(
-        select_ranked_store_ids(scope, query).where(
-            *(match_word(word, Store.name, Store.code) for word in query.search.split())
+        ranking.where(
+            match_listed_stores(query, ranking.selected_columns.store_id.is_not(None)),
+            *(match_word(word, Store.name, Store.code) for word in query.search.split()),
         )
     )
     # Ranking aggregates every store anyway, so one pass yields both the page and the count.

@@ -6,6 +6,7 @@ from aislemark.reports.filters import ReportFilter
 from aislemark.reports.photos import fetch_report_photos
 from aislemark.reports.schemas import VisitDetail, VisitHistoryEntry
 from aislemark.reports.visit_list import PHOTO_COUNT, build_list_item, select_named_visits
+from aislemark.rows import fetch_row
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
 from aislemark.users.models import User
@@ -38,15 +39,17 @@ async def fetch_visit_detail(
     scope: OrganizationScope, settings: Settings, visit_id: UUID
 ) -> VisitDetail:
     result = await scope.connection.execute(
-        select_named_visits(scope, ReportFilter(), PHOTO_COUNT, Visit.document).where(
-            Visit.id == visit_id
-        )
+        select_named_visits(
+            scope, ReportFilter(), PHOTO_COUNT, Visit.document, Visit.reviewer_id
+        ).where(Visit.id == visit_id)
     )
     row = result.one_or_none()
     if row is None:
         raise create_visit_not_found_error()
     document = VisitDocument.model_validate(row.document) if row.document else None
+    reviewer = await fetch_row(scope, User, row.reviewer_id) if row.reviewer_id else None
     return VisitDetail(
+        reviewer_name=reviewer.display_name if reviewer else None,
         document=document,
         photos=await fetch_report_photos(scope, settings, document.photos if document else []),
         history=await fetch_history(scope, settings, visit_id),

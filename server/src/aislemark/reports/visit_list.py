@@ -1,13 +1,26 @@
-"""Lists of visits, newest first."""
+"""Lists of visits."""
 
+import datetime as dt
 from typing import Any
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, func
+from sqlalchemy import ColumnElement, Select, and_, func, or_
 
 from aislemark.catalog.models import Store, StoreGroup
+from aislemark.organizations.service import fetch_organization
 from aislemark.reports.aggregates import SCORE_COLUMNS
-from aislemark.reports.filters import IS_FLAGGED, ReportFilter, VisitListQuery, select_visits
-from aislemark.reports.schemas import VisitListItem, VisitPage
+from aislemark.reports.filters import (
+    IS_DONE,
+    IS_FLAGGED,
+    ReportFilter,
+    VisitListQuery,
+    VisitListStatus,
+    VisitQueueQuery,
+    VisitSelection,
+    VisitSort,
+    select_visits,
+)
+from aislemark.reports.schemas import VisitListItem, VisitPage, VisitQueue
 from aislemark.reports.stores import GROUP_NAME
 from aislemark.rows import AnyRow
 from aislemark.scope import OrganizationScope
@@ -15,7 +28,16 @@ from aislemark.users.models import User
 from aislemark.visits.models import Visit, VisitStatus
 from aislemark.visits.records import build_scores
 
+QUEUE_NEIGHBOR_COUNT = 1000
+
 NEWEST_FIRST = (Visit.date.desc(), Visit.check_in_at.desc().nulls_last(), Visit.id)
+OLDEST_FIRST = (Visit.date, Visit.check_in_at, Visit.id)
+SORT_COLUMNS: dict[VisitSort, Any] = {
+    VisitSort.FLAGS: IS_FLAGGED,
+    VisitSort.STORE: Store.name,
+    VisitSort.REP: User.display_name,
+    VisitSort.OVERALL_SCORE: Visit.overall_score_pct,
+}
 
 PHOTO_COUNT = func.coalesce(func.jsonb_array_length(Visit.document["photos"]), 0).label(
     "photo_count"
@@ -45,6 +67,7 @@ def select_named_visits(
             Visit.submitted_at,
             Visit.flags,
             Visit.rejection_note,
+            Visit.reviewed_at,
             Visit.skip_reason,
             Visit.skip_note,
             *SCORE_COLUMNS,
@@ -61,13 +84,15 @@ def build_list_item(row: AnyRow) -> VisitListItem:
 
 
 async def fetch_visit_items(
-    scope: OrganizationScope, visit_ids: Select[*tuple[Any, ...]]
+    scope: OrganizationScope,
+    visit_ids: Select[*tuple[Any, ...]],
+    order: tuple[Any, ...] = NEWEST_FIRST,
 ) -> list[VisitListItem]:
     """Reads documents and names only for the few visits that visit_ids selects."""
     result = await scope.connection.execute(
         select_named_visits(scope, ReportFilter(), PHOTO_COUNT)
         .where(Visit.id.in_(visit_ids.correlate(None)))
-        .order_by(*NEWEST_FIRST)
+        .order_by(*order)
     )
     return [build_list_item(row) for row in result]
 
@@ -79,13 +104,63 @@ async def fetch_flagged_visits(
     return await fetch_visit_items(scope, visit_ids.order_by(*NEWEST_FIRST).limit(limit))
 
 
+def get_order(selection: VisitSelection) -> tuple[Any, ...]:
+    if selection.sort is VisitSort.DATE:
+        return NEWEST_FIRST if selection.descending else OLDEST_FIRST
+    column = SORT_COLUMNS[selection.sort]
+    return ((column.desc() if selection.descending else column.asc()).nulls_last(), *NEWEST_FIRST)
+
+
+def select_sorted_ids(
+    scope: OrganizationScope, selection: VisitSelection
+) -> Select[*tuple[Any, ...]]:
+    visit_ids = select_visits(scope, selection, Visit.id).order_by(*get_order(selection))
+    if selection.sort is VisitSort.STORE:
+        return visit_ids.join(Store)
+    return visit_ids.join(User) if selection.sort is VisitSort.REP else visit_ids
+
+
+async def build_list_condition(
+    scope: OrganizationScope, selection: VisitSelection
+) -> ColumnElement[bool]:
+    match selection.status:
+        case VisitListStatus.UNREVIEWED:
+            condition = and_(IS_DONE, Visit.reviewed_at.is_(None))
+        case VisitListStatus.MISSED:
+            today = dt.datetime.now(ZoneInfo((await fetch_organization(scope)).time_zone)).date()
+            condition = and_(Visit.status == VisitStatus.PLANNED, Visit.date < today)
+        case VisitListStatus.SKIPPED:
+            condition = Visit.status == VisitStatus.SKIPPED
+        case None:
+            condition = Visit.status != VisitStatus.PLANNED
+    return and_(condition, IS_FLAGGED) if selection.flagged_only else condition
+
+
 async def fetch_visit_page(scope: OrganizationScope, query: VisitListQuery) -> VisitPage:
-    is_listed = IS_FLAGGED if query.flagged_only else Visit.status != VisitStatus.PLANNED
-    visit_ids = select_visits(scope, query, Visit.id).where(is_listed)
-    result = await scope.connection.execute(visit_ids.with_only_columns(func.count()))
+    is_listed = await build_list_condition(scope, query)
+    result = await scope.connection.execute(
+        select_visits(scope, query, func.count()).where(is_listed)
+    )
     total_count = result.scalar_one()
+    visit_ids = query.slice_rows(select_sorted_ids(scope, query).where(is_listed))
     return VisitPage(
-        items=await fetch_visit_items(scope, query.slice_rows(visit_ids.order_by(*NEWEST_FIRST))),
+        items=await fetch_visit_items(scope, visit_ids, get_order(query)),
         total_count=total_count,
         next_offset=query.get_next_offset(total_count),
+    )
+
+
+async def fetch_visit_queue(scope: OrganizationScope, query: VisitQueueQuery) -> VisitQueue:
+    """Includes query.visit_id whatever its status, so that a reviewed visit keeps its neighbors."""
+    is_queued = or_(await build_list_condition(scope, query), Visit.id == query.visit_id)
+    result = await scope.connection.scalars(select_sorted_ids(scope, query).where(is_queued))
+    visit_ids = result.all()
+    if query.visit_id not in visit_ids:
+        return VisitQueue(visit_ids=[], offset=0, total_count=0)
+    index = visit_ids.index(query.visit_id)
+    offset = max(0, index - QUEUE_NEIGHBOR_COUNT)
+    return VisitQueue(
+        visit_ids=list(visit_ids[offset : index + QUEUE_NEIGHBOR_COUNT + 1]),
+        offset=offset,
+        total_count=len(visit_ids),
     )

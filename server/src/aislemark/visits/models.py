@@ -66,6 +66,9 @@ class Visit(SyncedEntity):
     submitted_at: Mapped[dt.datetime | None]
     flags: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     rejection_note: Mapped[str | None]
+    reviewed_at: Mapped[dt.datetime | None]
+    # No foreign key: users are never deleted, and a second one would make .join(User) ambiguous.
+    reviewer_id: Mapped[UUID | None]
     skip_reason: Mapped[SkipReason | None]
     skip_note: Mapped[str | None]
 

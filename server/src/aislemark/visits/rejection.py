@@ -12,6 +12,7 @@ from aislemark.visits.document import VisitDocument
 from aislemark.visits.missions import reopen_missions
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.records import create_visit_not_found_error
+from aislemark.visits.review import check_reviewed_revision
 from aislemark.visits.schemas import VisitRejection, VisitScores
 
 
@@ -30,11 +31,7 @@ async def store_rejection(
         raise ConflictError("visit_already_rejected", "This visit has already been rejected.")
     if visit.status not in DONE_STATUSES:
         raise ConflictError("visit_not_submitted", "Only a submitted visit can be rejected.")
-    if visit.submission_revision != rejection.submission_revision:
-        raise ConflictError(
-            "visit_resubmitted",
-            "This visit was submitted again after you opened it. Review the new answers first.",
-        )
+    check_reviewed_revision(visit, rejection.submission_revision)
 
     listed_missions = VisitDocument.model_validate(visit.document).config_snapshot.missions
     await reopen_missions(scope, visit_id, (mission.id for mission in listed_missions))
@@ -46,6 +43,8 @@ async def store_rejection(
             "status": VisitStatus.IN_PROGRESS,
             "submission_revision": next_revision,
             "rejection_note": rejection.note,
+            "reviewed_at": None,
+            "reviewer_id": None,
         },
     )
     await record_event(

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -8,7 +9,8 @@ from aislemark.scope import open_autocommit_scope, open_scope
 from aislemark.visits.delivery import mark_synced_if_complete
 from aislemark.visits.records import fetch_visits_by_id
 from aislemark.visits.rejection import store_rejection
-from aislemark.visits.schemas import VisitRecord, VisitRejection, VisitSubmission
+from aislemark.visits.review import store_review
+from aislemark.visits.schemas import VisitRecord, VisitRejection, VisitReview, VisitSubmission
 from aislemark.visits.submission import store_submission
 
 router = APIRouter(prefix="/visits", tags=["visits"])
@@ -39,3 +41,12 @@ async def reject_visit(
         await store_rejection(scope, caller.user_id, visit_id, rejection)
         [record] = await fetch_visits_by_id(scope, caller, [visit_id])
     return record
+
+
+@router.post("/{visit_id}/review", status_code=HTTPStatus.NO_CONTENT)
+async def review_visit(
+    visit_id: UUID, review: VisitReview, caller: SupervisorCaller, engine: Engine
+) -> None:
+    """Marks a submitted or synced visit as reviewed. A rejection clears the mark."""
+    async with open_scope(engine, caller.org_id) as scope:
+        await store_review(scope, caller.user_id, visit_id, review)

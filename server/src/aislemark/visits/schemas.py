@@ -59,6 +59,11 @@ class VisitSubmission(ApiModel):
     document: VisitDocument
 
 
+class VisitReview(ApiModel):
+    submission_revision: Ordinal = Field(description="The revision that the supervisor reviewed.")
+    is_reviewed: bool = Field(description="False undoes a review.")
+
+
 class VisitRejection(ApiModel):
     submission_revision: Ordinal = Field(description="The revision that the supervisor reviewed.")
     note: RequiredLongText

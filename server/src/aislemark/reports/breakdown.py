@@ -1,0 +1,60 @@
+"""The figures of each store group or rep."""
+
+from collections import defaultdict
+from typing import Any
+
+from pydantic.alias_generators import to_snake
+from sqlalchemy import Label
+
+from aislemark.catalog.models import Store, StoreGroup
+from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
+from aislemark.reports.filters import BreakdownKey, BreakdownQuery, SummarySort, select_visits
+from aislemark.reports.schemas import BreakdownPage, BreakdownRow
+from aislemark.scope import OrganizationScope
+from aislemark.users.models import User
+from aislemark.visits.models import Visit
+
+
+def get_sort_figure(row: BreakdownRow, sort: SummarySort) -> float | None:
+    figure: float | None = getattr(
+        row if sort is SummarySort.DONE_COUNT else row.scores, to_snake(sort)
+    )
+    return figure
+
+
+def sort_rows(rows: list[BreakdownRow], query: BreakdownQuery) -> list[BreakdownRow]:
+    """Expects rows in name order, which breaks ties. Rows without the figure come last."""
+    if query.sort is SummarySort.NAME:
+        return rows[::-1] if query.descending else rows
+
+    def get_sort_key(row: BreakdownRow) -> tuple[bool, float]:
+        figure = get_sort_figure(row, query.sort)
+        return figure is None, (figure or 0) * (-1 if query.descending else 1)
+
+    return sorted(rows, key=get_sort_key)
+
+
+async def fetch_breakdown_page(scope: OrganizationScope, query: BreakdownQuery) -> BreakdownPage:
+    visits = select_visits(scope, query, *STATUS_AGGREGATES)
+    key_columns: list[Label[Any]]
+    if query.by is BreakdownKey.GROUP:
+        visits = visits.join(Store).outerjoin(StoreGroup)
+        key_columns = [StoreGroup.name.label("name"), StoreGroup.id.label("id")]
+    else:
+        visits = visits.join(User)
+        key_columns = [User.display_name.label("name"), User.id.label("id")]
+    result = await scope.connection.execute(
+        visits.add_columns(*key_columns).group_by(*key_columns, Visit.status).order_by(*key_columns)
+    )
+    status_rows = defaultdict(list)
+    for row in result.mappings():
+        status_rows[row["id"], row["name"]].append(row)
+    rows = [
+        BreakdownRow(id=key_id, name=name, **dict(summarize_rows(key_rows)))
+        for (key_id, name), key_rows in status_rows.items()
+    ]
+    return BreakdownPage(
+        items=sort_rows(rows, query)[query.offset : query.offset + query.limit],
+        total_count=len(rows),
+        next_offset=query.get_next_offset(len(rows)),
+    )
