@@ -10,6 +10,7 @@ import {
   Screen,
   ScrollBody,
   SectionTitle,
+  SyncBanner,
   useSearch,
 } from '../../components';
 import { StaleNotice, useQueryRefresh } from '../../components/reports';
@@ -83,6 +84,7 @@ export function TeamScreen({ navigation }) {
         />
       }
     >
+      <SyncBanner />
       <StaleNotice query={query} />
       <ListBody
         hasAddButton
