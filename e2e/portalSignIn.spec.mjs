@@ -1,14 +1,11 @@
 import { claimSignInMail, requestSignInMail } from '../dev/mail/mailClient.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { expectAccessible } from './support/portal.mjs';
-
-const getHeading = (page, name) =>
-  page.getByRole('heading', { name, level: 1 });
+import { expectAccessible, getPageHeading } from './support/portal.mjs';
 
 async function requestMail(stack, page, email) {
   await page.getByLabel('Work email').fill(email);
   await page.keyboard.press('Enter');
-  await expect(getHeading(page, 'Check your email')).toBeVisible();
+  await expect(getPageHeading(page, 'Check your email')).toBeVisible();
   return claimSignInMail(stack.mailUrl, email);
 }
 
@@ -26,7 +23,7 @@ test('portal: a supervisor signs in with the emailed code', async ({
   openPortal,
 }) => {
   const page = await openPortal();
-  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect(getPageHeading(page, 'Sign in')).toBeVisible();
   await expectAccessible(page);
 
   await enterCode(
@@ -34,9 +31,9 @@ test('portal: a supervisor signs in with the emailed code', async ({
     (await requestMail(stack, page, supervisor.email)).code,
   );
 
-  await expect(getHeading(page, 'Dashboard')).toBeVisible();
+  await expect(getPageHeading(page, 'Dashboard')).toBeVisible();
   await page.reload();
-  await expect(getHeading(page, 'Dashboard')).toBeVisible();
+  await expect(getPageHeading(page, 'Dashboard')).toBeVisible();
 });
 
 test('portal: a deep link survives sign-in by a link that opens in another tab', async ({
@@ -117,7 +114,7 @@ test('portal: a rep is told to use the phone app', async ({
 
   await enterCode(page, (await requestMail(stack, page, rep.email)).code);
 
-  await expect(getHeading(page, 'Use the phone app')).toBeVisible();
+  await expect(getPageHeading(page, 'Use the phone app')).toBeVisible();
   expect(await readSessionToken(page)).toBeNull();
 });
 
@@ -130,7 +127,7 @@ test('portal: sign-out revokes the session', async ({
 
   await page.getByRole('button', { name: 'Sign out' }).click();
 
-  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect(getPageHeading(page, 'Sign in')).toBeVisible();
   expect((await page.request.get('/auth/profile', { headers })).status()).toBe(
     401,
   );
@@ -146,5 +143,5 @@ test('portal: a session that has ended returns to sign-in', async ({
   await page.request.post('/auth/sign-out', { headers });
   await page.reload();
 
-  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect(getPageHeading(page, 'Sign in')).toBeVisible();
 });

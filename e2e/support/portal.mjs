@@ -41,3 +41,26 @@ export async function capturePortalPage(page, name) {
   await waitUntilLoaded(page);
   await captureScreen(page, `portal-${name}`);
 }
+
+export const getPageHeading = (page, name) =>
+  page.getByRole('heading', { name, level: 1 });
+
+/** Returns the body rows of the table called `name`. */
+export const getTableRows = (page, name) =>
+  page.getByRole('table', { name, exact: true }).locator('tbody tr');
+
+export function openPortalPage(page, name) {
+  return page
+    .getByRole('navigation', { name: 'Pages' })
+    .getByRole('link', { name })
+    .click();
+}
+
+/** Chooses `optionName` in the filter bar's control called `filterName`. */
+export async function choosePortalFilter(page, filterName, optionName) {
+  await page.getByRole('button', { name: `${filterName}: ` }).click();
+  await page
+    .getByRole('group', { name: filterName, exact: true })
+    .getByRole('button', { name: optionName })
+    .click();
+}

@@ -56,3 +56,16 @@ export function formatPhotoPosition({ lat, lng }) {
     ? 'No location recorded'
     : [lat, lng].map(value => value.toFixed(COORDINATE_DECIMALS)).join(', ');
 }
+
+/** Returns the keys of the reference images that a planogram or POP photo is compared with. */
+export function listReferenceImageKeys(
+  { ownerType, ownerId },
+  { configSnapshot },
+) {
+  const itemsByOwnerType = {
+    planogram: configSnapshot.planogramItems,
+    pop: configSnapshot.popMaterials.filter(({ id }) => id === ownerId),
+  };
+  const imageKeys = itemsByOwnerType[ownerType]?.map(item => item.refImageKey);
+  return [...new Set(imageKeys)].filter(Boolean);
+}

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
+import { listPercentTicks } from '../../domain/reports';
 
 export const CHART_HEIGHT = 160;
 export const PLOT = { top: 10, left: 40, right: 18, bottom: CHART_HEIGHT - 26 };
@@ -8,19 +9,9 @@ export const DATE_LABEL_WIDTH = 56;
 const hasValue = point => typeof point?.value === 'number';
 
 function createYScale(values) {
-  const minimum = values.length > 0 ? Math.min(...values) - 2 : 0;
-  const maximum = values.length > 0 ? Math.max(...values) + 2 : 100;
-  const step =
-    [5, 10, 20].find(candidate => maximum - minimum <= candidate * 3) ?? 25;
-  const start = Math.max(0, Math.floor(minimum / step) * step);
-  const end = Math.min(100, Math.ceil(maximum / step) * step);
-  return {
-    scale: scaleLinear([start, end], [PLOT.bottom, PLOT.top]),
-    ticks: Array.from(
-      { length: (end - start) / step + 1 },
-      (_, index) => start + index * step,
-    ),
-  };
+  const ticks = listPercentTicks(values);
+  const domain = [ticks[0], ticks.at(-1)];
+  return { scale: scaleLinear(domain, [PLOT.bottom, PLOT.top]), ticks };
 }
 
 /** Returns the paths, ticks and marker positions for evenly spaced percent `points` at `width`. */

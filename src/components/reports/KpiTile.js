@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { formatPercent, formatPointChange } from '../../domain/formatting';
+import { formatPercent } from '../../domain/formatting';
 import { SCORE_LABELS } from '../../domain/labels';
-import { calculatePointChange, isBelowTarget } from '../../domain/reports';
+import { summarizeKpi } from '../../domain/reports';
 import { spacing } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -11,20 +11,12 @@ import { Card } from '../layout/Card';
 /** The mean of the score `scoreKey` in a KPI `report`, against the previous period. */
 export function KpiTile({ report, scoreKey, ...cardProps }) {
   const { label, icon } = SCORE_LABELS[scoreKey];
-  const score = report.current.scores[scoreKey];
-  const change = calculatePointChange(score, report.previous.scores[scoreKey]);
-  const isMissed = isBelowTarget(score, report.targets[scoreKey]);
-  const descriptions = [
-    `${label}: ${formatPercent(score)}`,
-    change !== null && formatPointChange(change),
-    isMissed && 'below target',
-  ];
+  const { score, change, isMissed, description } = summarizeKpi(
+    report,
+    scoreKey,
+  );
   return (
-    <Card
-      {...cardProps}
-      label={descriptions.filter(Boolean).join(', ')}
-      style={styles.tile}
-    >
+    <Card {...cardProps} label={description} style={styles.tile}>
       <View style={styles.titleRow}>
         <Icon name={icon} size={18} color="primary" />
         <Text variant="caption" style={styles.title}>

@@ -1,49 +1,31 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPercent } from '../../domain/formatting';
 import { SCORE_LABELS } from '../../domain/labels';
-import { formatDateRange } from '../../domain/periods';
-import { isBelowTarget, listTrendPoints } from '../../domain/reports';
+import {
+  describeTrend,
+  listTrendPoints,
+  TREND_INTERVAL_LABELS,
+} from '../../domain/reports';
 import { spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { TrendChart } from '../charts/TrendChart';
 import { Card } from '../layout/Card';
 
-const INTERVAL_LABELS = { day: 'By visit day', week: 'By week' };
-const DEFINITIONS = {
-  overallScorePct: 'Overall is the mean of a visit’s scores.',
-  scorecardCompliancePct:
-    'Scorecard compliance is the share of its targets that a visit meets.',
-};
-
 /** The trend of the score `scoreKey` in a KPI `report`, with its target and the previous mean. */
 export function TrendCard({ report, scoreKey }) {
-  const { trend, trendInterval, targets, current, previous } = report;
+  const { trend, trendInterval, targets } = report;
   const points = useMemo(
     () => listTrendPoints(trend, scoreKey),
     [trend, scoreKey],
   );
   const title = `${SCORE_LABELS[scoreKey].label} trend`;
-  const previousScore = previous.scores[scoreKey];
-  const previousRange = formatDateRange({
-    from: previous.startDate,
-    to: previous.endDate,
-  });
-  const notes = [
-    DEFINITIONS[scoreKey],
-    isBelowTarget(current.scores[scoreKey], targets[scoreKey]) &&
-      `Below the ${formatPercent(targets[scoreKey])} target.`,
-    previousScore === null
-      ? `No score to compare with in ${previousRange}.`
-      : `Compared with ${formatPercent(previousScore)} in ${previousRange}.`,
-  ];
   return (
     <Card>
       <View style={styles.titleRow}>
         <Text role="heading" variant="rowTitle">
           {title}
         </Text>
-        <Text variant="caption">{INTERVAL_LABELS[trendInterval]}</Text>
+        <Text variant="caption">{TREND_INTERVAL_LABELS[trendInterval]}</Text>
       </View>
       {points.length > 0 ? (
         <TrendChart
@@ -57,7 +39,7 @@ export function TrendCard({ report, scoreKey }) {
           No visit in this period has this score.
         </Text>
       )}
-      <Text variant="small">{notes.filter(Boolean).join(' ')}</Text>
+      <Text variant="small">{describeTrend(report, scoreKey)}</Text>
     </Card>
   );
 }

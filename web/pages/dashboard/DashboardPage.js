@@ -1,20 +1,72 @@
 import { useGetDashboardQuery } from '../../../src/api/reports';
-import { PageHeader } from '../../components';
+import { needsAttention } from '../../../src/domain/reports';
+import {
+  Card,
+  DataTable,
+  EmptyState,
+  PageHeader,
+  QueryState,
+} from '../../components';
 import { FilterBar } from '../../filter/FilterBar';
 import { useReportFilter } from '../../filter/useReportFilter';
+import {
+  describeVisitCounts,
+  KpiOverview,
+  KpiSkeleton,
+} from '../../reports/KpiOverview';
+import { STORE_COLUMNS } from '../../reports/summaryColumns';
+import { BreakdownCard } from './BreakdownCard';
+
+function AttentionCard({ report: { attentionStores, targets } }) {
+  const stores = attentionStores.filter(store =>
+    needsAttention(store, targets),
+  );
+  return (
+    stores.length > 0 && (
+      <Card isFlush title="Stores that need attention">
+        <DataTable
+          label="Stores that need attention"
+          columns={STORE_COLUMNS}
+          rows={stores}
+        />
+      </Card>
+    )
+  );
+}
 
 export function DashboardPage() {
   const { filter } = useReportFilter();
-  const current = useGetDashboardQuery(filter).currentData?.current;
+  const query = useGetDashboardQuery(filter);
+
   return (
-    <PageHeader
-      title="Dashboard"
-      subtitle={
-        current &&
-        `${current.doneCount} of ${current.plannedCount} planned visits done`
-      }
-    >
-      <FilterBar />
-    </PageHeader>
+    <>
+      <PageHeader
+        title="Dashboard"
+        subtitle={
+          query.currentData && describeVisitCounts(query.currentData.current)
+        }
+      >
+        <FilterBar />
+      </PageHeader>
+      <QueryState query={query} skeleton={<KpiSkeleton />}>
+        {report =>
+          report.hasSubmittedVisits ? (
+            <>
+              <KpiOverview report={report} filter={filter} />
+              <AttentionCard report={report} />
+              {report.current.plannedCount > 0 && <BreakdownCard />}
+            </>
+          ) : (
+            <Card>
+              <EmptyState
+                icon="chart-line"
+                title="No submitted visits yet."
+                message="Plan visits in the phone app. Scores appear here as soon as a rep submits one."
+              />
+            </Card>
+          )
+        }
+      </QueryState>
+    </>
   );
 }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { useRejectVisitMutation } from '../../../api/reports';
 import {
   BottomSheet,
@@ -13,18 +12,15 @@ import {
   useConfirm,
   useExclusiveAction,
 } from '../../../components';
-
-const rejectionSchema = z.object({
-  note: z.string().trim().min(1, 'Tell the rep what to correct.'),
-});
+import { describeRejection, zRejectionForm } from '../../../domain/visitReport';
 
 /** Asks for a note, and sends `visit` back to its rep. A failure keeps the sheet and the note. */
 export function RejectSheet({ visit, onClose }) {
-  const { id: visitId, submissionRevision, repName, storeName } = visit;
+  const { id: visitId, submissionRevision, repName } = visit;
   const confirm = useConfirm();
   const [rejectVisit, { isLoading }] = useRejectVisitMutation();
   const { control, getValues, handleSubmit, setError } = useForm({
-    resolver: zodResolver(rejectionSchema),
+    resolver: zodResolver(zRejectionForm),
     defaultValues: { note: '' },
   });
 
@@ -58,10 +54,7 @@ export function RejectSheet({ visit, onClose }) {
         />
       }
     >
-      <Text color="textSecondary">
-        The visit to {storeName} goes back to {repName} with its answers. Its
-        scores leave your reports until it’s submitted again.
-      </Text>
+      <Text color="textSecondary">{describeRejection(visit)}</Text>
       <ControlledField
         as={LongTextField}
         control={control}

@@ -6,32 +6,15 @@ import {
   SectionTitle,
   Text,
 } from '../../../components';
-import { formatDateTime } from '../../../domain/formatting';
-
-const EVENTS = {
-  planned: { title: 'Planned', icon: 'calendar-outline' },
-  in_progress: { title: 'Check-in received', icon: 'login' },
-  completed: { title: 'Check-out received', icon: 'logout' },
-  submitted: { title: 'Submitted', icon: 'send-outline' },
-  synced: { title: 'Fully uploaded', icon: 'cloud-check-outline' },
-  rejected: { title: 'Rejected', icon: 'undo-variant', color: 'danger' },
-  skipped: { title: 'Skipped', icon: 'store-off-outline', color: 'warning' },
-};
-const UNSCORED_EVENT = {
-  title: 'Second submission, not scored',
-  icon: 'content-copy',
-  color: 'warning',
-};
+import { describeHistoryEntry } from '../../../domain/visitReport';
 
 /** The steps of a visit, at the times when the server learned of them. */
 export function VisitHistory({ visit }) {
   const navigation = useNavigation();
 
   function renderEntry(entry) {
-    const { id, status, userName, note, createdAt, unscoredDocument } = entry;
-    const { title, icon, color } = unscoredDocument
-      ? UNSCORED_EVENT
-      : EVENTS[status];
+    const { id, note, unscoredDocument } = entry;
+    const { title, subtitle, icon, color } = describeHistoryEntry(entry);
     const openAnswers = () =>
       navigation.navigate('UnscoredAnswers', {
         visitId: visit.id,
@@ -42,9 +25,7 @@ export function VisitHistory({ visit }) {
         key={id}
         leading={<Icon name={icon} size={22} color={color} />}
         title={title}
-        subtitle={[formatDateTime(createdAt), userName]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={subtitle}
         onPress={unscoredDocument ? openAnswers : undefined}
       >
         {note ? <Text selectable>{note}</Text> : null}

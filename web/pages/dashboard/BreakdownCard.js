@@ -1,0 +1,95 @@
+import { Link } from 'react-router';
+import {
+  useGetBreakdownPageQuery,
+  useGetStorePageQuery,
+} from '../../../src/api/review';
+import { formatNumber } from '../../../src/domain/formatting';
+import {
+  Card,
+  DataTable,
+  QueryState,
+  SegmentedControl,
+  useTableState,
+  useUrlParams,
+} from '../../components';
+import { useReportFilter } from '../../filter/useReportFilter';
+import { STORE_COLUMNS, SUMMARY_COLUMNS } from '../../reports/summaryColumns';
+
+const PAGE_SIZE = 10;
+const BREAKDOWNS = [
+  { value: 'group', label: 'By group', header: 'Group', idName: 'groupId' },
+  { value: 'rep', label: 'By rep', header: 'Rep', idName: 'repId' },
+  { value: 'store', label: 'By store' },
+];
+
+function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
+  const { filter, getFilteredPath } = useReportFilter();
+  const tableState = useTableState({
+    sort: 'overallScorePct',
+    pageSize: PAGE_SIZE,
+  });
+  const params = { ...filter, ...tableState.params };
+  const isByStore = by === 'store';
+  const storeQuery = useGetStorePageQuery(params, { skip: !isByStore });
+  const breakdownQuery = useGetBreakdownPageQuery(
+    { ...params, by },
+    { skip: isByStore },
+  );
+
+  const renderName = ({ id, name }) =>
+    id ? (
+      <Link to={getFilteredPath('/', { [idName]: id })}>{name}</Link>
+    ) : (
+      'No group'
+    );
+  const renderFlaggedCount = ({ flaggedCount }) => formatNumber(flaggedCount);
+  const columns = isByStore
+    ? STORE_COLUMNS
+    : [
+        { id: 'name', header, isSortable: true, renderCell: renderName },
+        ...SUMMARY_COLUMNS,
+        {
+          id: 'flagged',
+          header: 'Flagged',
+          isNumeric: true,
+          renderCell: renderFlaggedCount,
+        },
+      ];
+
+  return (
+    <QueryState query={isByStore ? storeQuery : breakdownQuery}>
+      {({ items, totalCount }) => (
+        <DataTable
+          label={label}
+          columns={columns}
+          rows={items}
+          getRowId={row => row.id ?? 'none'}
+          tableState={tableState}
+          totalCount={totalCount}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function BreakdownCard() {
+  const [{ by }, updateParams] = useUrlParams();
+  const breakdown =
+    BREAKDOWNS.find(({ value }) => value === by) ?? BREAKDOWNS[0];
+  return (
+    <Card
+      isFlush
+      title="Breakdown"
+      actions={
+        <SegmentedControl
+          label="Breakdown"
+          options={BREAKDOWNS}
+          value={breakdown.value}
+          onChange={value => updateParams({ by: value })}
+        />
+      }
+    >
+      <BreakdownTable key={breakdown.value} breakdown={breakdown} />
+    </Card>
+  );
+}

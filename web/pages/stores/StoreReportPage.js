@@ -1,0 +1,71 @@
+import { useParams } from 'react-router';
+import { useGetStoreReportQuery } from '../../../src/api/reports';
+import { Button, Notice, PageHeader, QueryState } from '../../components';
+import { FilterBar } from '../../filter/FilterBar';
+import { useReportFilter } from '../../filter/useReportFilter';
+import {
+  describeVisitCounts,
+  KpiOverview,
+  KpiSkeleton,
+} from '../../reports/KpiOverview';
+import { VisitListCard } from '../visits/VisitListCard';
+
+function describeStore({ store, groupName, current }) {
+  const { code, address, contactName, contactPhone } = store;
+  return [
+    code,
+    groupName,
+    address,
+    contactName,
+    contactPhone,
+    describeVisitCounts(current),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function StoreReportPage() {
+  const { storeId } = useParams();
+  const { filter, getFilteredPath } = useReportFilter();
+  const storeSelection = { storeId, groupId: undefined };
+  const storeFilter = { ...filter, ...storeSelection };
+  const query = useGetStoreReportQuery(storeFilter);
+  const storeName = query.data?.store.name;
+
+  return (
+    <>
+      <PageHeader
+        title={storeName ?? 'Store report'}
+        subtitle={query.currentData && describeStore(query.currentData)}
+        back={{ to: getFilteredPath('/stores'), label: 'Stores' }}
+      >
+        <FilterBar
+          fields={['period', 'rep']}
+          csvExport={{ name: storeName, params: storeSelection }}
+        >
+          <span className="screen-only">
+            <Button
+              icon="image-multiple-outline"
+              to={getFilteredPath('/photos', storeSelection)}
+            >
+              Photos
+            </Button>
+          </span>
+        </FilterBar>
+      </PageHeader>
+      <QueryState query={query} skeleton={<KpiSkeleton />}>
+        {report => (
+          <>
+            {report.store.deletedAt && (
+              <Notice>
+                This store was deleted. Its past visits still count.
+              </Notice>
+            )}
+            <KpiOverview report={report} filter={storeFilter} />
+            <VisitListCard title="Past visits" storeId={storeId} />
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { listAnswerSections } from '../../../src/domain/answerSections';
+import {
+  labelPhotos,
+  listReferenceImageKeys,
+} from '../../../src/domain/photos';
+import { Card, Chip, PhotoGrid } from '../../components';
+import { useSession } from '../../session/SessionContext';
+import styles from './visit.module.css';
+
+export function VisitPhotos({ visitDocument, photos }) {
+  const describedPhotos = labelPhotos(photos, visitDocument).map(photo => ({
+    ...photo,
+    referenceImageKeys: listReferenceImageKeys(photo, visitDocument),
+  }));
+  return (
+    photos.length > 0 && (
+      <Card title="Photos">
+        <PhotoGrid photos={describedPhotos} />
+      </Card>
+    )
+  );
+}
+
+function AnswerRow({
+  row: { title, details, text, value, verdict, isHeading },
+}) {
+  return (
+    <li className={isHeading ? styles.categoryRow : undefined}>
+      <div>
+        {title} <span className="secondary">{details}</span>
+        {text && <p className={styles.quote}>{text}</p>}
+      </div>
+      {verdict && <Chip {...verdict} />}
+      {value && <span className={styles.value}>{value}</span>}
+    </li>
+  );
+}
+
+/** Every answer of `visitDocument`, in a card for each task. */
+export function VisitAnswers({ visitDocument }) {
+  const { currency } = useSession().organization;
+  return (
+    <div className={styles.sections}>
+      {listAnswerSections(visitDocument, currency).map(
+        ({ id, title, summary, rows }) => (
+          <Card key={id} isFlush title={title}>
+            <p className={`${styles.summary} secondary`}>{summary}</p>
+            <ul className={styles.answers}>
+              {rows.map(row => (
+                <AnswerRow key={row.id} row={row} />
+              ))}
+            </ul>
+          </Card>
+        ),
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTableState, useUrlParams } from '../../components';
+import { useReportFilter } from '../../filter/useReportFilter';
+
+/** The views of the list, with the URL parameters that select them. */
+export const VISIT_VIEWS = [
+  { value: 'all', label: 'All', emptyTitle: 'No visits match' },
+  {
+    value: 'unreviewed',
+    label: 'To review',
+    status: 'unreviewed',
+    emptyTitle: 'No visits to review',
+  },
+  {
+    value: 'flagged',
+    label: 'Flagged',
+    flagged: 'true',
+    emptyTitle: 'No flagged visits',
+  },
+  {
+    value: 'missed',
+    label: 'Missed',
+    status: 'missed',
+    emptyTitle: 'No missed visits',
+  },
+  {
+    value: 'skipped',
+    label: 'Skipped',
+    status: 'skipped',
+    emptyTitle: 'No skipped visits',
+  },
+];
+
+/**
+ * Reads the visit list from the URL: flagged first, or with `storeId` that store's, newest first.
+ * `selection` is what the server filters and sorts by. A visit's page carries the list in its URL.
+ */
+export function useVisitList(storeId) {
+  const [params, updateParams] = useUrlParams();
+  const { filter, getFilteredPath } = useReportFilter();
+  const tableState = useTableState({
+    sort: storeId ? 'date' : 'flags',
+    descending: true,
+  });
+  const view =
+    VISIT_VIEWS.find(
+      ({ value }) =>
+        value === (params.flagged === 'true' ? 'flagged' : params.status),
+    ) ?? VISIT_VIEWS[0];
+  const { status, flagged } = view;
+  const { sort, descending } = tableState.params;
+  const storeSelection = storeId && { storeId, groupId: undefined };
+  const listParams = {
+    ...storeSelection,
+    status,
+    flagged,
+    sort,
+    descending,
+    page: params.page,
+  };
+
+  return {
+    view,
+    tableState,
+    selection: {
+      ...filter,
+      ...storeSelection,
+      status,
+      flaggedOnly: Boolean(flagged),
+      sort,
+      descending,
+    },
+    listPath: getFilteredPath('/visits', listParams),
+    getVisitPath: visitId => getFilteredPath(`/visits/${visitId}`, listParams),
+    selectView(value) {
+      const selectedView = VISIT_VIEWS.find(option => option.value === value);
+      updateParams({
+        status: selectedView.status,
+        flagged: selectedView.flagged,
+      });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { formatCount, formatNumber } from '../../src/domain/formatting';
+import { Card, EmptyState, Skeleton, useUrlParams } from '../components';
+import { KpiTiles, TILE_KEYS } from './KpiTiles';
+import styles from './reports.module.css';
+import { TrendCard } from './TrendCard';
+import { UnavailableProducts } from './UnavailableProducts';
+
+export function describeVisitCounts({ doneCount, plannedCount, skippedCount }) {
+  const done = `${formatNumber(doneCount)} of ${formatCount(plannedCount, 'planned visit')} done`;
+  return skippedCount > 0
+    ? `${done} · ${formatNumber(skippedCount)} skipped`
+    : done;
+}
+
+/** The tiles of a KPI `report` for `filter`, the selected tile's trend, and the missing products. */
+export function KpiOverview({ report, filter }) {
+  const [{ score, page }, updateParams] = useUrlParams();
+  const scoreKey = TILE_KEYS.includes(score) ? score : TILE_KEYS[0];
+
+  if (report.current.doneCount === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon="filter-off-outline"
+          title="No submitted visits match"
+          message="Try other dates or fewer filters."
+        />
+      </Card>
+    );
+  }
+  return (
+    <div className={styles.overview}>
+      <KpiTiles
+        report={report}
+        selectedKey={scoreKey}
+        onSelect={key => updateParams({ score: key, page }, { replace: true })}
+      />
+      <div className={styles.charts}>
+        <TrendCard report={report} scoreKey={scoreKey} />
+        <UnavailableProducts filter={filter} />
+      </div>
+    </div>
+  );
+}
+
+export function KpiSkeleton() {
+  return (
+    <>
+      <Card isFlush>
+        <Skeleton rowCount={1} rowHeight={44} />
+      </Card>
+      <Card isFlush>
+        <Skeleton rowCount={1} rowHeight={290} />
+      </Card>
+    </>
+  );
+}
