@@ -878,6 +878,8 @@ def upgrade() -> None:
         sa.Column("brand", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
         sa.Column("is_own_brand", sa.Boolean(), nullable=False),
+        sa.Column("category_share_pct", sa.Double(), nullable=True),
+        sa.Column("visit_share_pct", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id", "product_id"],
             ["product.org_id", "product.id"],

@@ -10,7 +10,7 @@ from aislemark.database import JsonObject
 from aislemark.scope import ORG_ID, OrganizationScope
 from aislemark.visits import entry_models
 from aislemark.visits.document import VisitDocument
-from aislemark.visits.scoring import is_price_in_range
+from aislemark.visits.scoring import compute_percentage, is_price_in_range
 
 # By the document's field name. An entry's field names are its table's column names.
 ENTRY_MODELS: dict[str, type[entry_models.VisitEntry]] = {
@@ -55,17 +55,25 @@ async def delete_entries(scope: OrganizationScope, visit_id: UUID) -> None:
 def build_shelf_rows(document: VisitDocument) -> list[JsonObject]:
     """A listed product without an entry is unavailable, as it is in the visit's score."""
     entries = {entry.product_id: entry for entry in document.shelf_entries}
+    totals = {total.category: total.total_facings for total in document.shelf_totals}
+    visit_total = sum(totals.values())
     rows = []
     for product in document.config_snapshot.products:
         entry = entries.get(product.id)
+        facings = entry.facings if entry else None
+        category_total = totals.get(product.category, 0)
         rows.append(
             {
                 "product_id": product.id,
-                "facings": entry.facings if entry else None,
+                "facings": facings,
                 "available": entry.available if entry else False,
                 "brand": product.brand,
                 "category": product.category,
                 "is_own_brand": product.is_own_brand,
+                "category_share_pct": compute_percentage(facings or 0, category_total),
+                "visit_share_pct": compute_percentage(facings or 0, visit_total)
+                if category_total
+                else None,
             }
         )
     return rows

@@ -51,6 +51,10 @@ class ShelfEntryRow(VisitEntry):
     brand: Mapped[str]
     category: Mapped[str]
     is_own_brand: Mapped[bool]
+    # The facings' share of the category's total, and of the sum of the visit's totals. Both are
+    # null unless the category has a total above 0.
+    category_share_pct: Mapped[float | None]
+    visit_share_pct: Mapped[float | None]
 
 
 class ShelfTotalRow(VisitEntry):

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import Double, Select, func
 
 from aislemark.catalog.models import Product
-from aislemark.reports.answers.entries import select_entries
+from aislemark.reports.answers.entries import select_entries_by_index
 from aislemark.reports.answers.product_schemas import (
     ProductFilter,
     ProductListQuery,
@@ -37,12 +37,12 @@ def select_product_summaries(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> Select[*tuple[Any, ...]]:
     shelf = (
-        select_entries(scope, report_filter, ShelfEntryRow, *SHELF_AGGREGATES)
+        select_entries_by_index(scope, report_filter, ShelfEntryRow, *SHELF_AGGREGATES)
         .group_by(ShelfEntryRow.product_id)
         .subquery()
     )
     prices = (
-        select_entries(scope, report_filter, PriceEntryRow, *PRICE_AGGREGATES)
+        select_entries_by_index(scope, report_filter, PriceEntryRow, *PRICE_AGGREGATES)
         .group_by(PriceEntryRow.product_id)
         .subquery()
     )

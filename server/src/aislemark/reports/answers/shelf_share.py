@@ -5,9 +5,9 @@ from collections import defaultdict
 from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import Double, Select, and_, func, select
+from sqlalchemy import Select, func, select
 
-from aislemark.reports.answers.entries import select_entries
+from aislemark.reports.answers.entries import select_entries_by_index
 from aislemark.reports.answers.product_schemas import (
     BrandShare,
     CategoryShare,
@@ -23,33 +23,25 @@ from aislemark.visits.entry_models import ShelfEntryRow, ShelfTotalRow
 def select_share_sums(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> Select[*tuple[Any, ...]]:
-    """Sums each brand's fractions of a category's total and of a visit's total, by category."""
-    visit_total = func.sum(ShelfTotalRow.total_facings).over(partition_by=ShelfTotalRow.visit_id)
-    totals = (
-        select_entries(
-            scope, report_filter, ShelfTotalRow, ShelfTotalRow, visit_total.label("visit_total")
-        )
-        .where(ShelfTotalRow.total_facings > 0)
-        .cte()
-    )
-    facings = func.coalesce(ShelfEntryRow.facings, 0).cast(Double)
+    """Sums each brand's shares in each category, and counts the visits that measured them."""
     brand_columns = (ShelfEntryRow.category, ShelfEntryRow.brand, ShelfEntryRow.is_own_brand)
     sums = (
-        scope.select(
+        select_entries_by_index(
+            scope,
+            report_filter,
             ShelfEntryRow,
             *brand_columns,
-            func.sum(facings / totals.c.total_facings.cast(Double)).label("category_fraction_sum"),
-            func.sum(facings / totals.c.visit_total.cast(Double)).label("visit_fraction_sum"),
+            func.sum(ShelfEntryRow.category_share_pct).label("category_share_sum"),
+            func.sum(ShelfEntryRow.visit_share_pct).label("visit_share_sum"),
         )
-        .join(
-            totals,
-            and_(
-                totals.c.visit_id == ShelfEntryRow.visit_id,
-                totals.c.category == ShelfEntryRow.category,
-            ),
-        )
+        .where(ShelfEntryRow.category_share_pct.is_not(None))
         .group_by(*brand_columns)
         .subquery()
+    )
+    totals = (
+        select_entries_by_index(scope, report_filter, ShelfTotalRow)
+        .where(ShelfTotalRow.total_facings > 0)
+        .cte()
     )
     counts = (
         select(totals.c.category, func.count().label("category_visit_count"))
@@ -65,10 +57,10 @@ def select_share_sums(
 
 
 def compute_shelf_share(rows: Iterable[AnyRow], sum_name: str, visit_count: int) -> ShelfShare:
-    """sum_name names the column of fractions, which are summed over visit_count visits."""
+    """sum_name names the column of shares, which are summed over visit_count visits."""
     shares: dict[tuple[str, bool], float] = defaultdict(float)
     for row in rows:
-        shares[row.brand, row.is_own_brand] += 100 * getattr(row, sum_name) / visit_count
+        shares[row.brand, row.is_own_brand] += getattr(row, sum_name) / visit_count
     brands = [
         BrandShare(brand=brand, is_own_brand=is_own_brand, share_pct=share_pct)
         for (brand, is_own_brand), share_pct in shares.items()
@@ -91,9 +83,9 @@ async def fetch_shelf_share(
     categories = [
         CategoryShare(
             category=category,
-            **dict(compute_shelf_share(category_rows, "category_fraction_sum", visit_count)),
+            **dict(compute_shelf_share(category_rows, "category_share_sum", visit_count)),
         )
         for (category, visit_count), category_rows in rows_by_category.items()
     ]
-    overall = compute_shelf_share(rows, "visit_fraction_sum", rows[0].visit_count if rows else 0)
+    overall = compute_shelf_share(rows, "visit_share_sum", rows[0].visit_count if rows else 0)
     return ShelfShareReport(categories=categories, **dict(overall))
