@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures.mjs';
 import { seedVisit } from './support/seedVisit.mjs';
 import {
@@ -10,21 +9,8 @@ import {
   openCamera,
   takePhoto,
 } from './support/taskSteps.mjs';
+import { uploadPhoto } from './support/uploadPhoto.mjs';
 import { checkIn, getButton, goBack, openTask } from './support/visitSteps.mjs';
-
-async function uploadReferenceImage(stack, supervisor, jpeg) {
-  const id = randomUUID();
-  const body = new FormData();
-  body.append('id', id);
-  body.append('file', new Blob([jpeg], { type: 'image/jpeg' }), `${id}.jpg`);
-  const response = await fetch(`${stack.apiUrl}/photos`, {
-    method: 'POST',
-    headers: { Authorization: supervisor.authorization },
-    body,
-  });
-  expect(response.status).toBe(200);
-  return id;
-}
 
 test('a planogram is scored live and needs its photo', async ({
   supervisor,
@@ -100,7 +86,7 @@ test('reference images show offline, after a restart', async ({
   const phone = await openPhone(rep);
   const { page, device } = phone;
   const jpeg = await page.screenshot({ type: 'jpeg' });
-  const refImageKey = await uploadReferenceImage(stack, supervisor, jpeg);
+  const refImageKey = await uploadPhoto(stack, supervisor, jpeg);
   const item = { groupId: group.id, refImageKey, sortIndex: 0 };
   await supervisor.push([
     { table: 'planogramItems', data: { ...item, text: 'Brand block' } },

@@ -1,4 +1,10 @@
 import { DashboardPage } from './pages/dashboard/DashboardPage';
+import { FormsPage } from './pages/forms/FormsPage';
+import { ImportResultPage } from './pages/imports/ImportResultPage';
+import { ImportsPage } from './pages/imports/ImportsPage';
+import { MissionsPage } from './pages/missions/MissionsPage';
+import { PhotosPage } from './pages/photos/PhotosPage';
+import { ProductsPage } from './pages/products/ProductsPage';
 import { StoreReportPage } from './pages/stores/StoreReportPage';
 import { StoresPage } from './pages/stores/StoresPage';
 import { VisitPage } from './pages/visit/VisitPage';
@@ -28,4 +34,30 @@ export const ROUTES = [
     icon: 'storefront-outline',
   },
   { path: '/stores/:storeId', Component: StoreReportPage },
+  {
+    path: '/products',
+    Component: ProductsPage,
+    label: 'Products',
+    icon: 'package-variant-closed',
+  },
+  {
+    path: '/photos',
+    Component: PhotosPage,
+    label: 'Photos',
+    icon: 'image-multiple-outline',
+  },
+  { path: '/forms', Component: FormsPage, label: 'Forms', icon: 'form-select' },
+  {
+    path: '/missions',
+    Component: MissionsPage,
+    label: 'Missions',
+    icon: 'target',
+  },
+  {
+    path: '/imports',
+    Component: ImportsPage,
+    label: 'Imports',
+    icon: 'file-upload-outline',
+  },
+  { path: '/imports/:importId', Component: ImportResultPage },
 ];

@@ -1,9 +1,22 @@
+import { z } from 'zod';
 import {
   zMissionBulkReply,
+  zMissionEdit,
   zMissionPage,
   zMissionRecord,
+  zMissionVisit,
 } from './generated/schemas';
 import { LIVE_TAG, serverApi } from './serverApi';
+
+// The API reads null as "unchanged". In the form, every field has a value.
+export const MISSION_EDIT_SCHEMA = z.object(
+  Object.fromEntries(
+    Object.entries(zMissionEdit.shape).map(([name, field]) => [
+      name,
+      field.unwrap().unwrap(),
+    ]),
+  ),
+);
 
 /**
  * Each page of `listMissions` is its own cache entry, so a live update refetches only the pages
@@ -13,6 +26,7 @@ export const {
   useChangeMissionsMutation,
   useGetMissionQuery,
   useListMissionsQuery,
+  useListUpcomingVisitsQuery,
   useUpdateMissionMutation,
 } = serverApi.injectEndpoints({
   endpoints: build => ({
@@ -24,6 +38,14 @@ export const {
       query: missionId => ({
         url: `/missions/${missionId}`,
         schema: zMissionRecord,
+      }),
+      providesTags: [LIVE_TAG],
+    }),
+    listUpcomingVisits: build.query({
+      query: storeId => ({
+        url: '/missions/upcoming-visits',
+        params: { storeId },
+        schema: z.array(zMissionVisit),
       }),
       providesTags: [LIVE_TAG],
     }),

@@ -1,3 +1,4 @@
+export { DISCARD_CONFIRMATION } from '../domain/recordForms';
 export { AppProviders } from './AppProviders';
 export { Icon } from './base/Icon';
 export { Input } from './base/Input';
@@ -50,7 +51,7 @@ export { SegmentedField } from './forms/SegmentedField';
 export { SelectField } from './forms/SelectField';
 export { Stepper } from './forms/Stepper';
 export { TextField } from './forms/TextField';
-export { DISCARD_CONFIRMATION, useDiscardGuard } from './forms/useDiscardGuard';
+export { useDiscardGuard } from './forms/useDiscardGuard';
 export { LatestImportBanner } from './imports/LatestImportBanner';
 export { Card } from './layout/Card';
 export { CardRow } from './layout/CardRow';

@@ -9,13 +9,13 @@ import {
   listPricedProducts,
 } from './configSnapshot';
 import {
+  formatAnswer,
   getAnswersWithPhotos,
   isBlankAnswer,
   listVisibleFields,
 } from './formAnswers';
 import {
   formatCount,
-  formatDate,
   formatMoney,
   formatNumber,
   formatPercent,
@@ -185,14 +185,13 @@ export function listMissionRows(visitDocument) {
   });
 }
 
-const FIELD_DESCRIBERS = {
-  text: text => ({ text }),
-  number: value => ({ value: formatNumber(value) }),
-  yes_no: value => ({ value: value ? 'Yes' : 'No' }),
-  single_choice: text => ({ text }),
-  date: value => ({ value: formatDate(value) }),
-  photo: () => ({}),
-};
+function describeAnswer(type, answer) {
+  if (type === 'photo') {
+    return {};
+  }
+  const isText = type === 'text' || type === 'single_choice';
+  return { [isText ? 'text' : 'value']: formatAnswer({ type }, answer) };
+}
 
 /** Returns the visible fields of `form`, under the labels of the version that the rep saw. */
 export function listFormRows(visitDocument, form) {
@@ -203,6 +202,6 @@ export function listFormRows(visitDocument, form) {
     photoOwner: { ownerId: form.id, ownerKey: id },
     ...(isBlankAnswer(answers[id])
       ? UNANSWERED
-      : FIELD_DESCRIBERS[type](answers[id])),
+      : describeAnswer(type, answers[id])),
   }));
 }

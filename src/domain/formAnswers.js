@@ -1,4 +1,4 @@
-import { formatNumber } from './formatting';
+import { formatDate, formatNumber } from './formatting';
 import { findEntry, hasPhoto, setEntry } from './visitDocument';
 
 const NO_ANSWERS = {};
@@ -41,6 +41,17 @@ export function listVisibleFields(fields, answers) {
 /** 0 and "no" are answers; whitespace is not. */
 export function isBlankAnswer(value) {
   return value === undefined || String(value).trim() === '';
+}
+
+const ANSWER_FORMATTERS = {
+  number: formatNumber,
+  yes_no: value => (value ? 'Yes' : 'No'),
+  date: formatDate,
+};
+
+/** Formats an answer that is not blank. */
+export function formatAnswer({ type }, value) {
+  return (ANSWER_FORMATTERS[type] ?? String)(value);
 }
 
 /** Returns the hint for a number field's limits, or undefined when it has none. */

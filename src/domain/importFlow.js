@@ -7,6 +7,23 @@ const OPTION_NAMES = {
   decimal_separator: 'decimalSeparator',
 };
 
+export const IMPORT_STEP_LABELS = ['File', 'Columns', 'Preview', 'Import'];
+export const IMPORT_STEP_INDEXES = {
+  file: 0,
+  upload: 0,
+  columns: 1,
+  preview: 2,
+  run: 3,
+};
+
+export const LEAVE_IMPORT_CONFIRMATION = {
+  title: 'Leave without importing?',
+  message: 'Nothing from this file has been imported yet.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+  isDestructive: true,
+};
+
 export const INITIAL_IMPORT_FLOW = {
   file: null,
   uploadPct: 0,
@@ -130,6 +147,16 @@ export function getImportStep({ file, preview, isEditingColumns }) {
     return file ? 'upload' : 'file';
   }
   return preview.result && !isEditingColumns ? 'preview' : 'columns';
+}
+
+/** Leaving does not cancel a start request, so nothing is lost while it is in flight. */
+export function hasWorkToLose(flow) {
+  return {
+    file: false,
+    upload: flow.isWaiting,
+    columns: true,
+    preview: !flow.isWaiting,
+  }[getImportStep(flow)];
 }
 
 export function hasUnsentAnswers(flow) {

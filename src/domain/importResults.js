@@ -109,7 +109,7 @@ export function describeSkippedCell({ rowNumber, column, value }) {
   return [`Row ${rowNumber}`, cellText].filter(Boolean).join(' · ');
 }
 
-function formatParsedValue(field, value, currency) {
+export function formatParsedValue(field, value, currency) {
   if (field === 'suggestedPrice') {
     return formatMoney(value, currency);
   }

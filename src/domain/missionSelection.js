@@ -8,10 +8,10 @@ export function selectMissions(missions) {
   return { isAll: false, missions: indexBy(missions, 'id') };
 }
 
-/** Selects all matches of a list that starts with `firstPage`, by id when that page holds them all. */
-export function selectAllMissions(firstPage) {
-  return firstPage.nextOffset === null
-    ? selectMissions(firstPage.items)
+/** Selects all matches of the list that `page` belongs to, by id when that page holds them all. */
+export function selectAllMissions(page) {
+  return page.items.length === page.totalCount
+    ? selectMissions(page.items)
     : { isAll: true, missions: new Map() };
 }
 

@@ -1,6 +1,6 @@
 import { formatCategory, PLACEMENT_TYPE_LABELS } from './labels';
 
-const OWNER_TYPE_LABELS = {
+export const OWNER_TYPE_LABELS = {
   shelf: 'Shelf',
   planogram: 'Planogram',
   pop: 'POP',
@@ -16,7 +16,7 @@ function getOwnerName({ ownerType, ownerId, ownerKey = null }, visitDocument) {
   const findOwner = items => items?.find(item => item.id === ownerId);
   switch (ownerType) {
     case 'shelf':
-      return ownerKey === null ? undefined : formatCategory(ownerKey);
+      return ownerKey;
     case 'pop':
       return findOwner(snapshot?.popMaterials)?.name;
     case 'placement':
@@ -32,14 +32,20 @@ function getOwnerName({ ownerType, ownerId, ownerKey = null }, visitDocument) {
   }
 }
 
-/** Says what the photos of `owner` show: "POP: Shelf strip", or "POP" without `visitDocument`. */
-export function describePhotoOwner(owner, visitDocument) {
+/** Joins a task and its optional `ownerName`, which for a shelf is the category. */
+export function formatPhotoLabel(ownerType, ownerName = null) {
+  const isCategory = ownerType === 'shelf' && ownerName !== null;
   return [
-    OWNER_TYPE_LABELS[owner.ownerType],
-    getOwnerName(owner, visitDocument),
+    OWNER_TYPE_LABELS[ownerType],
+    isCategory ? formatCategory(ownerName) : ownerName,
   ]
     .filter(Boolean)
     .join(': ');
+}
+
+/** Says what the photos of `owner` show: "POP: Shelf strip", or "POP" without `visitDocument`. */
+export function describePhotoOwner(owner, visitDocument) {
+  return formatPhotoLabel(owner.ownerType, getOwnerName(owner, visitDocument));
 }
 
 /** Returns `photos`, each with the `label` that thumbnails and the viewer show. */

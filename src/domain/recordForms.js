@@ -1,5 +1,14 @@
 import { formatNumber } from './formatting';
 
+/** The `confirm` options for leaving an edited form, also for one in a sheet. */
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 /** A zod error map: words an `issue` for the user. A schema's own message takes precedence. */
 export function describeIssue({ code, origin, input, minimum, maximum }) {
   if (input === null || input === undefined || input === '') {

@@ -1,9 +1,12 @@
+export { BarList } from './BarList';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
 export { Chip, FlagChips, VisitStatusChip } from './Chip';
+export { ConfirmDialog } from './ConfirmDialog';
 export { DataTable } from './DataTable';
 export { Dialog } from './Dialog';
 export { SearchField, SelectField, TextField } from './Fields';
+export { Figures } from './Figures';
 export { Icon } from './Icon';
 export { Notice } from './Notice';
 export { PageHeader } from './PageHeader';

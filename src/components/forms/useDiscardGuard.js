@@ -1,15 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import { DISCARD_CONFIRMATION } from '../../domain/recordForms';
 import { useConfirm } from '../overlays/ConfirmProvider';
-
-/** The `confirm` options for leaving an edited form, also for one in a sheet. */
-export const DISCARD_CONFIRMATION = {
-  title: 'Discard your changes?',
-  message: 'What you entered here hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 /** Asks before the screen is removed while `isDirty`; call the returned `allowLeave()` after a save. */
 export function useDiscardGuard(isDirty, confirmation = DISCARD_CONFIRMATION) {

@@ -5,7 +5,11 @@ import {
   useDiscardGuard,
   useExclusiveAction,
 } from '../../components';
-import { getImportStep } from '../../domain/importFlow';
+import {
+  getImportStep,
+  hasWorkToLose,
+  LEAVE_IMPORT_CONFIRMATION,
+} from '../../domain/importFlow';
 import { useServices } from '../../services/ServicesContext';
 import { ColumnsStep } from './components/ColumnsStep';
 import { FileStep } from './components/FileStep';
@@ -20,14 +24,6 @@ const STEP_COMPONENTS = {
   preview: PreviewStep,
 };
 
-const LEAVE_CONFIRMATION = {
-  title: 'Leave without importing?',
-  message: 'Nothing from this file has been imported yet.',
-  confirmLabel: 'Leave',
-  cancelLabel: 'Stay',
-  isDestructive: true,
-};
-
 /** Takes a file of `kind` from the picker to the start of its import. */
 export function ImportScreen({ navigation, route }) {
   const { kind } = route.params;
@@ -35,15 +31,9 @@ export function ImportScreen({ navigation, route }) {
   const { flow, ...actions } = useImportFlow(kind, openResult);
   const step = getImportStep(flow);
   const Step = STEP_COMPONENTS[step];
-  // Leaving does not cancel a start request, so nothing is lost while it is in flight.
-  const hasWorkToLose = {
-    upload: flow.isWaiting,
-    columns: true,
-    preview: !flow.isWaiting,
-  }[step];
   const allowLeave = useDiscardGuard(
-    Boolean(hasWorkToLose),
-    LEAVE_CONFIRMATION,
+    hasWorkToLose(flow),
+    LEAVE_IMPORT_CONFIRMATION,
   );
 
   function openResult(run) {

@@ -19,13 +19,14 @@ import {
   formatMoney,
 } from '../../domain/formatting';
 import { MISSION_STATUS_LABELS } from '../../domain/labels';
+import { isOpenStatus } from '../../domain/missions';
 import {
   resolveSelection,
   selectMissions,
 } from '../../domain/missionSelection';
 import { selectOrganization } from '../../store/sessionSlice';
 import { EditMissionSheet } from './components/EditMissionSheet';
-import { isOpenStatus, MissionActions } from './components/MissionActions';
+import { MissionActions } from './components/MissionActions';
 import { MissionResult } from './components/MissionResult';
 
 function MissionFacts({ mission }) {

@@ -13,24 +13,19 @@ import {
   useDebouncedText,
 } from '../../components';
 import { StaleNotice, useQueryRefresh } from '../../components/reports';
-import {
-  MISSION_RULE_LABELS,
-  MISSION_STATUS_LABELS,
-} from '../../domain/labels';
+import { MISSION_STATUS_LABELS } from '../../domain/labels';
+import { isOpenStatus, MISSION_RULE_OPTIONS } from '../../domain/missions';
 import {
   EMPTY_SELECTION,
   resolveSelection,
 } from '../../domain/missionSelection';
-import { isOpenStatus, MissionActions } from './components/MissionActions';
+import { MissionActions } from './components/MissionActions';
 import { MissionList } from './components/MissionList';
 import { NoMissions } from './components/NoMissions';
 import { useMissionPage } from './useMissionPage';
 
 const NO_CRITERIA = { rule: undefined, storeId: null, groupId: null };
 const MAXIMUM_SEARCH_LENGTH = 200;
-const RULE_OPTIONS = Object.entries(MISSION_RULE_LABELS).map(
-  ([value, { label }]) => ({ value, label }),
-);
 
 /** Returns the selection in the list of `filter`, which starts empty, and its setter. */
 function useSelection(filter) {
@@ -79,7 +74,7 @@ export function MissionsScreen({ navigation }) {
         icon="filter-variant"
         title="Type"
         allLabel="All types"
-        options={RULE_OPTIONS}
+        options={MISSION_RULE_OPTIONS}
         value={criteria.rule}
         onChange={rule => updateCriteria({ rule })}
       />

@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, Text } from '../../../components';
+import {
+  IMPORT_STEP_INDEXES,
+  IMPORT_STEP_LABELS,
+} from '../../../domain/importFlow';
 import { selectIsOffline } from '../../../store/deviceSlice';
 import {
   COMPACT_FONT_SCALE,
@@ -9,22 +13,19 @@ import {
   spacing,
 } from '../../../theme';
 
-const STEP_LABELS = ['File', 'Columns', 'Preview', 'Import'];
-const STEP_INDEXES = { file: 0, upload: 0, columns: 1, preview: 2, run: 3 };
-
 /** Shows how far the import has come, and below that the offline notice of the steps before its run. */
 export function StepBar({ step }) {
   const styles = useStyles();
   const isOffline = useSelector(selectIsOffline);
-  const currentIndex = STEP_INDEXES[step];
+  const currentIndex = IMPORT_STEP_INDEXES[step];
   return (
     <>
       <View
         accessible
-        aria-label={`Step ${currentIndex + 1} of ${STEP_LABELS.length}: ${STEP_LABELS[currentIndex]}`}
+        aria-label={`Step ${currentIndex + 1} of ${IMPORT_STEP_LABELS.length}: ${IMPORT_STEP_LABELS[currentIndex]}`}
         style={styles.bar}
       >
-        {STEP_LABELS.map((label, index) => (
+        {IMPORT_STEP_LABELS.map((label, index) => (
           <View key={label} style={styles.step}>
             <View
               style={[styles.track, index <= currentIndex && styles.fill]}

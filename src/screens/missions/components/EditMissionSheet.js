@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { z } from 'zod';
-import { zMissionEdit } from '../../../api/generated/schemas';
-import { useUpdateMissionMutation } from '../../../api/missions';
+import {
+  MISSION_EDIT_SCHEMA,
+  useUpdateMissionMutation,
+} from '../../../api/missions';
 import {
   Banner,
   BottomSheet,
@@ -21,23 +22,15 @@ import {
   pickSchemaFields,
 } from '../../../domain/recordForms';
 
-// The API reads null as "unchanged". In the form, every field has a value.
-const editSchema = z.object(
-  Object.fromEntries(
-    Object.entries(zMissionEdit.shape).map(([name, field]) => [
-      name,
-      field.unwrap().unwrap(),
-    ]),
-  ),
-);
-
 /** Edits what `mission` asks of the rep. A failure keeps the sheet and the text. */
 export function EditMissionSheet({ mission, onClose }) {
   const confirm = useConfirm();
   const [updateMission, { isLoading, error }] = useUpdateMissionMutation();
-  const [defaultValues] = useState(() => pickSchemaFields(editSchema, mission));
+  const [defaultValues] = useState(() =>
+    pickSchemaFields(MISSION_EDIT_SCHEMA, mission),
+  );
   const { control, handleSubmit, formState } = useSchemaForm({
-    schema: editSchema,
+    schema: MISSION_EDIT_SCHEMA,
     defaultValues,
   });
   const { isDirty } = formState;

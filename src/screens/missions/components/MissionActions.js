@@ -10,33 +10,15 @@ import {
   useExclusiveAction,
 } from '../../../components';
 import { formatCount, formatNumber } from '../../../domain/formatting';
+import {
+  describeDeletion,
+  describeMissionChange,
+  MAIN_MISSION_ACTIONS,
+  MISSION_ACTIONS,
+} from '../../../domain/missions';
 import { selectIsOffline } from '../../../store/deviceSlice';
 import { spacing } from '../../../theme';
 import { AssignSheet } from './AssignSheet';
-
-const ACTIONS = {
-  accept: { title: 'Accept', result: 'accepted' },
-  assign: { title: 'Assign', result: 'assigned' },
-  unassign: { title: 'Unassign', result: 'unassigned' },
-  dismiss: { title: 'Delete', result: 'deleted' },
-};
-const MAIN_ACTIONS = {
-  suggested: 'accept',
-  accepted: 'assign',
-  assigned: 'unassign',
-};
-
-export const isOpenStatus = status => status in MAIN_ACTIONS;
-
-function showResult(action, { changedCount, unchanged }) {
-  const countText =
-    changedCount === 0 ? 'No missions' : formatCount(changedCount, 'mission');
-  showToast({
-    tone: unchanged.length === 0 ? 'success' : 'warning',
-    title: `${countText} ${ACTIONS[action].result}`,
-    message: unchanged.map(({ message }) => message).join(' '),
-  });
-}
 
 /**
  * The footer that acts on `target`, from `resolveSelection`, whose missions have the open `status`.
@@ -56,33 +38,15 @@ export function MissionActions({
   const countText = formatCount(target.count, 'mission');
 
   const runAction = useExclusiveAction(async (action, options) => {
-    const { data, error } = await changeMissions({
-      action,
-      ...target.body,
-      ...options,
-    });
-    if (error) {
-      showToast({
-        tone: 'danger',
-        title: `Couldn’t ${ACTIONS[action].title.toLowerCase()} ${countText}`,
-        message: error.message,
-      });
-      return;
-    }
-    showResult(action, data);
-    if (data.changedCount > 0) {
+    const reply = await changeMissions({ action, ...target.body, ...options });
+    showToast(describeMissionChange(action, target.count, reply));
+    if (reply.data?.changedCount > 0) {
       onChanged(action);
     }
   });
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: `Delete ${countText}?`,
-      message: `${status === 'assigned' ? 'A deleted mission leaves its visit, and' : 'A deleted mission'} is suggested again only by newer sales figures.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirm(describeDeletion(status, target.count))) {
       await runAction('dismiss');
     }
   }
@@ -96,7 +60,7 @@ export function MissionActions({
     const isRunning = isLoading && originalArgs.action === action;
     return (
       <Button
-        title={ACTIONS[action].title}
+        title={MISSION_ACTIONS[action].title}
         isLoading={isRunning}
         isDisabled={isOffline || (isLoading && !isRunning)}
         onPress={handlers[action] ?? (() => runAction(action))}
@@ -114,7 +78,7 @@ export function MissionActions({
       {isCountShown ? (
         <>
           {deleteButton}
-          {renderButton(MAIN_ACTIONS[status])}
+          {renderButton(MAIN_MISSION_ACTIONS[status])}
         </>
       ) : (
         <View style={styles.buttons}>
@@ -124,7 +88,9 @@ export function MissionActions({
               variant: 'text',
               title: status === 'assigned' ? 'Change visit' : 'Assign',
             })}
-          {renderButton(MAIN_ACTIONS[status], { style: styles.mainButton })}
+          {renderButton(MAIN_MISSION_ACTIONS[status], {
+            style: styles.mainButton,
+          })}
         </View>
       )}
       {isAssignSheetOpen && (

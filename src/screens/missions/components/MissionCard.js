@@ -12,50 +12,18 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import { formatCount, formatMoney } from '../../../domain/formatting';
+import { formatMoney } from '../../../domain/formatting';
 import { MISSION_RULE_LABELS } from '../../../domain/labels';
+import { describeMissionProgress } from '../../../domain/missions';
 import { selectOrganization } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme';
-import { describeMissionVisit } from '../missionTexts';
-
-/** Returns the line on where a mission stands, as `{ icon, color, text }`, or null. */
-function describeProgress({ status, visit, result }) {
-  if (status === 'assigned') {
-    return {
-      icon: 'calendar-check-outline',
-      color: 'primary',
-      text: describeMissionVisit(visit),
-    };
-  }
-  if (!result) {
-    return null;
-  }
-  if (!result.done) {
-    return {
-      icon: 'alert',
-      color: 'warning',
-      text: `Not done: ${result.note}`,
-    };
-  }
-  const { length: photoCount } = result.photos;
-  const details = [
-    describeMissionVisit(result.visit),
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-    result.note,
-  ];
-  return {
-    icon: 'check-circle',
-    color: 'success',
-    text: details.filter(Boolean).join(' · '),
-  };
-}
 
 /** A mission that opens its details. With `onToggle`, it has a checkbox. */
 export function MissionCard({ mission, isSelected, onToggle }) {
   const navigation = useNavigation();
   const currency = useSelector(state => selectOrganization(state).currency);
   const { id, title, storeName, salesAtRisk } = mission;
-  const progress = describeProgress(mission);
+  const progress = describeMissionProgress(mission);
   return (
     <Card style={styles.card}>
       {onToggle && (

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { labelPhotos } from '../../../domain/photos';
 import { spacing } from '../../../theme';
-import { describeMissionVisit } from '../missionTexts';
+import { describeMissionVisit } from '../../../domain/missions';
 
 /** A rep's newest answer to a mission, which opens its Visit Report. */
 export function MissionResult({ result }) {

@@ -1,0 +1,156 @@
+import { useListMissionsQuery } from '../../../src/api/missions';
+import { formatNumber } from '../../../src/domain/formatting';
+import {
+  MISSION_RULE_LABELS,
+  MISSION_STATUS_LABELS,
+} from '../../../src/domain/labels';
+import {
+  describeEmptyList,
+  MISSION_RULE_OPTIONS,
+} from '../../../src/domain/missions';
+import {
+  Button,
+  Card,
+  EmptyState,
+  PageHeader,
+  Popover,
+  SearchField,
+  SegmentedControl,
+  useTableState,
+  useUrlParams,
+} from '../../components';
+import { FilterBar } from '../../filter/FilterBar';
+import { OptionList } from '../../filter/OptionList';
+import { useReportFilter } from '../../filter/useReportFilter';
+import { useSession } from '../../session/SessionContext';
+import { MissionList } from './MissionList';
+
+const NO_CRITERIA = { rule: null, storeId: null, groupId: null, search: null };
+const ALL_RULES_OPTION = { value: undefined, label: 'All types' };
+
+function useMissionFilter() {
+  const [{ status, rule, search }, updateParams] = useUrlParams();
+  const { storeId, groupId } = useReportFilter().filter;
+  const filter = {
+    status: Object.hasOwn(MISSION_STATUS_LABELS, status) ? status : 'suggested',
+    rule: Object.hasOwn(MISSION_RULE_LABELS, rule) ? rule : undefined,
+    search,
+    storeId,
+    groupId,
+  };
+  return [filter, updateParams];
+}
+
+function RuleFilter({ rule, onChange }) {
+  return (
+    <Popover
+      label="Type"
+      icon="filter-variant"
+      text={(MISSION_RULE_LABELS[rule] ?? ALL_RULES_OPTION).label}
+    >
+      {close => (
+        <OptionList
+          options={[ALL_RULES_OPTION, ...MISSION_RULE_OPTIONS].map(
+            ({ value, label }) => ({
+              label,
+              isSelected: value === rule,
+              changes: { rule: value },
+            }),
+          )}
+          onSelect={changes => {
+            onChange(changes);
+            close();
+          }}
+        />
+      )}
+    </Popover>
+  );
+}
+
+function NoMissions({ filter, onClearFilters }) {
+  const isFiltered = Object.keys(NO_CRITERIA).some(name => filter[name]);
+  const importButton = filter.status === 'suggested' && (
+    <Button
+      variant="primary"
+      icon="file-import-outline"
+      to="/imports?kind=sales"
+    >
+      Import a sales file
+    </Button>
+  );
+  return (
+    <EmptyState
+      {...describeEmptyList(filter.status, isFiltered)}
+      action={
+        isFiltered ? (
+          <Button onClick={onClearFilters}>Clear filters</Button>
+        ) : (
+          importButton
+        )
+      }
+    />
+  );
+}
+
+export function MissionsPage() {
+  const { today } = useSession();
+  const [filter, updateParams] = useMissionFilter();
+  const tableState = useTableState();
+  const { offset, limit } = tableState.params;
+  const query = useListMissionsQuery({ ...filter, offset, limit });
+  const statusCounts = query.data?.statusCounts;
+  const csvExport = {
+    url: '/missions/export.csv',
+    params: { ...filter, from: null, to: null, repId: null },
+    fileName: `aislemark-missions-${today}.csv`,
+  };
+
+  return (
+    <>
+      <PageHeader title="Missions" subtitle="Highest sales at risk first">
+        <FilterBar fields={['store']} csvExport={csvExport}>
+          <RuleFilter rule={filter.rule} onChange={updateParams} />
+        </FilterBar>
+      </PageHeader>
+      <Card
+        isFlush
+        actions={
+          <>
+            <SegmentedControl
+              label="Status"
+              options={Object.entries(MISSION_STATUS_LABELS).map(
+                ([value, { label }]) => ({
+                  value,
+                  label: statusCounts
+                    ? `${label} ${formatNumber(statusCounts[value])}`
+                    : label,
+                }),
+              )}
+              value={filter.status}
+              onChange={status => updateParams({ status })}
+            />
+            <SearchField
+              label="Search product or store"
+              value={filter.search ?? ''}
+              onChange={search => updateParams({ search }, { replace: true })}
+            />
+          </>
+        }
+      >
+        {/* The key empties the selection when the filter changes. */}
+        <MissionList
+          key={JSON.stringify(filter)}
+          filter={filter}
+          query={query}
+          tableState={tableState}
+          empty={
+            <NoMissions
+              filter={filter}
+              onClearFilters={() => updateParams(NO_CRITERIA)}
+            />
+          }
+        />
+      </Card>
+    </>
+  );
+}
