@@ -223,15 +223,15 @@ test.describe('with known visits', () => {
     await expect(portalPage).toHaveURL(/last90Days/);
     await choosePortalFilter(portalPage, 'Stores', 'Supermarkets');
 
-    const expectedMeans = {
-      Overall: 65.8,
-      'Share of shelf': 22.5,
-      Availability: 75,
-      Price: 100,
-      Scorecard: 75,
-    };
+    const expectedFigures = [
+      { label: 'Overall', column: 'Overall score %', mean: 65.8 },
+      { label: 'Share of shelf', column: 'Share of shelf %', mean: 22.5 },
+      { label: 'Availability', column: 'Availability %', mean: 75 },
+      { label: 'Price', column: 'Price compliance %', mean: 100 },
+      { label: 'Scorecard', column: 'Scorecard compliance %', mean: 75 },
+    ];
     for (const page of [phonePage, portalPage]) {
-      for (const [label, mean] of Object.entries(expectedMeans)) {
+      for (const { label, mean } of expectedFigures) {
         await expect(getTile(page, `${label}: ${mean}%`)).toBeVisible();
       }
       await expect(page.getByText('2 of 3').first()).toBeVisible();
@@ -242,12 +242,9 @@ test.describe('with known visits', () => {
       row => row['Row type'] === 'Visit',
     );
     expect(visitRows).toHaveLength(2);
-    for (const [label, mean] of Object.entries(expectedMeans)) {
-      const header = Object.keys(visitRows[0]).find(
-        name => name.startsWith(label) && name.endsWith('%'),
-      );
-      const [first, second] = visitRows.map(row => Number(row[header]));
-      expect((first + second) / 2, label).toBeCloseTo(mean, 1);
+    for (const { column, mean } of expectedFigures) {
+      const [first, second] = visitRows.map(row => Number(row[column]));
+      expect((first + second) / 2, column).toBeCloseTo(mean, 1);
     }
   });
 });

@@ -9,6 +9,7 @@ import {
   getPageHeading,
   getTableRows,
 } from './support/portal.mjs';
+import { exportCsv } from './support/reportSteps.mjs';
 import {
   getPastDate,
   seedProducts,
@@ -77,6 +78,8 @@ test('portal: Visits lists flagged visits first, and filters by state', async ({
   await expectAccessible(page);
   await getButton(page, 'Flagged').click();
   await expect(rows).toHaveText([/Café Harbor/]);
+  const { rows: exportedRows } = await exportCsv(page);
+  expect(exportedRows.filter(row => row.Store !== 'Café Harbor')).toEqual([]);
   await getButton(page, 'Missed').click();
   await expect(rows).toHaveText([/Northgate.*Missed/]);
   await getButton(page, 'Skipped').click();
@@ -103,6 +106,9 @@ test('portal: a visit shows its scores, answers and history, and its review', as
     /Cola.*Out of range.*\$2\.50/,
   );
   await expect(page.getByText('400 m from the store')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Problems' })).toContainText(
+    'Lime',
+  );
   await expect(getHistory(page)).toContainText('Submitted');
   await expectAccessible(page);
 
@@ -242,4 +248,13 @@ test('portal: a review that fails stays on its visit and says so', async ({
 
   await expect(page.getByText('Couldn’t save the review')).toBeVisible();
   await expectOpenVisit(page, 1);
+});
+
+test('portal: an address with a malformed visit id is not found', async ({
+  supervisor,
+  openPortal,
+}) => {
+  const page = await openPortal(supervisor, '/visits/42');
+
+  await expect(getPageHeading(page, 'Page not found')).toBeVisible();
 });

@@ -8,13 +8,15 @@ import {
 } from '../src/theme/tokens.js';
 
 const MODULE_ID = 'virtual:tokens.css';
+const SYSTEM_FONTS =
+  "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif";
 const ROOT_FONT_SIZE_PX = 16;
 
 const toKebabCase = name =>
   name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
 const formatPixels = value => `${value}px`;
 const formatFont = ({ fontWeight, fontSize, lineHeight }) =>
-  `${fontWeight} ${fontSize / ROOT_FONT_SIZE_PX}rem/${lineHeight / ROOT_FONT_SIZE_PX}rem system-ui, Roboto, sans-serif`;
+  `${fontWeight} ${fontSize / ROOT_FONT_SIZE_PX}rem/${lineHeight / ROOT_FONT_SIZE_PX}rem ${SYSTEM_FONTS}`;
 
 function declareVariables(prefix, tokens, formatValue = String) {
   return Object.entries(tokens)

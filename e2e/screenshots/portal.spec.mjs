@@ -8,6 +8,7 @@ import {
 } from '../support/portal.mjs';
 
 const DEMO_SUPERVISOR = { email: 'supervisor@demo.example.com' };
+const A4_CONTENT_SIZE = { width: 718, height: 1047 };
 const SMALL_VIEWPORTS = {
   1024: { width: 1024, height: 768 },
   phone: { width: 390, height: 844 },
@@ -22,11 +23,11 @@ async function captureOtherLayouts(page, name) {
       await page.evaluate(() => document.documentElement.scrollWidth),
     ).toBe(size.width);
   }
+  await page.setViewportSize(A4_CONTENT_SIZE);
+  await page.emulateMedia({ media: 'print' });
+  await capturePortalPage(page, `${name}-print`);
+  await page.emulateMedia({ media: 'screen' });
   await page.setViewportSize(viewport);
-  await page.pdf({
-    path: `build/screenshots/portal-${name}.pdf`,
-    format: 'A4',
-  });
 }
 
 test('portal: sign-in', async ({ openPortal }) => {

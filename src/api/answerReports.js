@@ -7,14 +7,7 @@ import {
   zReportForm,
   zShelfShareReport,
 } from './generated/schemas';
-import { LIVE_TAG, serverApi } from './serverApi';
-
-function defineReport(build, name, schema) {
-  return build.query({
-    query: params => ({ url: `/reports/${name}`, params, schema }),
-    providesTags: [LIVE_TAG],
-  });
-}
+import { defineReport, serverApi } from './serverApi';
 
 /** The reports on visits' answers. Each takes the report filter and its own parameters. */
 export const {

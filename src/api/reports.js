@@ -8,7 +8,7 @@ import {
   zVisitPage,
   zVisitRecord,
 } from './generated/schemas';
-import { LIVE_TAG, serverApi } from './serverApi';
+import { defineReport, LIVE_TAG, serverApi } from './serverApi';
 
 function defineLiveQuery(build, query) {
   return build.query({ query, providesTags: [LIVE_TAG] });
@@ -45,11 +45,7 @@ export const {
       params,
       schema: zDashboard,
     })),
-    getFilterOptions: defineLiveQuery(build, params => ({
-      url: '/reports/filter-options',
-      params,
-      schema: zFilterOptions,
-    })),
+    getFilterOptions: defineReport(build, 'filter-options', zFilterOptions),
     getStoreReport: defineLiveQuery(build, ({ storeId, ...params }) => ({
       url: `/reports/stores/${storeId}`,
       params,

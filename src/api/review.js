@@ -1,41 +1,23 @@
 // The endpoints of the portal's tables and of its visit review.
 import {
   zBreakdownPage,
-  zProductSummaryPage,
   zStoreSummaryPage,
   zVisitPage,
   zVisitQueue,
 } from './generated/schemas';
-import { LIVE_TAG, serverApi } from './serverApi';
-
-function definePageQuery(build, url, schema) {
-  return build.query({
-    query: params => ({ url, params, schema }),
-    providesTags: [LIVE_TAG],
-  });
-}
+import { defineReport, LIVE_TAG, serverApi } from './serverApi';
 
 export const {
   useGetBreakdownPageQuery,
-  useGetProductPageQuery,
   useGetStorePageQuery,
   useGetVisitPageQuery,
   useGetVisitQueueQuery,
   useReviewVisitMutation,
 } = serverApi.injectEndpoints({
   endpoints: build => ({
-    getBreakdownPage: definePageQuery(
-      build,
-      '/reports/breakdown',
-      zBreakdownPage,
-    ),
-    getProductPage: definePageQuery(
-      build,
-      '/reports/products',
-      zProductSummaryPage,
-    ),
-    getStorePage: definePageQuery(build, '/reports/stores', zStoreSummaryPage),
-    getVisitPage: definePageQuery(build, '/reports/visits', zVisitPage),
+    getBreakdownPage: defineReport(build, 'breakdown', zBreakdownPage),
+    getStorePage: defineReport(build, 'stores', zStoreSummaryPage),
+    getVisitPage: defineReport(build, 'visits', zVisitPage),
     // Not live, so that reviews and rejections do not reorder the visits during a review.
     getVisitQueue: build.query({
       query: params => ({

@@ -26,3 +26,11 @@ export const serverApi = createApi({
   tagTypes: [LIVE_TAG],
   endpoints: () => ({}),
 });
+
+/** Defines a live query of /reports/`name`, whose argument is the query string. */
+export function defineReport(build, name, schema) {
+  return build.query({
+    query: params => ({ url: `/reports/${name}`, params, schema }),
+    providesTags: [LIVE_TAG],
+  });
+}

@@ -67,3 +67,9 @@
     display: none;
   }
 }
+@media screen and (max-width: 1200px) {
+  .table th,
+  .table td {
+    padding-inline: 6px;
+  }
+}

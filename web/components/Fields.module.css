@@ -29,6 +29,8 @@
 }
 .search {
   display: flex;
+  width: 18rem;
+  max-width: 100%;
   align-items: center;
   gap: 6px;
   min-height: 38px;

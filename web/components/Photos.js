@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import styles from './Photos.module.css';
+import { SegmentedControl } from './SegmentedControl';
 
 const MISSING_PHOTO_LABELS = {
   pending: { label: 'Still uploading', icon: 'cloud-upload-outline' },
@@ -48,10 +49,15 @@ export function PhotoThumbnail({ photo, onClick }) {
   );
 }
 
-function ReferenceImage({ imageKey }) {
+function ReferenceImages({ imageKeys }) {
+  const [imageKey, setImageKey] = useState(imageKeys[0]);
   const { currentData, isError } = useGetPhotoUrlsQuery(imageKey, {
     refetchOnMountOrArgChange: true,
   });
+  const options = imageKeys.map((value, index) => ({
+    value,
+    label: index + 1,
+  }));
   return (
     <figure>
       <Picture
@@ -59,7 +65,17 @@ function ReferenceImage({ imageKey }) {
         state={isError ? 'failed' : 'loading'}
         alt="Reference image"
       />
-      <figcaption>Reference</figcaption>
+      <figcaption>
+        Reference
+        {options.length > 1 && (
+          <SegmentedControl
+            label="Reference image"
+            options={options}
+            value={imageKey}
+            onChange={setImageKey}
+          />
+        )}
+      </figcaption>
     </figure>
   );
 }
@@ -79,12 +95,22 @@ export function PhotoViewer({
   }
   const moveBy = step => onSelect(photos.at((index + step) % photos.length).id);
 
+  function moveOnArrowKey({ key, target, currentTarget: dialog }) {
+    if (key in INDEX_STEPS) {
+      // The controls of a figure leave with their photo, and would take the focus with them.
+      if (target.closest('figure')) {
+        dialog.querySelector('button').focus();
+      }
+      moveBy(INDEX_STEPS[key]);
+    }
+  }
+
   return (
     <Dialog
       isWide
       title={photo.label}
       onClose={onClose}
-      onKeyDown={({ key }) => key in INDEX_STEPS && moveBy(INDEX_STEPS[key])}
+      onKeyDown={moveOnArrowKey}
       actions={
         <>
           <div className={styles.details}>{renderDetails?.(photo)}</div>
@@ -119,9 +145,12 @@ export function PhotoViewer({
             {formatPhotoPosition(photo)}
           </figcaption>
         </figure>
-        {photo.referenceImageKeys?.map(imageKey => (
-          <ReferenceImage key={imageKey} imageKey={imageKey} />
-        ))}
+        {photo.referenceImageKeys?.length > 0 && (
+          <ReferenceImages
+            key={photo.id}
+            imageKeys={photo.referenceImageKeys}
+          />
+        )}
       </div>
     </Dialog>
   );

@@ -1,6 +1,6 @@
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(10.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
   gap: var(--space-md);
 }
 .thumbnail {
@@ -61,7 +61,8 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 6px;
-  padding: 10px var(--space-md);
+  min-height: 52px;
+  padding: 6px var(--space-md);
   font: var(--font-caption);
 }
 .details {

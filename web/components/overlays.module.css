@@ -48,15 +48,16 @@
   left: 0;
   z-index: 2;
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: var(--space-sm);
-  width: 14.5rem;
+  width: 16rem;
   padding: var(--space-sm);
   border: 1px solid var(--color-divider);
   border-radius: var(--radius-button);
   background: var(--color-card);
   box-shadow: var(--shadow-floating);
 }
-.popover:nth-last-child(-n + 2):not(:first-child) .panel {
+.popover:nth-last-child(-n + 3):not(:first-child) .panel {
   right: 0;
   left: auto;
 }

@@ -120,6 +120,15 @@
   color: var(--color-text-secondary);
 }
 
+@media screen and (max-width: 1200px) {
+  .sidebar {
+    width: 13.5rem;
+    padding-inline: var(--space-sm);
+  }
+  .content {
+    padding-inline: var(--space-lg);
+  }
+}
 @media screen and (max-width: 900px) {
   .frame {
     flex-direction: column;

@@ -1,5 +1,5 @@
 import { Link } from 'react-router';
-import { useGetProductPageQuery } from '../../src/api/review';
+import { useListReportProductsQuery } from '../../src/api/answerReports';
 import { formatCount, formatNumber } from '../../src/domain/formatting';
 import { calculatePercentage } from '../../src/domain/scoring';
 import {
@@ -48,7 +48,7 @@ function ProductBars({ products }) {
 
 export function UnavailableProducts({ filter }) {
   const { getFilteredPath } = useReportFilter();
-  const query = useGetProductPageQuery({ ...filter, limit: PRODUCT_COUNT });
+  const query = useListReportProductsQuery({ ...filter, limit: PRODUCT_COUNT });
   return (
     <Card
       title="Most often unavailable"

@@ -6,14 +6,14 @@
 }
 .tiles {
   display: grid;
-  grid-template-columns: repeat(8, minmax(0, 1fr));
+  grid-template-columns: repeat(8, 1fr);
   gap: 10px;
 }
 .tile {
   display: grid;
   align-content: space-between;
   gap: 6px;
-  padding: var(--space-md);
+  padding: var(--space-md) 10px;
   border-radius: var(--radius-card);
   background: var(--color-card);
   box-shadow: var(--shadow-card);
@@ -28,7 +28,7 @@
 .tileLabel {
   display: flex;
   align-items: center;
-  gap: 5px;
+  gap: var(--space-xs);
   color: var(--color-text-secondary);
   font: var(--font-caption);
   white-space: nowrap;
@@ -63,7 +63,7 @@
 }
 .charts {
   display: grid;
-  grid-template-columns: minmax(0, 9fr) minmax(0, 5fr);
+  grid-template-columns: minmax(0, 9fr) minmax(18.5rem, 5fr);
   gap: var(--space-lg);
   break-inside: avoid;
 }
@@ -95,11 +95,23 @@
   font: var(--font-caption-strong);
 }
 .name {
-  min-width: 8.5rem;
+  min-width: 8rem;
   overflow-wrap: anywhere;
 }
-.missedScore {
-  margin-right: -9px;
+.belowTarget,
+.farBelowTarget {
+  display: inline-flex;
+  align-items: center;
+  color: var(--color-warning);
+  vertical-align: middle;
+}
+.farBelowTarget {
+  margin-right: -8px;
+  padding: 3px 8px 3px 2px;
+  border-radius: var(--radius-pill);
+  background: var(--color-danger-background);
+  color: var(--color-danger);
+  font-weight: 500;
 }
 .flags {
   display: flex;

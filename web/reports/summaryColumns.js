@@ -4,11 +4,13 @@ import { formatNumber, formatPercent } from '../../src/domain/formatting';
 import { FLAG_LABELS, SCORE_LABELS } from '../../src/domain/labels';
 import { isBelowTarget } from '../../src/domain/reports';
 import { SCORE_KEYS } from '../../src/domain/scoring';
-import { Chip, FlagChips } from '../components';
+import { Chip, FlagChips, Icon } from '../components';
 import { useReportFilter } from '../filter/useReportFilter';
 import { useSession } from '../session/SessionContext';
 import styles from './reports.module.css';
 
+// Smaller shortfalls get a quieter mark, so that the worst stand out in a table of many misses.
+const LARGE_SHORTFALL_POINTS = 15;
 const SHORT_HEADERS = { shareOfShelfPct: 'Share' };
 
 function ScoreCell({ scores, scoreKey }) {
@@ -21,12 +23,14 @@ function ScoreCell({ scores, scoreKey }) {
       </span>
     );
   }
+  const isFarBelow = target - scores[scoreKey] >= LARGE_SHORTFALL_POINTS;
   return (
     <span
-      className={styles.missedScore}
+      className={isFarBelow ? styles.farBelowTarget : styles.belowTarget}
       title={`Below the ${formatPercent(target)} target`}
     >
-      <Chip tone="danger" label={text} />
+      <Icon name="menu-down" size={16} />
+      {text}
       <span className="visually-hidden">, below target</span>
     </span>
   );

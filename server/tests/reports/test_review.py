@@ -6,6 +6,7 @@ import pytest
 
 from aislemark.reports import visit_list
 from aislemark.users.models import Role
+from tests.support.csv_files import download_rows
 from tests.support.documents import build_document
 from tests.support.sync import reject_visit, submit_visit
 
@@ -146,3 +147,16 @@ async def test_the_queue_of_a_visit_outside_the_filter_is_empty(create_visit, fe
     await create_visit()
 
     assert (await fetch_report("visit-queue", visitId=uuid4()))["visitIds"] == []
+
+
+async def test_the_export_follows_the_lists_filter(supervisor, create_visit):
+    values = {"document": build_document(), "flags": ["short_visit"]}
+    await create_visit("2026-03-09", **values)
+    await create_visit("2026-03-10", document=build_document())
+    await review_visit(supervisor, await create_visit("2026-03-11", **values))
+
+    rows = await download_rows(
+        supervisor, "/reports/export.csv", flaggedOnly=True, status="unreviewed"
+    )
+
+    assert {row["Date"] for row in rows} == {"2026-03-09"}

@@ -1,8 +1,10 @@
 import { listAnswerSections } from '../../../src/domain/answerSections';
+import { formatCount } from '../../../src/domain/formatting';
 import {
   labelPhotos,
   listReferenceImageKeys,
 } from '../../../src/domain/photos';
+import { listPhotos } from '../../../src/domain/visitDocument';
 import { Card, Chip, PhotoGrid } from '../../components';
 import { useSession } from '../../session/SessionContext';
 import styles from './visit.module.css';
@@ -21,9 +23,12 @@ export function VisitPhotos({ visitDocument, photos }) {
   );
 }
 
-function AnswerRow({
-  row: { title, details, text, value, verdict, isHeading },
-}) {
+function AnswerRow({ row, visitDocument }) {
+  const { title, details, text, value, verdict, photoOwner, isHeading } = row;
+  const isPhotoAnswer = photoOwner && !value && !verdict;
+  const result = isPhotoAnswer
+    ? formatCount(listPhotos(visitDocument, photoOwner).length, 'photo')
+    : value;
   return (
     <li className={isHeading ? styles.categoryRow : undefined}>
       <div>
@@ -31,7 +36,7 @@ function AnswerRow({
         {text && <p className={styles.quote}>{text}</p>}
       </div>
       {verdict && <Chip {...verdict} />}
-      {value && <span className={styles.value}>{value}</span>}
+      {result && <span className={styles.value}>{result}</span>}
     </li>
   );
 }
@@ -47,7 +52,11 @@ export function VisitAnswers({ visitDocument }) {
             <p className={`${styles.summary} secondary`}>{summary}</p>
             <ul className={styles.answers}>
               {rows.map(row => (
-                <AnswerRow key={row.id} row={row} />
+                <AnswerRow
+                  key={row.id}
+                  row={row}
+                  visitDocument={visitDocument}
+                />
               ))}
             </ul>
           </Card>

@@ -1,6 +1,14 @@
 import { useState } from 'react';
-import { formatDateTime, formatPercent } from '../../../src/domain/formatting';
-import { SCORE_LABELS } from '../../../src/domain/labels';
+import {
+  listAnswerSections,
+  listProblemSections,
+} from '../../../src/domain/answerSections';
+import {
+  formatDateTime,
+  formatNumber,
+  formatPercent,
+} from '../../../src/domain/formatting';
+import { SCORE_LABELS, TASK_ICONS } from '../../../src/domain/labels';
 import { isBelowTarget } from '../../../src/domain/reports';
 import {
   describeCheckOut,
@@ -9,6 +17,7 @@ import {
 } from '../../../src/domain/visitReport';
 import { Button, Card, Dialog, Icon, ProgressBar } from '../../components';
 import { TILE_KEYS } from '../../reports/KpiTiles';
+import { useSession } from '../../session/SessionContext';
 import styles from './visit.module.css';
 import { VisitAnswers, VisitPhotos } from './VisitAnswers';
 
@@ -63,6 +72,34 @@ function Fact({ icon, title, subtitle, children }) {
         {children}
       </div>
     </li>
+  );
+}
+
+/** Names the failed answers of each task, so that a review needs no scrolling. */
+export function ProblemsCard({ visitDocument }) {
+  const { currency } = useSession().organization;
+  const sections = listProblemSections(
+    listAnswerSections(visitDocument, currency),
+  );
+  return (
+    sections.length > 0 && (
+      <Card title="Problems">
+        <ul className={styles.facts}>
+          {sections.map(({ id, type, title, rows }) => (
+            <Fact
+              key={id}
+              icon={TASK_ICONS[type]}
+              title={`${title}: ${formatNumber(rows.length)}`}
+              subtitle={
+                <span className={styles.problemNames}>
+                  {rows.map(row => row.title).join(', ')}
+                </span>
+              }
+            />
+          ))}
+        </ul>
+      </Card>
+    )
   );
 }
 

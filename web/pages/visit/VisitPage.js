@@ -17,7 +17,12 @@ import { useVisitList } from '../visits/useVisitList';
 import { ReviewControls } from './ReviewControls';
 import styles from './visit.module.css';
 import { VisitAnswers, VisitPhotos } from './VisitAnswers';
-import { CheckInCard, HistoryCard, VisitScores } from './VisitDetails';
+import {
+  CheckInCard,
+  HistoryCard,
+  ProblemsCard,
+  VisitScores,
+} from './VisitDetails';
 
 function VisitReport({ visit }) {
   const { getFilteredPath } = useReportFilter();
@@ -56,6 +61,7 @@ function VisitReport({ visit }) {
         )}
         <div className={styles.sideColumn}>
           {visitDocument && <CheckInCard visitDocument={visitDocument} />}
+          {visit.checkOutAt && <ProblemsCard visitDocument={visitDocument} />}
           {visit.history.length > 0 && <HistoryCard visit={visit} />}
         </div>
       </div>

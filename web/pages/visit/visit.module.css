@@ -23,8 +23,8 @@
 }
 .scores {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
-  gap: var(--space-lg);
+  grid-template-columns: repeat(8, minmax(0, 1fr));
+  gap: var(--space-md);
 }
 .scores li {
   display: grid;
@@ -103,6 +103,12 @@
   border-left: 3px solid var(--color-divider);
   white-space: pre-wrap;
 }
+.problemNames {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
 .facts {
   display: grid;
   gap: var(--space-md);
@@ -123,5 +129,15 @@
     top: 0;
     z-index: 1;
     background: var(--color-background);
+  }
+}
+@media screen and (max-width: 1000px) {
+  .scores {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+  }
+}
+@media screen and (max-width: 480px) {
+  .scores {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 }

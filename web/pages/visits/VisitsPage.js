@@ -11,6 +11,7 @@ export function VisitsPage() {
     ...selection,
     ...tableState.params,
   }).currentData;
+  const { status, flaggedOnly } = selection;
   const firstVisit = page?.items.find(
     visit => visit.scores && !visit.reviewedAt,
   );
@@ -19,11 +20,13 @@ export function VisitsPage() {
     <>
       <PageHeader
         title="Visits"
-        subtitle={
-          page && `${view.label}: ${formatCount(page.totalCount, 'visit')}`
-        }
+        subtitle={page && formatCount(page.totalCount, 'visit')}
       >
-        <FilterBar />
+        <FilterBar
+          csvExport={
+            view.hasNoAnswers ? null : { params: { status, flaggedOnly } }
+          }
+        />
       </PageHeader>
       <VisitListCard
         action={

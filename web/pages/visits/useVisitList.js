@@ -20,12 +20,14 @@ export const VISIT_VIEWS = [
     value: 'missed',
     label: 'Missed',
     status: 'missed',
+    hasNoAnswers: true,
     emptyTitle: 'No missed visits',
   },
   {
     value: 'skipped',
     label: 'Skipped',
     status: 'skipped',
+    hasNoAnswers: true,
     emptyTitle: 'No skipped visits',
   },
 ];

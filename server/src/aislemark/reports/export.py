@@ -14,8 +14,8 @@ from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
 from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS
 from aislemark.reports.export_rows import build_rows, build_shared_cells
-from aislemark.reports.filters import IS_DONE, ReportFilter, select_visits
-from aislemark.reports.visit_list import select_named_visits
+from aislemark.reports.filters import IS_DONE, ReportFilter, VisitFilter, select_visits
+from aislemark.reports.visit_list import build_list_condition, select_named_visits
 from aislemark.rows import AnyRow
 from aislemark.scope import open_scope
 from aislemark.visits.entry_models import PriceEntryRow
@@ -36,14 +36,15 @@ OUT_OF_RANGE_PRODUCT_IDS = (
 
 
 async def fetch_batch(
-    engine: AsyncEngine, org_id: UUID, report_filter: ReportFilter, last_visit: AnyRow | None
+    engine: AsyncEngine, org_id: UUID, report_filter: VisitFilter, last_visit: AnyRow | None
 ) -> Sequence[AnyRow]:
     """Returns the BATCH_SIZE done visits that follow last_visit in SORT_KEY order.
 
     Each batch has its own transaction, so that a slow download holds no connection.
     """
     async with open_scope(engine, org_id) as scope:
-        visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE)
+        is_listed = await build_list_condition(scope, report_filter)
+        visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE, is_listed)
         if last_visit is not None:
             visit_ids = visit_ids.where(tuple_(*SORT_KEY) > (last_visit.date, last_visit.id))
         result = await scope.connection.execute(
@@ -83,7 +84,7 @@ def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
 
 
 async def stream_export(
-    engine: AsyncEngine, org_id: UUID, report_filter: ReportFilter
+    engine: AsyncEngine, org_id: UUID, report_filter: VisitFilter
 ) -> AsyncIterator[str]:
     async with open_scope(engine, org_id) as scope:
         time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)

@@ -72,11 +72,14 @@ class VisitSort(StrEnum):
     OVERALL_SCORE = "overallScorePct"
 
 
-class VisitSelection(ReportFilter):
+class VisitFilter(ReportFilter):
     flagged_only: bool = Field(default=False, description="Only submitted visits with a flag.")
     status: VisitListStatus | None = Field(
         default=None, description="By default, every visit that was started or skipped."
     )
+
+
+class VisitSelection(VisitFilter):
     sort: VisitSort = VisitSort.DATE
     descending: bool = True
 

@@ -13,8 +13,8 @@ from aislemark.reports.filter_options import FilterOptions, FilterOptionsQuery, 
 from aislemark.reports.filters import (
     BreakdownQuery,
     PeriodFilter,
-    ReportFilter,
     StoreListQuery,
+    VisitFilter,
     VisitListQuery,
     VisitQueueQuery,
 )
@@ -101,7 +101,7 @@ async def get_store_report(
 
 @router.get("/reports/export.csv", response_class=CsvResponse)
 async def export_visits(
-    engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
+    engine: Engine, caller: ReportCaller, report_filter: Annotated[VisitFilter, Query()]
 ) -> CsvResponse:
     """Streams every answer of the submitted and synced visits that match the filter."""
     return create_csv_response("visits", stream_export(engine, caller.org_id, report_filter))

@@ -13,6 +13,7 @@ from aislemark.reports.filters import (
     IS_DONE,
     IS_FLAGGED,
     ReportFilter,
+    VisitFilter,
     VisitListQuery,
     VisitListStatus,
     VisitQueueQuery,
@@ -121,7 +122,7 @@ def select_sorted_ids(
 
 
 async def build_list_condition(
-    scope: OrganizationScope, selection: VisitSelection
+    scope: OrganizationScope, selection: VisitFilter
 ) -> ColumnElement[bool]:
     match selection.status:
         case VisitListStatus.UNREVIEWED:
