@@ -5,13 +5,15 @@ import io
 from openpyxl import Workbook
 
 
-def build_workbook(rows, number_formats=None, **other_sheets):
+def build_workbook(rows, number_formats=None, merged_ranges=(), **other_sheets):
     """Returns an xlsx file. number_formats maps a cell such as "A2" to its format code."""
     workbook = Workbook()
     for row in rows:
         workbook.active.append(row)
     for reference, format_code in (number_formats or {}).items():
         workbook.active[reference].number_format = format_code
+    for merged_range in merged_ranges:
+        workbook.active.merge_cells(merged_range)
     for name, sheet_rows in other_sheets.items():
         sheet = workbook.create_sheet(name, 0)
         for row in sheet_rows:

@@ -9,11 +9,21 @@ Cell = str | float | dt.date
 
 WORKBOOK_PRECISION = 15
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u2060\ufeff]")
-SPREADSHEET_ERROR = re.compile(r"#(N/A|N/D|¡?(REF|VALUE|VALOR|DIV/0|NUM|NULL)!|¿?(NAME|NOMBRE)\?)")
+UNCALCULATED_FORMULA = "#UNCALCULATED"
+SPREADSHEET_ERROR = re.compile(
+    rf"#(N/A|N/D|¡?(REF|VALUE|VALOR|DIV/0|NUM|NULL)!|¿?(NAME|NOMBRE)\?)|{UNCALCULATED_FORMULA}"
+)
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
+# Exports write ="004551" or '004551 to make Excel keep leading zeros.
 TEXT_FORMULA = re.compile(r'="(.*)"')
+PROTECTED_DIGITS = re.compile(r"'\d+")
+DATABASE_NULLS = {"NULL", "null", "\\N"}
 TRUE_WORDS = {"yes", "y", "true", "t", "1", "1.0", "x", "si", "s", "verdadero", "v"}
 FALSE_WORDS = {"no", "n", "false", "f", "0", "0.0", "falso"}
+
+
+class CentsNumber(float):
+    """A workbook number that is displayed with two decimals."""
 
 
 class CellError(ValueError):
@@ -27,12 +37,15 @@ def format_cell(cell: Cell) -> str:
     text = str(cell)
     if not (text.isascii() and text.isprintable()):
         text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
-    return " ".join(text.split())
+    text = " ".join(text.split())
+    if text.startswith("=") and (formula := TEXT_FORMULA.fullmatch(text)):
+        return formula[1].strip()
+    return "" if text in DATABASE_NULLS else text
 
 
 def is_blank(cell: Cell) -> bool:
     # The first test spares almost every cell the slower second one.
-    return not (str(cell)[-1:].isalnum() or format_cell(cell))
+    return not ((str(cell)[-1:].isalnum() and cell not in DATABASE_NULLS) or format_cell(cell))
 
 
 def fold_text(text: str) -> str:
@@ -43,13 +56,9 @@ def fold_text(text: str) -> str:
 
 def parse_text(cell: Cell) -> str:
     text = format_cell(cell)
-    if not text.startswith(("#", "=")):
-        return text
-    if SPREADSHEET_ERROR.fullmatch(text):
+    if text.startswith("#") and SPREADSHEET_ERROR.fullmatch(text):
         raise CellError("is a spreadsheet error")
-    # Exports write ="004551" to make Excel keep leading zeros.
-    formula = TEXT_FORMULA.fullmatch(text)
-    return formula[1] if formula else text
+    return text
 
 
 def parse_code(cell: Cell) -> str:
@@ -58,7 +67,7 @@ def parse_code(cell: Cell) -> str:
     code = parse_text(cell)
     if SCIENTIFIC_NOTATION.fullmatch(code):
         raise CellError("was rounded by the spreadsheet. Format the column as text")
-    return code
+    return code[1:] if PROTECTED_DIGITS.fullmatch(code) else code
 
 
 def parse_boolean(cell: Cell) -> bool:

@@ -7,6 +7,7 @@ from decimal import Decimal
 from typing import Any
 
 from aislemark.imports.cells import Cell, CellError, is_blank
+from aislemark.imports.dates import find_swapped_dates
 from aislemark.imports.kinds import ImportField
 from aislemark.imports.schemas import ImportChoice, ImportOptions, ImportQuestion, QuestionType
 from aislemark.imports.table import quote_cell
@@ -54,6 +55,8 @@ def parse_column(
         return create_format_question(field, header, example, readings)
 
     reading = next(iter(readings.values()))
+    if value_type.format_question is QuestionType.DATE_FORMAT:
+        reading.errors |= find_swapped_dates(filled_cells)
     for cell, value in list(reading.values.items()):
         try:
             reading.values[cell] = value_type.validate(value)

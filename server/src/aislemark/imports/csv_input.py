@@ -4,15 +4,18 @@ import csv
 import io
 import re
 from collections.abc import Iterator
+from itertools import islice
 
 from bs4 import UnicodeDammit
-from clevercsv.consistency import ConsistencyDetector
+from clevercsv.detect_pattern import pattern_score
 from clevercsv.dialect import SimpleDialect
 
 from aislemark.imports.cells import Cell
+from aislemark.imports.headers import count_known_headers
 from aislemark.imports.limits import create_unreadable_error
 
-DELIMITERS = (",", ";", "\t", "|")
+# A tie goes to the first. The comma is last, because titles and values also contain it.
+DELIMITERS = ("\t", ";", "|", ",")
 SAMPLE_LENGTH = 32_000
 SAMPLE_LINE_COUNT = 50
 CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f]")
@@ -24,7 +27,7 @@ NOT_A_TABLE = "The file is not a table. Choose a CSV file or an Excel workbook (
 MISQUOTED_ROW: list[Cell] = ['"']
 
 
-def read_csv_rows(data: bytes) -> Iterator[list[Cell]]:
+def read_csv_rows(data: bytes, known_headers: frozenset[str]) -> Iterator[list[Cell]]:
     """Returns every row, including empty ones, so that indexes match a spreadsheet's."""
     text = UnicodeDammit(data, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""
     sample = text[:SAMPLE_LENGTH]
@@ -34,18 +37,25 @@ def read_csv_rows(data: bytes) -> Iterator[list[Cell]]:
         raise create_unreadable_error(NOT_A_TABLE)
     # StringIO would hold four bytes for each character.
     lines = io.TextIOWrapper(io.BytesIO(text.encode()), encoding="utf-8", newline="")
-    return iterate_rows(lines, detect_delimiter(sample))
+    return iterate_rows(lines, detect_delimiter(sample, known_headers))
 
 
-def detect_delimiter(sample: str) -> str:
+def detect_delimiter(sample: str, known_headers: frozenset[str]) -> str:
+    """Prefers Excel's sep= line, then the most known_headers, then the most regular rows."""
     # clevercsv rejects NUL characters.
-    lines = [line for line in sample.replace("\x00", "").splitlines() if line.strip()]
-    # Fixed dialects keep apostrophes and backslashes from being tried as quotes and escapes.
-    dialects = [SimpleDialect(delimiter, '"', "") for delimiter in DELIMITERS]
-    scores = ConsistencyDetector(skip=False).compute_consistency_scores(
-        "\n".join(lines[:SAMPLE_LINE_COUNT]), dialects
-    )
-    return str(max(dialects, key=lambda dialect: scores[dialect].Q or 0).delimiter)
+    filled_lines = filter(str.strip, sample.replace("\x00", "").splitlines())
+    lines = list(islice(filled_lines, SAMPLE_LINE_COUNT))
+
+    def rank_delimiter(delimiter: str) -> tuple[bool, int, float]:
+        rows = (row for row in csv.reader(lines, delimiter=delimiter) if len(row) > 1)
+        return (
+            lines[:1] == [f"sep={delimiter}"],
+            max((count_known_headers(row, known_headers) for row in rows), default=0),
+            # A fixed dialect keeps apostrophes and backslashes from being quotes and escapes.
+            pattern_score("\n".join(lines), SimpleDialect(delimiter, '"', "")),
+        )
+
+    return max(DELIMITERS, key=rank_delimiter)
 
 
 def iterate_rows(lines: Iterator[str], delimiter: str) -> Iterator[list[Cell]]:

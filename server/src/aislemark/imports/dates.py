@@ -56,13 +56,29 @@ ORDERED_PATTERNS = {
     DateFormat.MONTH_FIRST: {"224": "%m %d %Y", "222": "%m %d %y"},
     DateFormat.YEAR_FIRST: {"222": "%y %m %d"},
 }
-SERIAL_NUMBER_SHAPE = "5"
+SERIAL_NUMBER = re.compile(r"([0-9]{5})([.,][0-9]+)?")
+NUMERIC_DATE = re.compile(r"(\d\d?)[/.-](\d\d?)[/.-]\d\d")
+MONTH_COUNT = 12
 
 
 def list_date_formats(cells: list[Cell]) -> list[str]:
     """In English and Spanish, only a date with hyphens can start with a two-digit year."""
     has_hyphens = any("-" in str(cell) for cell in cells)
     return [name for name in DateFormat if has_hyphens or name is not DateFormat.YEAR_FIRST]
+
+
+def find_swapped_dates(cells: list[Cell]) -> dict[Cell, str]:
+    """Returns an error for each workbook date that may have its day and month swapped.
+
+    A spreadsheet set to the other order reads 03/04/2026 wrongly, and leaves 25/04/2026 as text.
+    """
+    dates = [cell for cell in cells if isinstance(cell, dt.date)]
+    matches = (NUMERIC_DATE.match(format_cell(cell)) for cell in cells)
+    has_unread_date = any(max(map(int, match.groups())) > MONTH_COUNT for match in matches if match)
+    if not has_unread_date or any(date.day > MONTH_COUNT for date in dates):
+        return {}
+    error = "may have had its day and month swapped by the spreadsheet. Import the original file"
+    return {date: error for date in dates if date.day != date.month}
 
 
 def check_year(date: dt.date) -> dt.date:
@@ -91,9 +107,10 @@ def split_date(text: str) -> tuple[str, str]:
 
 def parse_date(cell: Cell, date_format: str, *, accepts_month: bool) -> dt.date:
     """Reads a calendar date, ignoring any time. With accepts_month, a month is its last day."""
-    shape, parts = split_date(format_cell(cell))
-    if shape == SERIAL_NUMBER_SHAPE:
-        return check_year(SPREADSHEET_EPOCH + dt.timedelta(days=int(parts)))
+    text = format_cell(cell)
+    if serial_number := SERIAL_NUMBER.fullmatch(text):
+        return check_year(SPREADSHEET_EPOCH + dt.timedelta(days=int(serial_number[1])))
+    shape, parts = split_date(text)
     pattern = FIXED_PATTERNS.get(shape) or ORDERED_PATTERNS[DateFormat(date_format)].get(shape)
     if pattern is None:
         raise CellError(NOT_A_DATE)

@@ -25,6 +25,12 @@ def normalize_header(header: str) -> str:
     return "".join(word for word in WORD.findall(text) if word not in CONNECTING_WORDS)
 
 
+def count_known_headers(texts: list[str], known_headers: frozenset[str]) -> int:
+    """A text that ends in a colon labels a report's filter, as in "Store:", and is no header."""
+    headers = (normalize_header(text) for text in texts if not text.endswith(":"))
+    return len(known_headers.intersection(headers))
+
+
 def list_headers(headers: str) -> frozenset[str]:
     """Returns the comma-separated headers normalized, as words and also when run together."""
     return frozenset(

@@ -1,6 +1,7 @@
 """The fields of each kind of import."""
 
 from dataclasses import dataclass
+from functools import partial
 from typing import Annotated
 
 from pydantic import Field
@@ -12,10 +13,11 @@ from aislemark.imports.cells import parse_boolean, parse_code, parse_text
 from aislemark.imports.models import ImportKind
 from aislemark.imports.numbers import (
     COUNT_UNIT,
-    CURRENCY_UNIT,
     METER_UNIT,
     PERCENT_UNIT,
     parse_coordinate,
+    parse_number,
+    parse_price,
 )
 from aislemark.imports.value_types import (
     ValueType,
@@ -35,11 +37,11 @@ TEXT_TYPE = define_plain_type(parse_text, ShortText)
 BOOLEAN_TYPE = define_plain_type(parse_boolean, bool)
 LATITUDE_TYPE = define_plain_type(parse_coordinate, Latitude)
 LONGITUDE_TYPE = define_plain_type(parse_coordinate, Longitude)
-RADIUS_TYPE = define_number_type(METER_UNIT, GeofenceRadius)
-PRICE_TYPE = define_number_type(CURRENCY_UNIT, Price)
-PERCENTAGE_TYPE = define_number_type(PERCENT_UNIT, Percentage)
-COUNT_TYPE = define_number_type(COUNT_UNIT, Count)
-SALES_FIGURE_TYPE = define_number_type(COUNT_UNIT, SalesFigure)
+RADIUS_TYPE = define_number_type(partial(parse_number, unit=METER_UNIT), GeofenceRadius)
+PRICE_TYPE = define_number_type(parse_price, Price)
+PERCENTAGE_TYPE = define_number_type(partial(parse_number, unit=PERCENT_UNIT), Percentage)
+COUNT_TYPE = define_number_type(partial(parse_number, unit=COUNT_UNIT), Count)
+SALES_FIGURE_TYPE = define_number_type(partial(parse_number, unit=COUNT_UNIT), SalesFigure)
 DAY_TYPE = define_date_type(accepts_month=False)
 PERIOD_TYPE = define_date_type(accepts_month=True)
 
@@ -100,6 +102,11 @@ class KindDefinition:
     @property
     def fields(self) -> tuple[ImportField, ...]:
         return self.key_fields + self.value_fields
+
+    @property
+    def code_field(self) -> ImportField | None:
+        """The key, when the file defines it. The other kinds' keys refer to stored records."""
+        return self.key_fields[0] if self.name_field else None
 
     def is_required(self, field: ImportField) -> bool:
         return field in self.key_fields or field is self.name_field

@@ -60,7 +60,7 @@ class ColumnMapping:
             elif self._is_needed(field):
                 alternative = f' or "{kinds.STOCK.label}"' if field is kinds.UNITS_SOLD else ""
                 message = f'No column was found for "{field.label}"{alternative}.'
-                question_type, headers = QuestionType.MISSING_COLUMN, self._list_free_headers()
+                question_type, headers = QuestionType.MISSING_COLUMN, self._list_choices(field)
             else:
                 continue
             choices = [ImportChoice(value=header, label=header) for header in headers]
@@ -80,6 +80,16 @@ class ColumnMapping:
 
     def _list_free_headers(self) -> list[str]:
         return [header for header in self.file_headers if header not in self.decisions.values()]
+
+    def _list_choices(self, field: ImportField) -> list[str]:
+        """Includes a header that suits field although another field took it, such as "Item"."""
+        free_headers = self._list_free_headers()
+        return [
+            header
+            for header in self.file_headers
+            if header in free_headers
+            or any(normalize_header(header) in tier for tier in field.header_tiers)
+        ]
 
     def _find_header(self, name: str) -> str | None:
         if format_cell(name) in self.file_headers:

@@ -8,7 +8,7 @@ from decimal import Decimal
 from babel import Locale
 from babel.numbers import NumberFormatError, list_currencies, parse_decimal
 
-from aislemark.imports.cells import WORKBOOK_PRECISION, Cell, CellError, format_cell
+from aislemark.imports.cells import WORKBOOK_PRECISION, Cell, CellError, CentsNumber, format_cell
 
 SEPARATOR_LOCALES = {".": Locale("en", "US"), ",": Locale("de", "DE")}
 # Rounds away binary floating-point noise such as 15.990000000000002.
@@ -70,6 +70,14 @@ def parse_number(cell: Cell, decimal_separator: str, unit: re.Pattern[str]) -> D
                 f'{NOT_A_NUMBER} with "{decimal_separator}" as the decimal separator'
             ) from None
     return ROUNDING_CONTEXT.multiply(number, factor)
+
+
+def parse_price(cell: Cell, decimal_separator: str) -> Decimal:
+    """A formula such as cost * 1.21 leaves decimals that the workbook does not display."""
+    price = parse_number(cell, decimal_separator, CURRENCY_UNIT)
+    if isinstance(cell, CentsNumber):
+        return (price * 100).to_integral_value(decimal.ROUND_HALF_UP).scaleb(-2)
+    return price
 
 
 def parse_coordinate(cell: Cell) -> Decimal:

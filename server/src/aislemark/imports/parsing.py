@@ -14,6 +14,7 @@ from aislemark.imports.kinds import ImportField
 from aislemark.imports.mapping import ColumnMapping
 from aislemark.imports.references import UNKNOWN_REFERENCE_MESSAGES, References
 from aislemark.imports.schemas import ImportOptions, ImportQuestion, QuestionType
+from aislemark.imports.summary_rows import SUMMARY_CODE
 from aislemark.imports.table import RowProblem, Table, TableBody, quote_cell, read_body
 
 # One value for each of KindDefinition.fields. None means that the file gives no value.
@@ -31,7 +32,10 @@ def parse_table(
     table: Table, mapping: ColumnMapping, options: ImportOptions, references: References
 ) -> ParsedFile:
     check_period_end(options)
-    body = read_body(table, mapping.headers.values())
+    code_field = mapping.kind.code_field
+    body = read_body(
+        table, mapping.headers.values(), code_field and mapping.headers.get(code_field)
+    )
     questions = mapping.list_questions()
     if is_update_without_names(body, mapping, references):
         questions = [
@@ -71,13 +75,21 @@ def is_update_without_names(
     body: TableBody, mapping: ColumnMapping, references: References
 ) -> bool:
     """A file such as a price list needs no names when most of its keys are already stored."""
-    key_field = mapping.kind.key_fields[0]
-    name_field = mapping.kind.name_field
-    if name_field is None or name_field in mapping.headers or key_field not in mapping.headers:
+    key_field, name_field = mapping.kind.code_field, mapping.kind.name_field
+    if key_field is None or name_field in mapping.headers or key_field not in mapping.headers:
         return False
     cells = body.cells_by_header[mapping.headers[key_field]]
     stored_count = sum(format_cell(cell).lower() in references[key_field] for cell in cells)
     return len(mapping.headers) > 1 and stored_count * 2 > len(cells)
+
+
+def reject_report_text(reading: Reading, header: str) -> None:
+    """Keeps a repeated header, a subtotal or a ruler from becoming a record with that code."""
+    for cell, code in reading.values.items():
+        if code.lower() == header.lower():
+            reading.errors[cell] = "repeats the header"
+        elif SUMMARY_CODE.fullmatch(code):
+            reading.errors[cell] = "marks a total or a ruler, and is not a code"
 
 
 class RowParser:
@@ -109,8 +121,8 @@ class RowParser:
         cells = self.body.cells_by_header[header]
         if field in UNKNOWN_REFERENCE_MESSAGES:
             self.resolve_references(field, reading)
-        elif field is self.kind.key_fields[0] and header in reading.values:
-            reading.errors[header] = "repeats the header"
+        elif field is self.kind.code_field:
+            reject_report_text(reading, header)
         values = self.values[field] = [reading.values.get(cell, default) for cell in cells]
         if reasons := {
             cell: f'{field.label} "{quote_cell(cell)}" {error}.'
@@ -139,6 +151,9 @@ class RowParser:
                 if (latitude is None) != (longitude is None):
                     field = kinds.LATITUDE if latitude is None else kinds.LONGITUDE
                     self.skip_row(index, field, "Give both latitude and longitude, or neither.")
+                elif latitude == longitude == 0:
+                    # Systems write 0, 0 for an unknown position. It lies in the Atlantic.
+                    self.values[kinds.LATITUDE][index] = self.values[kinds.LONGITUDE][index] = None
         if kinds.STOCK in self.values:
             field = kinds.UNITS_SOLD if kinds.UNITS_SOLD in self.headers else kinds.STOCK
             pairs = zip(self.values[kinds.UNITS_SOLD], self.values[kinds.STOCK], strict=True)
@@ -157,7 +172,7 @@ class RowParser:
         key_length = len(self.kind.key_fields)
         rows = list(zip(*self.values.values(), strict=True))
         # Only codes that the file defines can differ in case. References have one spelling.
-        has_own_codes = self.kind.name_field is not None
+        has_own_codes = self.kind.code_field is not None
         first_indexes: dict[object, int] = {}
         for index, row in enumerate(rows):
             if index in self.problems:

@@ -1,19 +1,19 @@
 """Finds the header row of a file, and reads the columns below it."""
 
 import hashlib
-import re
 from collections import deque
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from itertools import chain, islice, takewhile
+from itertools import chain, islice
 from statistics import median_low
 from typing import NamedTuple
 
 from aislemark.imports import limits
-from aislemark.imports.cells import Cell, fold_text, format_cell, is_blank
+from aislemark.imports.cells import Cell, format_cell, is_blank
 from aislemark.imports.csv_input import MISQUOTED_ROW, NOT_A_TABLE, read_csv_rows
-from aislemark.imports.headers import normalize_header
+from aislemark.imports.headers import count_known_headers, normalize_header
 from aislemark.imports.schemas import FileColumn
+from aislemark.imports.summary_rows import count_footer_rows
 from aislemark.imports.workbook import is_workbook, read_sheets
 
 HEADER_SEARCH_ROW_COUNT = 100
@@ -21,7 +21,6 @@ MINIMUM_COLUMN_COUNT = 2
 SAMPLE_VALUE_COUNT = 3
 MAXIMUM_QUOTED_LENGTH = 100
 MAXIMUM_FOOTER_ROW_COUNT = 20
-TOTALS_LABEL = re.compile(r"(grand |gran |sub ?)?(totals?|totales|suma?)( general)?(:.*| \(.*\))?")
 MISQUOTED_REASON = "The row has a misplaced quotation mark."
 EXTRA_CELLS_REASON = "The row has more cells than the header, so its values may have shifted."
 FOOTER_REASON = "The row is a total or a note below the table."
@@ -81,7 +80,7 @@ def open_table(data: bytes, known_headers: frozenset[str]) -> Table:
     limits.check_file_size(len(data))
     if not data.strip():
         raise limits.create_unreadable_error("The file is empty.")
-    sheets = read_sheets(data) if is_workbook(data) else {"": read_csv_rows(data)}
+    sheets = read_sheets(data) if is_workbook(data) else {"": read_csv_rows(data, known_headers)}
     tables = {
         name: table for name, rows in sheets.items() if (table := find_table(rows, known_headers))
     }
@@ -112,8 +111,7 @@ def find_table(rows: Iterator[Row], known_headers: frozenset[str]) -> Table | No
     if not candidates:
         return None
     match_counts = {
-        index: len(known_headers.intersection(map(normalize_header, texts)))
-        for index, texts in candidates.items()
+        index: count_known_headers(texts, known_headers) for index, texts in candidates.items()
     }
     index = max(match_counts, key=match_counts.__getitem__)
     if match_counts[index] < MINIMUM_COLUMN_COUNT:
@@ -133,17 +131,23 @@ def name_columns(header_row: Row) -> list[str]:
     return headers
 
 
-def is_footer(row: Row) -> bool:
-    """A footer is one cell of prose, or a totals label with nothing but figures beside it."""
-    texts = list_filled_cells(row)
-    words = [fold_text(text) for text in texts if text[0].isalpha()]
-    is_totals_row = len(words) == 1 and TOTALS_LABEL.fullmatch(words[0]) is not None
-    return is_totals_row or (len(texts) == 1 and " " in texts[0])
+def find_maximum_width(table: Table) -> int:
+    """Returns the number of cells past which a row has shifted, even if the others are empty.
+
+    Where records can end in an empty cell, one more cell may come from an unquoted delimiter.
+    Elsewhere it is a trailing delimiter.
+    """
+    width = len(table.headers)
+    rows = [row for row in table.first_rows if len(row) >= width and not all(map(is_blank, row))]
+    usual_width = median_low([len(row) for row in rows] or [width])
+    can_end_empty = any(len(row) == usual_width and is_blank(row[width - 1]) for row in rows)
+    return usual_width if can_end_empty else limits.MAXIMUM_COLUMN_COUNT
 
 
 def iterate_data_rows(table: Table, problems: list[RowProblem]) -> Iterator[tuple[int, Row]]:
     """Yields numbered non-empty rows of the header's width, and reports malformed ones."""
     width = len(table.headers)
+    maximum_width = find_maximum_width(table)
     last_row_number = table.header_row_number + limits.MAXIMUM_ROW_COUNT
     rows = chain(table.first_rows, table.remaining_rows)
     for row_number, row in enumerate(rows, table.header_row_number + 1):
@@ -155,7 +159,7 @@ def iterate_data_rows(table: Table, problems: list[RowProblem]) -> Iterator[tupl
             if row is MISQUOTED_ROW:
                 problems.append(skip_whole_row(row_number, [], MISQUOTED_REASON))
                 continue
-            if list_filled_cells(row[width:]):
+            if list_filled_cells(row if len(row) > maximum_width else row[width:]):
                 problems.append(skip_whole_row(row_number, row, EXTRA_CELLS_REASON))
                 continue
             row = row + [""] * (width - len(row))
@@ -168,9 +172,10 @@ def skip_whole_row(row_number: int, row: Row, reason: str) -> RowProblem:
     return RowProblem(row_number=row_number, column=None, value=value, reason=reason)
 
 
-def read_body(table: Table, headers: Iterable[str]) -> TableBody:
-    """Reads the columns named in headers. Equal cells share one object, to save memory."""
+def read_body(table: Table, headers: Iterable[str], code_header: str | None) -> TableBody:
+    """Reads the columns named in headers. code_header has the codes that the file defines."""
     body = TableBody([], {header: [] for header in headers}, [])
+    # Equal cells share one object, to save memory.
     distinct_cells: dict[Cell, Cell] = {}
     columns = [(table.headers.index(name), cells) for name, cells in body.cells_by_header.items()]
     last_rows: deque[Row] = deque(maxlen=MAXIMUM_FOOTER_ROW_COUNT)
@@ -180,8 +185,9 @@ def read_body(table: Table, headers: Iterable[str]) -> TableBody:
         for index, cells in columns:
             cell = row[index]
             cells.append(distinct_cells.setdefault(cell, cell))
-    for row in takewhile(is_footer, reversed(last_rows)):
-        body.problems.append(skip_whole_row(body.row_numbers.pop(), row, FOOTER_REASON))
+    codes = body.cells_by_header[code_header] if code_header else []
+    for _ in range(count_footer_rows(list(map(list_filled_cells, last_rows)), codes)):
+        body.problems.append(skip_whole_row(body.row_numbers.pop(), last_rows.pop(), FOOTER_REASON))
         for _index, cells in columns:
             cells.pop()
     if not body.row_numbers and not body.problems:

@@ -1,8 +1,8 @@
 """The types that a field can have: how a cell is read, and the limits of its value."""
 
-import re
 from collections.abc import Callable
 from dataclasses import dataclass
+from decimal import Decimal
 from functools import partial
 from typing import Any
 
@@ -10,7 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from aislemark.imports.cells import Cell, CellError
 from aislemark.imports.dates import list_date_formats, parse_date
-from aislemark.imports.numbers import SEPARATOR_LOCALES, parse_number
+from aislemark.imports.numbers import SEPARATOR_LOCALES
 from aislemark.imports.schemas import QuestionType
 
 LIMIT_MESSAGES = {
@@ -48,8 +48,7 @@ def define_plain_type(parse: Callable[[Cell], Any], annotation: Any) -> ValueTyp
     return ValueType(lambda cell, _format: parse(cell), TypeAdapter(annotation))
 
 
-def define_number_type(unit: re.Pattern[str], annotation: Any) -> ValueType:
-    read = partial(parse_number, unit=unit)
+def define_number_type(read: Callable[[Cell, str], Decimal], annotation: Any) -> ValueType:
     return ValueType(
         read,
         TypeAdapter(annotation),

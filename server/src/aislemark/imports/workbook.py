@@ -5,6 +5,7 @@ import io
 import math
 import zlib
 from collections.abc import Iterator, Sequence
+from operator import add
 from xml.etree.ElementTree import ParseError
 from xml.parsers.expat import ExpatError
 from zipfile import BadZipFile, ZipFile
@@ -19,7 +20,7 @@ from python_calamine import (
 )
 
 from aislemark.imports import limits
-from aislemark.imports.cells import Cell
+from aislemark.imports.cells import UNCALCULATED_FORMULA, Cell, CentsNumber
 from aislemark.imports.workbook_layout import (
     Display,
     NumberFormat,
@@ -81,7 +82,7 @@ def load_sheets(data: bytes, archive: ZipFile) -> dict[str, Iterator[list[Cell]]
             limits.MAXIMUM_SHEET_CELL_COUNT,
             f"The workbook spans more than {limits.MAXIMUM_SHEET_CELL_COUNT:,} cells.",
         )
-        sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
+        sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=True)
         sheets[metadata.name] = iterate_rows(sheet, layout)
     return sheets
 
@@ -92,12 +93,31 @@ def iterate_rows(sheet: CalamineSheet, layout: SheetLayout) -> Iterator[list[Cel
     # iter_rows() yields leading empty rows, but omits leading empty columns.
     first_column_index = sheet.start[1]
     rows: Iterator[Sequence[object]] = sheet.iter_rows(preserve_errors=True)
+    merged_ranges = dict(sheet.merged_cell_ranges)
+    # Column index to the value of the latest merged cell, and the index of its last row.
+    merged_cells: dict[int, tuple[Cell, int]] = {}
     for row_index, values in enumerate(rows):
         number_formats = layout.number_formats.get(row_index, {})
-        yield [
-            convert_value(value, number_formats.get(column_index))
-            for column_index, value in enumerate(values, first_column_index)
-        ]
+        row = []
+        for column_index, value in enumerate(values, first_column_index):
+            position = row_index, column_index
+            cell = convert_value(value, number_formats.get(column_index))
+            if cell == "" and position in layout.formula_cells:
+                cell = UNCALCULATED_FORMULA
+            if position in merged_ranges:
+                merged_cells[column_index] = cell, merged_ranges[position][0]
+            elif column_index in merged_cells and row_index <= merged_cells[column_index][1]:
+                cell = merged_cells[column_index][0]
+            row.append(cell)
+        yield row
+
+
+def format_code(number: int, texts: tuple[str, ...]) -> str:
+    """Writes the digits of number between texts. The first digit position takes any excess."""
+    prefix, *suffixes = texts
+    digits = f"{number:0{len(suffixes)}d}"
+    excess_count = len(digits) - len(suffixes)
+    return prefix + digits[:excess_count] + "".join(map(add, digits[excess_count:], suffixes))
 
 
 def convert_value(value: object, number_format: NumberFormat | None) -> Cell:
@@ -111,6 +131,6 @@ def convert_value(value: object, number_format: NumberFormat | None) -> Cell:
         return str(value)
     if number_format is Display.PERCENTAGE:
         return value * 100.0
-    if isinstance(number_format, int) and value == int(value):
-        return f"{int(value):0{number_format}d}"
-    return float(value)
+    if isinstance(number_format, tuple) and value == int(value):
+        return format_code(int(value), number_format)
+    return CentsNumber(value) if number_format is Display.CENTS else float(value)
