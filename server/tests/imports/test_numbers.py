@@ -69,7 +69,7 @@ def test_an_amount_of_money_is_not_a_count():
 
 @pytest.mark.parametrize("text", ["-34.567", "-34,567", "-34.567°"])
 def test_a_coordinate_never_has_thousands(text):
-    assert parse_coordinate(text) == Decimal("-34.567")
+    assert parse_coordinate(text) == -34.567
 
 
 @seed(1)

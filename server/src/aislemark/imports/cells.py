@@ -14,9 +14,8 @@ SPREADSHEET_ERROR = re.compile(
     rf"#(N/A|N/D|¡?(REF|VALUE|VALOR|DIV/0|NUM|NULL)!|¿?(NAME|NOMBRE)\?)|{UNCALCULATED_FORMULA}"
 )
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
-# Exports write ="004551" or '004551 to make Excel keep leading zeros.
+# Exports write ="004551" to make Excel keep leading zeros.
 TEXT_FORMULA = re.compile(r'="(.*)"')
-PROTECTED_DIGITS = re.compile(r"'\d+")
 DATABASE_NULLS = {"NULL", "null", "\\N"}
 TRUE_WORDS = {"yes", "y", "true", "t", "1", "1.0", "x", "si", "s", "verdadero", "v"}
 FALSE_WORDS = {"no", "n", "false", "f", "0", "0.0", "falso"}
@@ -67,7 +66,8 @@ def parse_code(cell: Cell) -> str:
     code = parse_text(cell)
     if SCIENTIFIC_NOTATION.fullmatch(code):
         raise CellError("was rounded by the spreadsheet. Format the column as text")
-    return code[1:] if PROTECTED_DIGITS.fullmatch(code) else code
+    # Exports also keep leading zeros with an apostrophe, as in '004551.
+    return code[1:] if code[1:].isdigit() and code[0] == "'" else code
 
 
 def parse_boolean(cell: Cell) -> bool:

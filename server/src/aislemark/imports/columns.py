@@ -57,13 +57,8 @@ def parse_column(
     reading = next(iter(readings.values()))
     if value_type.format_question is QuestionType.DATE_FORMAT:
         reading.errors |= find_swapped_dates(filled_cells)
-    for cell, value in list(reading.values.items()):
-        try:
-            reading.values[cell] = value_type.validate(value)
-        except CellError as error:
-            del reading.values[cell]
-            reading.errors[cell] = str(error)
-    return reading
+    values, limit_errors = value_type.validate(reading.values)
+    return Reading(values, reading.errors | limit_errors)
 
 
 def discard_contradicted_readings(

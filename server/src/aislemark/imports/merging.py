@@ -20,15 +20,20 @@ KeyFunction = Callable[[Mapping[Any, Any]], Hashable]
 class MergePlan:
     model: type[SyncedEntity]
     # Grouped by the columns that have a value, so that the others get the table's defaults.
-    new_records: defaultdict[tuple[str, ...], list[JsonObject]] = field(
-        default_factory=lambda: defaultdict(list)
+    new_records: defaultdict[tuple[str, ...], dict[Hashable, JsonObject]] = field(
+        default_factory=lambda: defaultdict(dict)
     )
     changed_records: list[JsonObject] = field(default_factory=list)
     unchanged_count: int = 0
-    ids: dict[Hashable, UUID] = field(default_factory=dict)
+    # A new record's id is created on first use, which a preview does not reach.
+    ids: defaultdict[Hashable, UUID] = field(default_factory=lambda: defaultdict(uuid4))
 
     def list_new_records(self) -> list[JsonObject]:
-        return [record for records in self.new_records.values() for record in records]
+        return [
+            {"id": self.ids[key], **record}
+            for records in self.new_records.values()
+            for key, record in records.items()
+        ]
 
 
 async def plan_merge(
@@ -59,11 +64,10 @@ async def plan_merge(
             key = get_key(record)
             values = {name: value for name, value in record.items() if value is not None}
             stored = stored_rows.get(key)
-            plan.ids[key] = stored["id"] if stored else uuid4()
             if stored is None:
-                values["id"] = plan.ids[key]
-                plan.new_records[tuple(values)].append(values)
+                plan.new_records[tuple(values)][key] = values
                 continue
+            plan.ids[key] = stored["id"]
             values |= {name: stored[name] for name in kept_columns}
             if stored["deleted_at"] or any(stored[name] != values[name] for name in values):
                 merged = {name: values.get(name, stored[name]) for name in record}
@@ -79,8 +83,8 @@ async def apply_merge(scope: OrganizationScope, plan: MergePlan) -> None:
     model = plan.model
     changed_at = await scope.lock_changes()
     for column_names, records in plan.new_records.items():
-        rows = ((changed_at, *record.values()) for record in records)
-        await copy_owned_rows(scope, model, ["updated_at", *column_names], rows)
+        rows = ((plan.ids[key], changed_at, *record.values()) for key, record in records.items())
+        await copy_owned_rows(scope, model, ["id", "updated_at", *column_names], rows)
     statement = await scope.build_synced_update(model)
     statement = statement.where(model.id == bindparam("record_id")).values(deleted_at=None)
     await execute_in_batches(scope, statement, plan.changed_records)

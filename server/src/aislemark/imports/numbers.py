@@ -80,9 +80,9 @@ def parse_price(cell: Cell, decimal_separator: str) -> Decimal:
     return price
 
 
-def parse_coordinate(cell: Cell) -> Decimal:
+def parse_coordinate(cell: Cell) -> float:
     """A coordinate has no thousands, so either character is its decimal separator."""
     if isinstance(cell, str) and PLAIN_COORDINATE.fullmatch(cell):
-        return Decimal(cell)
+        return float(cell)
     has_comma = isinstance(cell, str) and "," in cell
-    return parse_number(cell, "," if has_comma else ".", DEGREE_UNIT)
+    return float(parse_number(cell, "," if has_comma else ".", DEGREE_UNIT))

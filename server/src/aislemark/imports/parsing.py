@@ -33,9 +33,8 @@ def parse_table(
 ) -> ParsedFile:
     check_period_end(options)
     code_field = mapping.kind.code_field
-    body = read_body(
-        table, mapping.headers.values(), code_field and mapping.headers.get(code_field)
-    )
+    code_header = mapping.headers.get(code_field) if code_field else None
+    body = read_body(table, mapping.headers.values(), code_header)
     questions = mapping.list_questions()
     if is_update_without_names(body, mapping, references):
         questions = [

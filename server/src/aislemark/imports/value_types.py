@@ -7,8 +7,9 @@ from functools import partial
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
+from pydantic_core import ErrorDetails
 
-from aislemark.imports.cells import Cell, CellError
+from aislemark.imports.cells import Cell
 from aislemark.imports.dates import list_date_formats, parse_date
 from aislemark.imports.numbers import SEPARATOR_LOCALES
 from aislemark.imports.schemas import QuestionType
@@ -31,27 +32,38 @@ LIMIT_MESSAGES = {
 class ValueType:
     # Reads a non-blank cell in one of the column's possible formats, or raises CellError.
     read: Callable[[Cell, str], Any]
-    limits: TypeAdapter[Any]
+    # Validates a whole column, because a call for each cell costs more than the validation.
+    limits: TypeAdapter[list[Any]]
     format_question: QuestionType | None = None
     list_formats: Callable[[list[Cell]], list[str]] = lambda _cells: [""]
 
-    def validate(self, value: Any) -> Any:
+    def validate(self, values: dict[Cell, Any]) -> tuple[dict[Cell, Any], dict[Cell, str]]:
+        """Returns the values within the limits, and an error for each other cell."""
         try:
-            return self.limits.validator.validate_python(value)
+            valid_values = self.limits.validate_python(values.values())
         except ValidationError as error:
-            details = error.errors()[0]
-            message = LIMIT_MESSAGES.get(details["type"], "is not valid")
-            raise CellError(message.format(**details.get("ctx", {}))) from None
+            cells = list(values)
+            errors = {
+                cells[int(details["loc"][0])]: describe_violation(details)
+                for details in error.errors(include_url=False)
+            }
+            others = {cell: value for cell, value in values.items() if cell not in errors}
+            return self.validate(others)[0], errors
+        return dict(zip(values, valid_values, strict=True)), {}
+
+
+def describe_violation(details: ErrorDetails) -> str:
+    return LIMIT_MESSAGES.get(details["type"], "is not valid").format(**details.get("ctx", {}))
 
 
 def define_plain_type(parse: Callable[[Cell], Any], annotation: Any) -> ValueType:
-    return ValueType(lambda cell, _format: parse(cell), TypeAdapter(annotation))
+    return ValueType(lambda cell, _format: parse(cell), TypeAdapter(list[annotation]))
 
 
 def define_number_type(read: Callable[[Cell, str], Decimal], annotation: Any) -> ValueType:
     return ValueType(
         read,
-        TypeAdapter(annotation),
+        TypeAdapter(list[annotation]),
         QuestionType.DECIMAL_SEPARATOR,
         lambda _cells: list(SEPARATOR_LOCALES),
     )
@@ -59,4 +71,4 @@ def define_number_type(read: Callable[[Cell, str], Decimal], annotation: Any) ->
 
 def define_date_type(*, accepts_month: bool) -> ValueType:
     read = partial(parse_date, accepts_month=accepts_month)
-    return ValueType(read, TypeAdapter(Any), QuestionType.DATE_FORMAT, list_date_formats)
+    return ValueType(read, TypeAdapter(list[Any]), QuestionType.DATE_FORMAT, list_date_formats)

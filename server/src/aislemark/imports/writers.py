@@ -85,7 +85,8 @@ async def write_stores(request: WriteRequest) -> WriteOutcome:
 
     def link_group(store: JsonObject) -> JsonObject:
         name = store.pop("group")
-        return {**store, "group_id": name and groups.ids[name.lower()]}
+        store["group_id"] = name and groups.ids[name.lower()]
+        return store
 
     stores = await plan_merge(
         request.scope,
