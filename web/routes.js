@@ -1,3 +1,4 @@
+import { AddOnsPage } from './pages/addOns/AddOnsPage';
 import { DashboardPage } from './pages/dashboard/DashboardPage';
 import { FormsPage } from './pages/forms/FormsPage';
 import { ImportResultPage } from './pages/imports/ImportResultPage';
@@ -5,6 +6,7 @@ import { ImportsPage } from './pages/imports/ImportsPage';
 import { MissionsPage } from './pages/missions/MissionsPage';
 import { PhotosPage } from './pages/photos/PhotosPage';
 import { ProductsPage } from './pages/products/ProductsPage';
+import { SettingsPage } from './pages/settings/SettingsPage';
 import { StoreReportPage } from './pages/stores/StoreReportPage';
 import { StoresPage } from './pages/stores/StoresPage';
 import { VisitPage } from './pages/visit/VisitPage';
@@ -60,4 +62,16 @@ export const ROUTES = [
     icon: 'file-upload-outline',
   },
   { path: '/imports/:importId', Component: ImportResultPage },
+  {
+    path: '/add-ons',
+    Component: AddOnsPage,
+    label: 'Add-ons',
+    icon: 'puzzle-outline',
+  },
+  {
+    path: '/settings',
+    Component: SettingsPage,
+    label: 'Settings',
+    icon: 'cog-outline',
+  },
 ];

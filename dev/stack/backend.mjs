@@ -24,6 +24,10 @@ export const migrateDatabase = environment =>
 export const seedDatabase = environment =>
   runPythonModule(['dev.seed'], environment);
 
+/** Returns the HTML of the latest report email of the supervisor `email`. */
+export const renderReportEmail = (email, frequency, environment) =>
+  runPythonModule(['dev.report_email', email, frequency], environment);
+
 /** Runs an `aislemark` command and returns the JSON that it prints. */
 export async function runAislemark(args, environment) {
   const program = getPythonProgram('aislemark');

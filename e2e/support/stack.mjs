@@ -35,6 +35,7 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
   const environment = {
     DATABASE_URL: createDatabaseUrl(),
     SECRET_KEY: randomBytes(32).toString('hex'),
+    WEBHOOK_ALLOWED_HOSTS: '127.0.0.1',
     SMTP_URL: mailCatcher.smtpUrl,
     MEDIA_DIRECTORY: join(directory, 'media'),
     PORTAL_DIRECTORY: join(directory, 'portal'),

@@ -66,6 +66,7 @@ REPORT_ROUTES = [
     "GET /reports/shelf-share",
     "GET /reports/stores",
     "GET /reports/stores/{store_id}",
+    "GET /reports/visit-queue",
     "GET /reports/visits",
     "GET /visits/{visit_id}",
 ]
@@ -85,7 +86,8 @@ SUPERVISOR_ROUTES = [
     "PATCH /missions/{mission_id}",
     "PUT /organization",
     "GET /organization/options",
-    "GET /reports/visit-queue",
+    "GET /report-email",
+    "PUT /report-email",
     "GET /users",
     "POST /users",
     "PATCH /users/{user_id}",

@@ -1,10 +1,5 @@
-import asyncio
 import json
-import os
-import re
 import socket
-import sys
-from pathlib import Path
 from uuid import UUID, uuid4
 
 import httpx
@@ -13,7 +8,7 @@ from alembic.script import ScriptDirectory
 
 from aislemark.commands import SCHEMA_REVISION
 from tests.support.databases import SERVER_DIRECTORY, get_database_url
-from tests.support.polling import POLL_TIMEOUT_SECONDS
+from tests.support.servers import run_server_process
 
 
 @pytest.fixture
@@ -111,27 +106,13 @@ async def test_an_unprepared_database_is_reported(run_command, database_name, ex
     assert expected_text in get_error_line(result)
 
 
-async def read_until(stream, pattern):
-    while not (match := re.search(pattern, line := (await stream.readline()).decode())):
-        assert line, f"The output ended before {pattern}"
-    return match
-
-
 async def test_serve_answers_and_logs_no_query_string(environment):
-    process = await asyncio.create_subprocess_exec(
-        *[Path(sys.executable).with_name("aislemark"), "serve", "--port", "0"],
-        env=os.environ | environment,
-        stdout=asyncio.subprocess.PIPE,
-        stderr=asyncio.subprocess.STDOUT,
-    )
-    try:
-        async with asyncio.timeout(POLL_TIMEOUT_SECONDS):
-            base_url = (await read_until(process.stdout, r"http://127\.0\.0\.1:\d+"))[0]
-        async with httpx.AsyncClient(base_url=base_url, trust_env=False) as client:
-            await client.get("/sign-in", params={"token": "secret-token"})
-    finally:
-        process.terminate()
-        output, _ = await process.communicate()
+    async with (
+        run_server_process(environment) as server,
+        httpx.AsyncClient(base_url=server.url, trust_env=False) as client,
+    ):
+        await client.get("/sign-in", params={"token": "secret-token"})
 
-    assert '"GET /sign-in HTTP/1.1" 200' in output.decode()
-    assert "secret-token" not in output.decode()
+    output = (await server.output.read()).decode()
+    assert '"GET /sign-in HTTP/1.1" 200' in output
+    assert "secret-token" not in output

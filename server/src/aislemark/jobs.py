@@ -1,4 +1,4 @@
-"""Scheduled jobs. Every process schedules them, and an advisory lock picks one runner."""
+"""Scheduled jobs. Every process schedules them, and a lock in the database picks one runner."""
 
 import datetime as dt
 from collections.abc import Iterator
@@ -12,6 +12,7 @@ from aislemark.auth.models import SignInToken, UserSession
 from aislemark.auth.tokens import HAS_RECENT_FAILURES
 from aislemark.imports.uploads import clean_up_imports
 from aislemark.integrations.attempts import delete_old_deliveries
+from aislemark.report_emails.delivery import send_due_reports
 from aislemark.settings import Settings
 
 CLEANUP_LOCK_KEY = 0x41_49_53_4C_01
@@ -54,6 +55,15 @@ def run_scheduler(engine: AsyncEngine, settings: Settings) -> Iterator[AsyncIOSc
         delete_stale_imports, "cron", [engine, settings], minute="*/15", misfire_grace_time=None
     )
     scheduler.add_job(prune_deliveries, "cron", [engine], minute=20, misfire_grace_time=None)
+    # The first run, at start-up, sends what became due while the server was down.
+    scheduler.add_job(
+        send_due_reports,
+        "interval",
+        [engine, settings],
+        minutes=1,
+        next_run_time=dt.datetime.now(dt.UTC),
+        misfire_grace_time=None,
+    )
     scheduler.start()
     try:
         yield scheduler

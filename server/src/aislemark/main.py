@@ -24,6 +24,7 @@ from aislemark.live.router import router as live_router
 from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
 from aislemark.photos.router import router as photos_router
+from aislemark.report_emails.router import router as report_emails_router
 from aislemark.reports.answers.router import router as answer_reports_router
 from aislemark.reports.router import router as reports_router
 from aislemark.settings import Settings
@@ -44,6 +45,7 @@ ROUTERS = [
     missions_router,
     reports_router,
     answer_reports_router,
+    report_emails_router,
     organization_router,
     photos_router,
     users_router,

@@ -14,6 +14,7 @@ import { ROLE_LABELS } from '../../domain/labels';
 import { useServices } from '../../services/ServicesContext';
 import { selectOrganization, selectUser } from '../../store/sessionSlice';
 import { FailedItems } from './components/FailedItems';
+import { ReportEmailRow } from './components/ReportEmailRow';
 import { SignOutButton } from './components/SignOutButton';
 import { SyncStatusCard } from './components/SyncStatusCard';
 
@@ -39,6 +40,7 @@ export function SettingsScreen() {
             </ChipRow>
           </ListRow>
         </RowGroup>
+        {user.role === 'supervisor' && <ReportEmailRow />}
         <SectionTitle title="Sync" />
         <SyncStatusCard />
         <FailedItems />

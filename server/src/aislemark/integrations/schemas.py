@@ -41,7 +41,6 @@ class CreatedWebhook(WebhookRecord):
 
 
 class DeliveryListQuery(PageQuery):
-    webhook_id: UUID | None = None
     status: DeliveryStatus | None = None
 
 

@@ -82,8 +82,6 @@ async def store_test_delivery(scope: OrganizationScope, webhook_id: UUID) -> Non
 
 async def fetch_delivery_page(scope: OrganizationScope, query: DeliveryListQuery) -> DeliveryPage:
     deliveries = scope.select(WebhookDelivery)
-    if query.webhook_id:
-        deliveries = deliveries.where(WebhookDelivery.webhook_id == query.webhook_id)
     if query.status:
         deliveries = deliveries.where(WebhookDelivery.status == query.status)
     count_result = await scope.connection.execute(deliveries.with_only_columns(func.count()))

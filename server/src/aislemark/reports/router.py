@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from aislemark.auth.dependencies import ReportCaller, SupervisorCaller
+from aislemark.auth.dependencies import ReportCaller
 from aislemark.csv_responses import CsvResponse, create_csv_response
 from aislemark.dependencies import AppSettings, Engine
 from aislemark.reports.breakdown import fetch_breakdown_page
@@ -62,7 +62,7 @@ async def list_report_visits(
 
 @router.get("/reports/visit-queue")
 async def get_visit_queue(
-    engine: Engine, caller: SupervisorCaller, query: Annotated[VisitQueueQuery, Query()]
+    engine: Engine, caller: ReportCaller, query: Annotated[VisitQueueQuery, Query()]
 ) -> VisitQueue:
     """Returns the ids around one visit in the order of `/reports/visits`, to step through them."""
     async with open_scope(engine, caller.org_id) as scope:

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import {
+  useGetReportEmailQuery,
+  useSaveReportEmailMutation,
+} from '../../../src/api/reportEmail';
+import { REPORT_FREQUENCY_OPTIONS } from '../../../src/domain/reportEmail';
+import {
+  Button,
+  Card,
+  ChoiceGroup,
+  Notice,
+  PageHeader,
+  QueryState,
+  showToast,
+  Skeleton,
+} from '../../components';
+import { useSession } from '../../session/SessionContext';
+import styles from './settings.module.css';
+
+function ReportEmailForm({ savedFrequency }) {
+  const [draft, setDraft] = useState(null);
+  const [saveReportEmail, { error, isLoading }] = useSaveReportEmailMutation();
+  const frequency = draft ?? savedFrequency;
+
+  async function submitForm(event) {
+    event.preventDefault();
+    const { data } = await saveReportEmail({ frequency });
+    if (data) {
+      showToast({ title: 'Report email saved' });
+    }
+  }
+
+  return (
+    <form className={styles.stack} onSubmit={submitForm}>
+      <ChoiceGroup
+        label="How often"
+        options={REPORT_FREQUENCY_OPTIONS}
+        value={frequency}
+        onChange={setDraft}
+      />
+      {error && <Notice tone="danger">{error.message}</Notice>}
+      <div>
+        <Button type="submit" variant="primary" isBusy={isLoading}>
+          Save
+        </Button>
+      </div>
+    </form>
+  );
+}
+
+export function SettingsPage() {
+  const { user, organization } = useSession();
+  const query = useGetReportEmailQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+
+  return (
+    <>
+      <PageHeader title="Settings" subtitle={user.email} />
+      <div className={styles.column}>
+        <Card title="Report email">
+          <div className={styles.stack}>
+            <p>
+              Your scores against their targets, the stores that fell most,
+              unavailable products, price outliers, missed and flagged visits,
+              and open sales at risk.
+            </p>
+            <p className="secondary">
+              Days and times follow your organization’s time zone,{' '}
+              {organization.timeZone.replaceAll('_', ' ')}.
+            </p>
+            <QueryState
+              query={query}
+              skeleton={<Skeleton rowCount={3} rowHeight={60} />}
+            >
+              {({ frequency }) => (
+                <ReportEmailForm savedFrequency={frequency} />
+              )}
+            </QueryState>
+          </div>
+        </Card>
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+.column {
+  max-width: 40rem;
+}
+.stack {
+  display: grid;
+  gap: var(--space-md);
+}
