@@ -1,10 +1,6 @@
 import { expect, test } from './support/fixtures.mjs';
-import { expectAccessible } from './support/portal.mjs';
-import {
-  createPhotoRecord,
-  downloadLines,
-  getTableRows,
-} from './support/portalSteps.mjs';
+import { expectAccessible, getTableRows } from './support/portal.mjs';
+import { createPhotoRecord, downloadLines } from './support/portalSteps.mjs';
 import {
   seedProducts,
   seedSubmittedVisit,

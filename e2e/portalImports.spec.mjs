@@ -4,8 +4,8 @@ import {
   createCsvFile,
   runImport,
 } from './support/importSteps.mjs';
-import { expectAccessible } from './support/portal.mjs';
-import { downloadLines, getTableRows } from './support/portalSteps.mjs';
+import { expectAccessible, getTableRows } from './support/portal.mjs';
+import { downloadLines } from './support/portalSteps.mjs';
 import { seedVisit } from './support/seedVisit.mjs';
 import { getButton } from './support/visitSteps.mjs';
 

@@ -2,12 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures.mjs';
 import { confirmDeletion } from './support/missionSteps.mjs';
 import { getDateAfter } from './support/planSteps.mjs';
-import { expectAccessible } from './support/portal.mjs';
-import {
-  createPhotoRecord,
-  downloadLines,
-  getTableRows,
-} from './support/portalSteps.mjs';
+import { expectAccessible, getTableRows } from './support/portal.mjs';
+import { createPhotoRecord, downloadLines } from './support/portalSteps.mjs';
 import {
   seedProducts,
   seedSubmittedVisit,

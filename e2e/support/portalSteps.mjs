@@ -2,10 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { getButton } from './visitSteps.mjs';
 
-/** Returns the body rows of the table called `name`. */
-export const getTableRows = (page, name) =>
-  page.getByRole('table', { name, exact: true }).locator('tbody tr');
-
 /** Presses the button `title`, and returns the lines of the file that it downloads. */
 export async function downloadLines(page, title = 'Export CSV') {
   const [download] = await Promise.all([
