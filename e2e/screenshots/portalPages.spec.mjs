@@ -1,6 +1,9 @@
 import { expect, test } from '../support/fixtures.mjs';
 import { chooseFile, createCsvFile } from '../support/importSteps.mjs';
-import { capturePortalPage } from '../support/portal.mjs';
+import {
+  capturePortalPage,
+  PORTAL_CONTEXT_OPTIONS,
+} from '../support/portal.mjs';
 import { getButton } from '../support/visitSteps.mjs';
 
 const DEMO_SUPERVISOR = { email: 'supervisor@demo.example.com' };
@@ -9,6 +12,9 @@ test('portal: Products, Photos and Forms', async ({ openPortal }) => {
   const page = await openPortal(DEMO_SUPERVISOR, '/products');
   await expect(page.getByRole('table', { name: 'Products' })).toBeVisible();
   await capturePortalPage(page, 'products');
+  await page.setViewportSize({ width: 1024, height: 900 });
+  await capturePortalPage(page, 'products-narrow');
+  await page.setViewportSize(PORTAL_CONTEXT_OPTIONS.viewport);
 
   await page.goto('/portal/photos');
   const planogramPhoto = page

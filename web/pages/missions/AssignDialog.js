@@ -7,8 +7,8 @@ import {
   QueryState,
   Skeleton,
 } from '../../components';
-import { OptionList } from '../../filter/OptionList';
 import { useSession } from '../../session/SessionContext';
+import styles from './missions.module.css';
 
 function StoreVisits({ storeId, onAssign }) {
   const { today } = useSession();
@@ -26,14 +26,18 @@ function StoreVisits({ storeId, onAssign }) {
         ) : (
           <>
             <p>Choose a planned visit to this store.</p>
-            <OptionList
-              options={visits.map(({ id, date, repName }) => ({
-                label: formatRelativeDate(date, today),
-                detail: repName,
-                changes: id,
-              }))}
-              onSelect={onAssign}
-            />
+            <div className={styles.visits}>
+              {visits.map(({ id, date, repName }) => (
+                <Button
+                  key={id}
+                  icon="calendar-check-outline"
+                  onClick={() => onAssign(id)}
+                >
+                  {formatRelativeDate(date, today)}{' '}
+                  <span className="secondary">{repName}</span>
+                </Button>
+              ))}
+            </div>
           </>
         )
       }

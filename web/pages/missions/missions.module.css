@@ -71,6 +71,17 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: var(--space-md);
 }
+.visits {
+  display: grid;
+  gap: var(--space-sm);
+}
+.visits button {
+  min-height: 44px;
+  white-space: normal;
+}
+.visits button > :last-child {
+  margin-left: auto;
+}
 .form {
   display: grid;
   gap: var(--space-lg);

@@ -1,5 +1,4 @@
 import {
-  formatCount,
   formatMoney,
   formatNumber,
   formatPercent,
@@ -16,6 +15,23 @@ function ProductName({ product }) {
         {[sku, brand, category].filter(Boolean).join(' · ')}
       </p>
     </div>
+  );
+}
+
+function ObservedPrice({
+  product: { meanPrice, lowestPrice, highestPrice },
+  currency,
+}) {
+  return (
+    <>
+      {formatMoney(meanPrice, currency)}
+      {lowestPrice !== highestPrice && (
+        <p className="secondary">
+          {formatMoney(lowestPrice, currency)}–
+          {formatMoney(highestPrice, currency)}
+        </p>
+      )}
+    </>
   );
 }
 
@@ -37,8 +53,6 @@ const defineFigure = (id, header, renderCell, isDescendingFirst = true) => ({
 });
 
 export function listProductColumns(currency) {
-  const definePrice = (id, header) =>
-    defineFigure(id, header, product => formatMoney(product[id], currency));
   return [
     {
       id: 'name',
@@ -56,15 +70,17 @@ export function listProductColumns(currency) {
       'unavailableCount',
       'Unavailable',
       ({ unavailableCount, listedCount }) =>
-        `${formatNumber(unavailableCount)} of ${formatCount(listedCount, 'visit')}`,
+        `${formatNumber(unavailableCount)} of ${formatNumber(listedCount)}`,
     ),
-    definePrice('suggestedPrice', 'Suggested'),
-    definePrice('meanPrice', 'Mean price'),
+    defineFigure('suggestedPrice', 'Suggested', product =>
+      formatMoney(product.suggestedPrice, currency),
+    ),
+    defineFigure('meanPrice', 'Mean price', product => (
+      <ObservedPrice product={product} currency={currency} />
+    )),
     defineFigure('priceDifferencePct', 'Difference', product =>
       formatPercent(product.priceDifferencePct, { isSigned: true }),
     ),
-    definePrice('lowestPrice', 'Lowest'),
-    definePrice('highestPrice', 'Highest'),
     defineFigure('outOfRangeCount', 'Out of range', product => (
       <OutOfRangeCount product={product} />
     )),

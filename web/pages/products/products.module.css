@@ -4,7 +4,7 @@
   gap: var(--space-lg);
 }
 .name {
-  min-width: 11rem;
+  min-width: 8rem;
   overflow-wrap: anywhere;
 }
 .name strong {
