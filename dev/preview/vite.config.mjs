@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 import { jsxPlugin } from '../../scripts/jsxPlugin.mjs';
 import { API_PATH, MAIL_PATH } from './proxyPaths.mjs';
 
@@ -18,8 +18,21 @@ const createProxyRoute = (prefix, target) => ({
   },
 });
 
+const logger = createLogger('error');
+
+/** Logs every error, except that of a proxied WebSocket which a closing page has reset. */
+function logError(message, options) {
+  const isSocketReset =
+    message.includes('ws proxy') &&
+    ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+  if (!isSocketReset) {
+    logger.error(message, options);
+  }
+}
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
+  customLogger: { ...logger, error: logError },
   plugins: [jsxPlugin],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { SetupError } from './SetupError.mjs';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -14,7 +14,20 @@ async function bindAndRelease(port) {
   return boundPort;
 }
 
-export const findFreePort = () => bindAndRelease(0);
+/**
+ * Returns a free port that stays reserved until this process ends. An open connection on it keeps
+ * the kernel from assigning it again, while a server with SO_REUSEADDR can still listen on it.
+ */
+export async function reserveFreePort() {
+  const server = createServer().listen(0, LOOPBACK_HOST);
+  await once(server, 'listening');
+  const { port } = server.address();
+  connect(port, LOOPBACK_HOST).unref();
+  const [acceptedSocket] = await once(server, 'connection');
+  acceptedSocket.unref();
+  server.close();
+  return port;
+}
 
 /** Returns the port in the environment variable `variableName`, or `defaultPort`, if it is free. */
 export async function requireFreePort(variableName, defaultPort) {

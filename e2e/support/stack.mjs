@@ -13,7 +13,7 @@ import {
 } from '../../dev/stack/backend.mjs';
 import { createCleanupStack } from '../../dev/stack/cleanupStack.mjs';
 import { buildPortal } from '../../dev/stack/portal.mjs';
-import { findFreePort, getLocalUrl } from '../../dev/stack/ports.mjs';
+import { getLocalUrl, reserveFreePort } from '../../dev/stack/ports.mjs';
 import { buildPreview, startBuiltPreview } from '../../dev/stack/preview.mjs';
 
 function printServerProblem(line) {
@@ -48,7 +48,7 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
     await seedDatabase({ ...environment, TZ: 'UTC' });
   }
 
-  const port = await findFreePort();
+  const port = await reserveFreePort();
   environment.PUBLIC_URL = getLocalUrl(port);
   const server = await startServer({
     port,
@@ -73,11 +73,10 @@ async function startPreview({ cleanups, directory, mode, backend }) {
   await buildPreview({ outputDirectory, mode });
   const preview = await startBuiltPreview({
     outputDirectory,
-    port: await findFreePort(),
+    port: await reserveFreePort(),
     apiUrl: backend.apiUrl,
     mailUrl: backend.mailUrl,
-    // Vite logs an error for each proxied socket that a closing page resets.
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   cleanups.add(preview.stop);
   return preview.url;
