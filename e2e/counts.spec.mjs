@@ -133,6 +133,6 @@ test('Next and Previous reach each product of a long list, and each keeps its ow
   }
 
   await getKeypadButton(page, 'Done').click();
-  await getButton(page, '1 product left to count').click();
+  await getButton(page, 'Done').click();
   await expect(getInput(products.length)).toBeFocused();
 });

@@ -1,6 +1,7 @@
 /** The live totals of Shelf, Stock and Price Check. */
 import { indexBy } from './collections';
 import { listCategories, listMustStockProducts } from './configSnapshot';
+import { formatCategory } from './labels';
 import { scorePrices, scoreStock } from './scoring';
 import { describeRemainder, listProductsWithoutPrice } from './tasks';
 import { findEntry, hasPhoto } from './visitDocument';
@@ -28,14 +29,29 @@ function describeBlankFields(visitDocument, category) {
     : 'Enter the total facings';
 }
 
-/** Returns what is left to do in `category`, or null. One shelf photo serves all categories. */
-export function describeShelfRemainder(visitDocument, category) {
+/** One shelf photo serves all categories. */
+function describeCategoryRemainder(visitDocument, category) {
   return (
     describeBlankFields(visitDocument, category) ??
     (hasPhoto(visitDocument, { ownerType: 'shelf' })
       ? null
       : 'Take a shelf photo')
   );
+}
+
+/** Returns the category to continue with once nothing is left in `category`, or undefined. */
+export function findNextOpenCategory(visitDocument, category) {
+  return describeCategoryRemainder(visitDocument, category) === null
+    ? findOpenCategory(visitDocument)
+    : undefined;
+}
+
+/** Returns what is left to do, in `category` first, or null when the whole task is done. */
+export function describeShelfRemainder(visitDocument, category) {
+  const openCategory = findNextOpenCategory(visitDocument, category);
+  return openCategory === undefined
+    ? describeCategoryRemainder(visitDocument, category)
+    : `Finish ${formatCategory(openCategory)}`;
 }
 
 /** Returns the first category that has a blank field, or undefined. */

@@ -25,7 +25,7 @@ function describeMissingPhoto(visitDocument, owner) {
   return hasPhoto(visitDocument, owner) ? null : TAKE_PHOTO;
 }
 
-function getShelfProblem(visitDocument) {
+export function getShelfProblem(visitDocument) {
   const { configSnapshot, shelfEntries, shelfTotals } = visitDocument;
   const uncountedCount =
     configSnapshot.products.length -

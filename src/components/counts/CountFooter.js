@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { getFieldValue } from '../../domain/numberFields';
+import { useServices } from '../../services/ServicesContext';
 import { selectVisitDocument } from '../../store/visitSelectors';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Icon } from '../base/Icon';
@@ -14,25 +15,45 @@ import { useDocumentSelector, useVisitId } from '../tasks/VisitContext';
 import { KeypadContext } from './KeypadContext';
 
 /**
- * The main `action` (Button props; Done by default), under what is left to do. A tap on that text
- * goes to the first blank of `fields`, or to the end of the list when none is blank.
+ * The `action` of a CountScreen's `page` (Button props; Done by default), under what is left to do.
+ * That text, and Done while there is one, lead to the first blank of `fields`, else to the page
+ * that `page.openUnfinishedPage` opens, else to the end of the list.
  */
-export function CountFooter({ fields, describeRemainder, action }) {
+export function CountFooter({ fields, page }) {
   const navigation = useNavigation();
   const store = useStore();
   const visitId = useVisitId();
+  const { haptics } = useServices();
   const { focusField, scrollToEnd } = useContext(KeypadContext);
-  const remainder = useDocumentSelector(describeRemainder);
+  const remainder = useDocumentSelector(page.describeRemainder);
 
-  const showRemainder = () => {
+  function showRemainder() {
     const visitDocument = selectVisitDocument(store.getState(), visitId);
     const blankField = fields.find(
       field =>
         !field.isOptional && getFieldValue(visitDocument, field) === null,
     );
-    return blankField ? focusField(blankField) : scrollToEnd();
-  };
+    if (blankField) {
+      focusField(blankField);
+    } else if (!page.openUnfinishedPage?.(visitDocument)) {
+      scrollToEnd();
+    }
+  }
 
+  function finishTask() {
+    if (remainder === null) {
+      navigation.goBack();
+    } else {
+      haptics.triggerWarning();
+      showRemainder();
+    }
+  }
+
+  const action = page.action ?? {
+    title: 'Done',
+    isBlocked: remainder !== null,
+    onPress: finishTask,
+  };
   return (
     <Footer>
       {remainder && (
@@ -47,7 +68,7 @@ export function CountFooter({ fields, describeRemainder, action }) {
           <Icon name="chevron-right" size={18} color="primary" />
         </Touchable>
       )}
-      <Button title="Done" onPress={() => navigation.goBack()} {...action} />
+      <Button {...action} />
     </Footer>
   );
 }

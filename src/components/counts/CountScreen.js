@@ -31,7 +31,8 @@ const NO_MATCHES = (
 /**
  * A searchable list of `products`, each a `RowComponent` with the number field `createField(product)`.
  * `page` is what shows without a search: `{ key?, products?, tabs?, header, headerField?, footer?,
- * describeRemainder, action? }`. Its products default to all. This component must not render on an answer.
+ * describeRemainder, action?, openUnfinishedPage? }`. Its products default to all.
+ * This component must not render on an answer.
  */
 export function CountScreen({
   title,
@@ -91,13 +92,7 @@ export function CountScreen({
         }
         footer={
           <FieldKeypadBar fields={fields}>
-            {visiblePage && (
-              <CountFooter
-                fields={fields}
-                describeRemainder={page.describeRemainder}
-                action={page.action}
-              />
-            )}
+            {visiblePage && <CountFooter fields={fields} page={page} />}
           </FieldKeypadBar>
         }
       >

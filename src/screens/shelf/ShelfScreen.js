@@ -5,18 +5,22 @@ import { TaskProvider, useDocumentSelector } from '../../components/tasks';
 import { listCategories } from '../../domain/configSnapshot';
 import {
   describeShelfRemainder,
+  findNextOpenCategory,
   findOpenCategory,
 } from '../../domain/countProgress';
 import {
   createFacingsField,
   createTotalField,
 } from '../../domain/numberFields';
+import { getShelfProblem } from '../../domain/tasks';
 import { selectVisitDocument } from '../../store/visitSelectors';
 import { CategoryTabs } from './components/CategoryTabs';
 import { ColumnTitles } from './components/ColumnTitles';
 import { ShareCard } from './components/ShareCard';
 import { ShelfPhotos } from './components/ShelfPhotos';
 import { ShelfRow } from './components/ShelfRow';
+
+const isShelfDone = visitDocument => getShelfProblem(visitDocument) === null;
 
 function ShelfList({ visitId }) {
   const store = useStore();
@@ -28,6 +32,7 @@ function ShelfList({ visitId }) {
       categories[0],
   );
   const nextCategory = categories[categories.indexOf(category) + 1];
+  const isTaskDone = useDocumentSelector(isShelfDone);
 
   const page = {
     key: category,
@@ -52,9 +57,14 @@ function ShelfList({ visitId }) {
     describeRemainder: visitDocument =>
       describeShelfRemainder(visitDocument, category),
     action:
-      nextCategory === undefined
+      nextCategory === undefined || isTaskDone
         ? undefined
         : { title: 'Next category', onPress: () => setCategory(nextCategory) },
+    openUnfinishedPage(visitDocument) {
+      const openCategory = findNextOpenCategory(visitDocument, category);
+      setCategory(openCategory ?? category);
+      return openCategory !== undefined;
+    },
   };
 
   return (

@@ -5,7 +5,7 @@ import {
   pressButton,
   typeDigits,
 } from '../../../dev/testing/openCountScreen';
-import { buildProduct } from '../../../dev/testing/records';
+import { buildPhoto, buildProduct } from '../../../dev/testing/records';
 
 const COLA = buildProduct({ name: 'Cola' });
 const WATER = buildProduct({ sku: 'W1', name: 'Água', category: 'Water' });
@@ -13,6 +13,10 @@ const TOTAL_LABEL = 'Soft drinks total facings';
 const SOFT_DRINK_ANSWERS = {
   shelfEntries: [{ productId: COLA.id, facings: 9, available: true }],
   shelfTotals: [{ category: 'Soft drinks', totalFacings: 40 }],
+};
+const WATER_ANSWERS = {
+  shelfEntries: [{ productId: WATER.id, facings: 1, available: true }],
+  shelfTotals: [{ category: 'Water', totalFacings: 4 }],
 };
 
 const openShelf = options =>
@@ -49,11 +53,21 @@ test('a total of 0 gives n/a', async () => {
   expect(screen.getByText('n/a')).toBeOnTheScreen();
 });
 
-test('Next category leads to Done, which returns to the visit', async () => {
-  await openShelf();
-
+test('Done leads back to a category that was passed over', async () => {
+  await openShelf({ answers: { ...WATER_ANSWERS, photos: [buildPhoto()] } });
   await pressButton('Next category');
-  expect(screen.getByLabelText('Água facings')).toBeOnTheScreen();
+  expect(screen.getByText('Finish Soft drinks')).toBeOnTheScreen();
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('tab', { name: 'Soft drinks 0/1' })).toBeSelected();
+});
+
+test('once the task is done, any category offers Done, which returns to the visit', async () => {
+  await openShelf({ answers: { ...WATER_ANSWERS, photos: [buildPhoto()] } });
+  await typeDigits(TOTAL_LABEL, '9');
+  await pressButton('Mark absent: Cola');
+
   await pressButton('Done');
 
   expect(await screen.findByText(/^Checked in at/)).toBeOnTheScreen();

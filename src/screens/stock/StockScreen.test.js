@@ -46,3 +46,12 @@ test('a tap on the flag gives a haptic', async () => {
 
   expect(services.haptics.triggered).toEqual(['warning']);
 });
+
+test('Done stays on an unfinished count, with a haptic', async () => {
+  const { services } = await openStock();
+
+  await pressButton('Done');
+
+  expect(services.haptics.triggered).toEqual(['warning']);
+  expect(screen.getByLabelText('Cola units')).toBeOnTheScreen();
+});
