@@ -27,11 +27,21 @@ function reduceApp(state, action) {
 /** Creates the Redux store. Thunks get `services` and the signed-in user's workspace. */
 export function createAppStore(services) {
   let workspace = null;
+  let lastSessionStart = Promise.resolve();
   const extraArgument = {
     services,
     getWorkspace: () => workspace,
     setWorkspace(openedWorkspace) {
       workspace = openedWorkspace;
+    },
+    /**
+     * Runs `start` after the earlier ones, unless one of them has opened a workspace. A second
+     * workspace would replace the first, which would then go on syncing after sign-out.
+     */
+    runSessionStart(start) {
+      const result = lastSessionStart.then(() => (workspace ? null : start()));
+      lastSessionStart = Promise.allSettled([result]);
+      return result;
     },
     getApiClient: () => workspace.apiClient,
   };

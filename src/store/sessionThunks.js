@@ -63,8 +63,7 @@ const startSession = session => async (dispatch, getState, extra) => {
   workspace.resume();
 };
 
-/** Opens the stored session. A failed read changes nothing that is stored, and can be retried. */
-export const restoreSession =
+const openStoredSession =
   () =>
   async (dispatch, _getState, { services }) => {
     try {
@@ -78,6 +77,12 @@ export const restoreSession =
     }
   };
 
+/** Opens the stored session. A failed read changes nothing that is stored, and can be retried. */
+export const restoreSession =
+  () =>
+  (dispatch, _getState, { runSessionStart }) =>
+    runSessionStart(() => dispatch(openStoredSession()));
+
 /** Rejects with a RequestError. */
 export const sendSignInLink =
   email =>
@@ -87,11 +92,12 @@ export const sendSignInLink =
 /** Signs in with `{ token }` or `{ email, code }`. Rejects with a RequestError. */
 export const signIn =
   credentials =>
-  async (dispatch, _getState, { services }) => {
-    const session = await verifySignIn(createClient(services), credentials);
-    await writeSession(services, session);
-    await dispatch(restoreSession());
-  };
+  (dispatch, _getState, { services, runSessionStart }) =>
+    runSessionStart(async () => {
+      const session = await verifySignIn(createClient(services), credentials);
+      await writeSession(services, session);
+      await dispatch(openStoredSession());
+    });
 
 /** Returns false when the server could not be told. */
 async function tryRevokingSession(services, sessionToken) {

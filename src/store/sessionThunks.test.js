@@ -1,6 +1,11 @@
 import { buildUser } from '../../dev/testing/records';
 import { startRepStore } from '../../dev/testing/startTestStore';
-import { selectIsSessionExpired, selectSessionStatus } from './sessionSlice';
+import {
+  selectIsSessionExpired,
+  selectSessionStatus,
+  selectUser,
+} from './sessionSlice';
+import { readSession } from './sessionStorage';
 import {
   restoreSession,
   revokeEndedSessions,
@@ -91,4 +96,35 @@ test('fault 9: a failed read at start-up overwrites nothing', async () => {
   await restartedApp.run(restoreSession());
 
   expect(restartedApp.select(selectPendingUploadCount)).toBe(1);
+});
+
+test('of two overlapping sign-ins, the running session is the stored one', async () => {
+  const app = await startRepStore();
+  await app.run(signOut());
+  const { id } = app.api.saveRecord('users', buildUser());
+
+  await Promise.all([
+    app.run(signIn({ token: app.user.id })),
+    app.run(signIn({ token: id })),
+  ]);
+
+  const { user } = await readSession(app.services);
+  expect(user.id).toBe(app.user.id);
+  expect(app.select(selectUser).id).toBe(app.user.id);
+});
+
+test('a double tap on the retry of a failed start opens the database once', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await queueOfflineCheckIn();
+  app.services.databases.failStatements(/FROM visit_draft/);
+  const restartedApp = await app.restart();
+  app.services.databases.stopFailing();
+  const openDatabase = jest.spyOn(app.services, 'openDatabase');
+
+  await Promise.all([
+    restartedApp.run(restoreSession()),
+    restartedApp.run(restoreSession()),
+  ]);
+
+  expect(openDatabase).toHaveBeenCalledTimes(1);
 });
