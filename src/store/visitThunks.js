@@ -15,12 +15,13 @@ import {
 import { selectRecord, selectRecords } from './recordSelectors';
 import { selectOrganization } from './sessionSlice';
 import { selectDraft, selectVisit } from './visitSelectors';
+import { draftEdited } from './visitsSlice';
 
 // Each exported thunk rejects, and leaves the visit as it was, when the phone cannot store the change.
 
-/** Writes a draft and the queue item that carries it, in one transaction. */
+/** Writes a draft and the queue item that carries it, in one transaction, and publishes `changes`. */
 const commitDraft =
-  (table, draft) =>
+  (table, draft, changes = { drafts: { [draft.progress.id]: draft } }) =>
   (_dispatch, _getState, { getWorkspace }) => {
     const { id, status, submissionRevision, date, skipReason, skipNote } =
       draft.progress;
@@ -35,7 +36,7 @@ const commitDraft =
     return getWorkspace().commitEdit(async tx => {
       await saveDraft(tx, id, draft);
       await enqueueEdit(tx, { table, recordId: id, data });
-      return { drafts: { [id]: draft } };
+      return changes;
     });
   };
 
@@ -93,20 +94,44 @@ function assertTasksDone({ progress, document: visitDocument }) {
   }
 }
 
+const setCheckOutTime = (visitId, checkOutAt) => (dispatch, getState) => {
+  const { progress, document: visitDocument } = selectDraft(
+    getState(),
+    visitId,
+  );
+  const draft = { progress, document: { ...visitDocument, checkOutAt } };
+  dispatch(draftEdited({ visitId, draft }));
+  return draft;
+};
+
 /** Completes a visit whose tasks are done. A rejected visit keeps its first check-out time. */
 export const checkOut =
   visitId =>
   async (dispatch, getState, { services }) => {
-    const draft = selectDraft(getState(), visitId);
-    assertTasksDone(draft);
-    const checkOutAt =
-      draft.document.checkOutAt ?? services.clock.now().toISOString();
-    await dispatch(
-      commitDraft(PROGRESS_TABLE, {
-        progress: { ...draft.progress, status: 'completed' },
-        document: { ...draft.document, checkOutAt },
-      }),
+    const earlierDraft = selectDraft(getState(), visitId);
+    assertTasksDone(earlierDraft);
+    const { checkOutAt } = earlierDraft.document;
+    // The visit stays editable during the write. An answer given meanwhile must build on the
+    // check-out time, and the write must not replace that answer.
+    const draft = dispatch(
+      setCheckOutTime(
+        visitId,
+        checkOutAt ?? services.clock.now().toISOString(),
+      ),
     );
+    const progress = { ...draft.progress, status: 'completed' };
+    try {
+      await dispatch(
+        commitDraft(
+          PROGRESS_TABLE,
+          { ...draft, progress },
+          { draftProgress: { [visitId]: progress } },
+        ),
+      );
+    } catch (error) {
+      dispatch(setCheckOutTime(visitId, checkOutAt));
+      throw error;
+    }
   };
 
 /** Locks a completed visit whose tasks are done, and queues its submission. */
