@@ -9,6 +9,7 @@ const MIGRATIONS = [
     )`,
     `CREATE TABLE visit_document (
       visit_id TEXT PRIMARY KEY,
+      has_photo_files INTEGER NOT NULL DEFAULT 1,
       json TEXT NOT NULL
     )`,
     `CREATE TABLE visit_draft (

@@ -1,5 +1,6 @@
 import { RequestError } from '../api/RequestError';
 import { getRetryDelayMs, QUEUE_BACKOFF } from '../api/backoff';
+import { removeNextExpiredPhotos } from './photoExpiry';
 import { uploadNextPhoto } from './photoUpload';
 import { pullChanges } from './pull';
 import { pushNextBatch } from './push';
@@ -64,6 +65,7 @@ export function createSyncRunner(context, onStatus) {
     pullIfRequested,
     uploadPhotosThenPull,
     () => storeNextReferenceImage(context, retryState),
+    () => removeNextExpiredPhotos(context),
   ];
 
   function pauseStep(step, error) {
