@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { SIGN_IN_CODE } from '../../../dev/fakes/api/createInMemoryApi';
 import { createTestPhone } from '../../../dev/testing/createTestPhone';
+import { buildUser } from '../../../dev/testing/records';
 import { renderApp } from '../../../dev/testing/renderApp';
 import App from '../../App';
 
@@ -15,6 +16,19 @@ async function requestLink(email) {
 
 test('signs in with the emailed code', async () => {
   const { user } = await renderApp({ isSignedIn: false });
+
+  await requestLink(user.email);
+  await userEvent.paste(
+    await screen.findByLabelText('6-digit code'),
+    SIGN_IN_CODE,
+  );
+
+  expect(await findSettingsTab()).toBeOnTheScreen();
+});
+
+test('an address with an accent signs in', async () => {
+  const user = buildUser({ email: 'josé@example.com' });
+  await renderApp({ user, isSignedIn: false });
 
   await requestLink(user.email);
   await userEvent.paste(

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import {
-  zCodeVerification,
-  zSignInLinkRequest,
-} from '../../api/generated/schemas';
+import { z } from 'zod';
+import { zCodeVerification } from '../../api/generated/schemas';
 import { showToast } from '../../components';
 import { sendSignInLink, signIn } from '../../store/sessionThunks';
 
 export const CODE_LENGTH = 6;
+
+// The default pattern refuses addresses that the server accepts, such as josé@example.com.
+const zEmail = z.email({ pattern: z.regexes.unicodeEmail });
 
 /** Holds the state of the two sign-in steps: the email address, then the emailed code. */
 export function useSignInForm() {
@@ -35,7 +36,7 @@ export function useSignInForm() {
   }
 
   async function requestLink() {
-    if (!zSignInLinkRequest.safeParse({ email: address }).success) {
+    if (!zEmail.safeParse(address).success) {
       setErrorMessage('Enter your email address, like name@company.com.');
     } else if (await runRequest(sendSignInLink(address))) {
       if (isLinkSent) {
@@ -48,7 +49,7 @@ export function useSignInForm() {
 
   async function verifyCode(enteredCode) {
     const credentials = { email: address, code: enteredCode };
-    if (zCodeVerification.safeParse(credentials).success) {
+    if (zCodeVerification.shape.code.safeParse(enteredCode).success) {
       await runRequest(signIn(credentials));
     } else {
       setErrorMessage(`Enter the ${CODE_LENGTH} digits from the email.`);
