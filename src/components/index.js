@@ -72,7 +72,7 @@ export { RecordListScreen } from './lists/RecordListScreen';
 export { RecordPill } from './lists/RecordPill';
 export { MissionBrief } from './missions/MissionBrief';
 export { BottomSheet } from './overlays/BottomSheet';
-export { useConfirm } from './overlays/ConfirmProvider';
+export { ConfirmBoundary, useConfirm } from './overlays/ConfirmProvider';
 export { SelectOption } from './overlays/SelectOption';
 export { SelectSheet } from './overlays/SelectSheet';
 export { showToast } from './overlays/ToastHost';

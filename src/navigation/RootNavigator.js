@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { ConfirmBoundary } from '../components';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { useSignInLinks } from '../screens/signIn/useSignInLinks';
 import { StartScreen } from '../screens/start/StartScreen';
@@ -25,7 +26,9 @@ export function RootNavigator() {
   }
   return (
     <NavigationContainer key={role} theme={theme}>
-      <RoleNavigator routes={ROUTES_BY_ROLE[role]} />
+      <ConfirmBoundary>
+        <RoleNavigator routes={ROUTES_BY_ROLE[role]} />
+      </ConfirmBoundary>
     </NavigationContainer>
   );
 }

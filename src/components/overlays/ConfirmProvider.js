@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -30,7 +31,7 @@ export function ConfirmProvider({ children }) {
 
   const answerRequest = useCallback(isConfirmed => {
     setRequest(null);
-    resolveRef.current(isConfirmed);
+    resolveRef.current?.(isConfirmed);
   }, []);
 
   const registerSheet = useCallback(sheetId => {
@@ -57,4 +58,11 @@ export function ConfirmProvider({ children }) {
  */
 export function useConfirm() {
   return useContext(ConfirmContext);
+}
+
+/** Cancels the open confirmation when it unmounts together with the screens in `children`. */
+export function ConfirmBoundary({ children }) {
+  const { answerRequest } = useContext(DialogStateContext);
+  useEffect(() => () => answerRequest(false), [answerRequest]);
+  return children;
 }

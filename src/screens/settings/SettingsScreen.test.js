@@ -32,3 +32,16 @@ test('a refused item shows its reason, and Retry uploads it', async () => {
   );
   expect(await screen.findByText('No pending uploads')).toBeOnTheScreen();
 });
+
+test('an open question closes when the session ends', async () => {
+  const { api, services } = await renderVisit();
+  await act(() => services.network.setOnline(false));
+  await skipVisitAndOpenSettings();
+  await pressButton('Sign out');
+  api.refuse(/push/, { status: 401, message: 'Sign in again.' });
+
+  await act(() => services.network.setOnline(true));
+
+  await screen.findByLabelText('Work email', { includeHiddenElements: true });
+  expect(screen.queryByText(/^Sign out with/)).toBeNull();
+});
