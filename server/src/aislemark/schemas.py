@@ -1,6 +1,7 @@
 """The base class and field types of all request and reply bodies."""
 
 import datetime as dt
+import re
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
@@ -17,6 +18,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAXIMUM_COUNT = 99_999
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
 class ApiModel(BaseModel):
@@ -28,16 +30,16 @@ class ApiModel(BaseModel):
     )
 
 
-def remove_null_characters(value: object) -> object:
-    """PostgreSQL cannot store U+0000 in text or jsonb."""
-    return value.replace("\x00", "") if isinstance(value, str) else value
+def remove_unstorable_characters(value: object) -> object:
+    """PostgreSQL cannot store U+0000, nor the lone surrogate that a split emoji leaves."""
+    return UNSTORABLE_CHARACTER.sub("", value) if isinstance(value, str) else value
 
 
 def constrain_text(min_length: int, max_length: int) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
-Storable = BeforeValidator(remove_null_characters)
+Storable = BeforeValidator(remove_unstorable_characters)
 
 Code = Annotated[str, constrain_text(1, 64), Storable]
 Name = Annotated[str, constrain_text(1, 200), Storable]
