@@ -15,7 +15,7 @@ import {
 import { selectRecord, selectRecords } from './recordSelectors';
 import { selectOrganization } from './sessionSlice';
 import { selectDraft, selectVisit } from './visitSelectors';
-import { draftEdited } from './visitsSlice';
+import { draftEdited, draftSaved } from './visitsSlice';
 
 // Each exported thunk rejects, and leaves the visit as it was, when the phone cannot store the change.
 
@@ -132,6 +132,7 @@ export const checkOut =
       dispatch(setCheckOutTime(visitId, checkOutAt));
       throw error;
     }
+    dispatch(draftSaved(visitId));
   };
 
 /** Locks a completed visit whose tasks are done, and queues its submission. */

@@ -1,7 +1,7 @@
 import { startRepStore } from '../../dev/testing/startTestStore';
 import { setEntry } from '../domain/visitDocument';
 import { editVisit } from './captureThunks';
-import { selectVisitDocument } from './visitSelectors';
+import { selectHasSaveFailure, selectVisitDocument } from './visitSelectors';
 import { checkIn, checkOut } from './visitThunks';
 
 const addTotal = visitId =>
@@ -23,6 +23,8 @@ async function editDuringCheckOut() {
   ]);
   return app;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('an answer given while check-out is being stored stays on screen', async () => {
   const app = await editDuringCheckOut();
@@ -50,4 +52,17 @@ test('a check-out that cannot be stored leaves no check-out time', async () => {
   await expect(app.dispatch(checkOut(app.visitId))).rejects.toThrow();
 
   expect(app.select(selectVisitDocument, app.visitId).checkOutAt).toBeNull();
+});
+
+test('a check-out stores the answers whose write had failed', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const app = await startRepStore();
+  await app.run(checkIn(app.visitId, null));
+  app.services.databases.failStatements(/visit_draft/);
+  await app.run(addTotal(app.visitId));
+  app.services.databases.stopFailing();
+
+  await app.run(checkOut(app.visitId));
+
+  expect(app.select(selectHasSaveFailure, app.visitId)).toBe(false);
 });
