@@ -1,5 +1,5 @@
 import { startServer } from '../dev/stack/backend.mjs';
-import { findFreePort, getLocalUrl } from '../dev/stack/ports.mjs';
+import { getLocalUrl, reserveFreePort } from '../dev/stack/ports.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   createStore,
@@ -65,7 +65,7 @@ test('portal: a visit sent to one server process updates a portal on another', a
   rep,
   openPortal,
 }) => {
-  const port = await findFreePort();
+  const port = await reserveFreePort();
   const secondServer = await startServer({
     port,
     environment: stack.environment,
