@@ -31,6 +31,8 @@ export function buildReportVisit(overrides) {
     scores: buildScores(),
     flags: [],
     rejectionNote: null,
+    reviewedAt: null,
+    reviewerName: null,
     skipReason: null,
     skipNote: null,
     photoCount: 0,
