@@ -4,21 +4,20 @@ import {
   useRevokeApiKeyMutation,
 } from '../../../src/api/integrations';
 import { formatDateTime } from '../../../src/domain/formatting';
-import {
-  Button,
-  Card,
-  Chip,
-  DataTable,
-  EmptyState,
-  QueryState,
-  Skeleton,
-} from '../../components';
+import { Button, Chip } from '../../components';
 import styles from './addOns.module.css';
 import { getLabel } from './labels';
 import { NewKeyDialog } from './NewKeyDialog';
+import { RecordsCard } from './RecordsCard';
 import { RemovalDialog } from './RemovalDialog';
 import { defineActionColumn } from './tables';
 
+const EMPTY_STATE = {
+  icon: 'key-outline',
+  title: 'No API keys yet',
+  message:
+    'Create a key to let another system read your reports or import files.',
+};
 const COLUMNS = [
   {
     id: 'name',
@@ -54,7 +53,6 @@ export function ApiKeysCard() {
     refetchOnMountOrArgChange: true,
   });
   const [revokeKey] = useRevokeApiKeyMutation();
-  const [isCreating, setIsCreating] = useState(false);
   const [selectedKey, setSelectedKey] = useState(null);
   const actionColumn = defineActionColumn(key => (
     <Button
@@ -67,32 +65,14 @@ export function ApiKeysCard() {
   ));
 
   return (
-    <Card
-      isFlush
+    <RecordsCard
       title="API keys"
-      actions={
-        <Button icon="plus" onClick={() => setIsCreating(true)}>
-          New key
-        </Button>
-      }
+      query={query}
+      columns={[...COLUMNS, actionColumn]}
+      emptyState={EMPTY_STATE}
+      newRecordLabel="New key"
+      NewRecordDialog={NewKeyDialog}
     >
-      <QueryState query={query} skeleton={<Skeleton rowCount={2} />}>
-        {keys => (
-          <DataTable
-            label="API keys"
-            columns={[...COLUMNS, actionColumn]}
-            rows={keys}
-            empty={
-              <EmptyState
-                icon="key-outline"
-                title="No API keys yet"
-                message="Create a key to let another system read your reports or import files."
-              />
-            }
-          />
-        )}
-      </QueryState>
-      {isCreating && <NewKeyDialog onClose={() => setIsCreating(false)} />}
       {selectedKey && (
         <RemovalDialog
           title="Revoke this key?"
@@ -104,6 +84,6 @@ export function ApiKeysCard() {
           once. This can’t be undone.
         </RemovalDialog>
       )}
-    </Card>
+    </RecordsCard>
   );
 }

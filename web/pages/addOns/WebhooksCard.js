@@ -4,21 +4,20 @@ import {
   useSendTestEventMutation,
 } from '../../../src/api/integrations';
 import { formatDateTime } from '../../../src/domain/formatting';
-import {
-  Button,
-  Card,
-  Chip,
-  DataTable,
-  EmptyState,
-  QueryState,
-  Skeleton,
-} from '../../components';
+import { Button, Chip } from '../../components';
 import styles from './addOns.module.css';
 import { getLabel } from './labels';
 import { NewWebhookDialog } from './NewWebhookDialog';
+import { RecordsCard } from './RecordsCard';
 import { RemovalDialog } from './RemovalDialog';
 import { defineActionColumn, showQueueResult, URL_COLUMN } from './tables';
 
+const EMPTY_STATE = {
+  icon: 'webhook',
+  title: 'No webhooks yet',
+  message:
+    'Add one to tell another system about visits and missions as they happen.',
+};
 const COLUMNS = [
   URL_COLUMN,
   {
@@ -42,7 +41,6 @@ const COLUMNS = [
 export function WebhooksCard({ query }) {
   const [deleteWebhook] = useDeleteWebhookMutation();
   const [sendTestEvent] = useSendTestEventMutation();
-  const [isCreating, setIsCreating] = useState(false);
   const [selectedWebhook, setSelectedWebhook] = useState(null);
   const actionColumn = defineActionColumn(webhook => (
     <>
@@ -64,32 +62,14 @@ export function WebhooksCard({ query }) {
   ));
 
   return (
-    <Card
-      isFlush
+    <RecordsCard
       title="Webhooks"
-      actions={
-        <Button icon="plus" onClick={() => setIsCreating(true)}>
-          New webhook
-        </Button>
-      }
+      query={query}
+      columns={[...COLUMNS, actionColumn]}
+      emptyState={EMPTY_STATE}
+      newRecordLabel="New webhook"
+      NewRecordDialog={NewWebhookDialog}
     >
-      <QueryState query={query} skeleton={<Skeleton rowCount={2} />}>
-        {webhooks => (
-          <DataTable
-            label="Webhooks"
-            columns={[...COLUMNS, actionColumn]}
-            rows={webhooks}
-            empty={
-              <EmptyState
-                icon="webhook"
-                title="No webhooks yet"
-                message="Add one to tell another system about visits and missions as they happen."
-              />
-            }
-          />
-        )}
-      </QueryState>
-      {isCreating && <NewWebhookDialog onClose={() => setIsCreating(false)} />}
       {selectedWebhook && (
         <RemovalDialog
           title="Delete this webhook?"
@@ -101,6 +81,6 @@ export function WebhooksCard({ query }) {
           deliveries are deleted, including the pending ones.
         </RemovalDialog>
       )}
-    </Card>
+    </RecordsCard>
   );
 }
