@@ -59,7 +59,7 @@ export function selectCurrentSnapshot(state, visitId) {
 
 /**
  * Starts a planned or skipped visit at `position`, which is null when there was no fix. A visit
- * that was skipped after its check-in keeps that check-in and its answers.
+ * that was skipped after its check-in keeps its lists and answers, under the new check-in.
  */
 export const checkIn =
   (visitId, position) =>
@@ -69,6 +69,7 @@ export const checkIn =
     const now = services.clock.now();
     const { progress, document: earlierDocument } = selectDraft(state, visitId);
     const store = selectRecord(state, 'stores', progress.storeId);
+    const newCheckIn = createCheckIn(store, position, now);
     const draft = {
       progress: {
         ...progress,
@@ -77,12 +78,12 @@ export const checkIn =
         skipReason: null,
         skipNote: null,
       },
-      document:
-        earlierDocument ??
-        createVisitDocument(
-          selectCurrentSnapshot(state, visitId),
-          createCheckIn(store, position, now),
-        ),
+      document: earlierDocument
+        ? { ...earlierDocument, checkIn: newCheckIn }
+        : createVisitDocument(
+            selectCurrentSnapshot(state, visitId),
+            newCheckIn,
+          ),
     };
     await dispatch(commitDraft(PROGRESS_TABLE, draft));
   };

@@ -119,6 +119,20 @@ test('checking in again after a skip keeps the answers', async () => {
   expect(getFacings(restartedApp, app.visitId)).toBe(6);
 });
 
+test('checking in again after a skip records the new time', async () => {
+  const app = await startCountedVisit();
+  await app.run(
+    skipVisit(app.visitId, { skipReason: 'closed', skipNote: null }),
+  );
+  app.services.clock.set('2027-01-13T10:00:00.000Z');
+
+  await app.run(checkIn(app.visitId, null));
+
+  expect(app.select(selectVisitDocument, app.visitId).checkIn.at).toBe(
+    '2027-01-13T10:00:00.000Z',
+  );
+});
+
 test('a pull does not replace the answers of a started visit', async () => {
   const app = await startCountedVisit();
   app.api.saveRecord('visits', { id: app.visitId });
