@@ -1,14 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { z } from 'zod';
 import { zCodeVerification } from '../../api/generated/schemas';
 import { showToast } from '../../components';
+import { zEmail } from '../../domain/email';
 import { sendSignInLink, signIn } from '../../store/sessionThunks';
 
 export const CODE_LENGTH = 6;
-
-// The default pattern refuses addresses that the server accepts, such as josé@example.com.
-const zEmail = z.email({ pattern: z.regexes.unicodeEmail });
 
 /** Holds the state of the two sign-in steps: the email address, then the emailed code. */
 export function useSignInForm() {

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { zInvitation } from '../../api/generated/schemas';
 import { useInviteUserMutation } from '../../api/users';
 import {
@@ -10,10 +9,10 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components';
+import { EMAIL_MESSAGE, zEmail } from '../../domain/email';
 import { MemberFields } from './components/MemberFields';
 
-const EMAIL_MESSAGE = 'Enter an email address, like name@company.com.';
-const invitationSchema = zInvitation.extend({ email: z.email(EMAIL_MESSAGE) });
+const invitationSchema = zInvitation.extend({ email: zEmail });
 
 export function InviteScreen() {
   const [inviteUser] = useInviteUserMutation();

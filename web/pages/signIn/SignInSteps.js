@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import {
-  zCodeVerification,
-  zSignInLinkRequest,
-} from '../../../src/api/generated/schemas';
+import { zCodeVerification } from '../../../src/api/generated/schemas';
+import { zEmail } from '../../../src/domain/email';
 import { Button, showToast, TextField } from '../../components';
 
 export function EmailStep({ signIn, email, onEmailChange }) {
   function submitEmail(event) {
     event.preventDefault();
-    if (zSignInLinkRequest.safeParse({ email }).success) {
+    if (zEmail.safeParse(email).success) {
       signIn.requestLink(email);
     } else {
       signIn.setErrorMessage(
@@ -44,7 +42,7 @@ export function CodeStep({ signIn, email }) {
   function submitCode(event) {
     event.preventDefault();
     const credentials = { email, code: code.replace(/\D/g, '') };
-    if (zCodeVerification.safeParse(credentials).success) {
+    if (zCodeVerification.shape.code.safeParse(credentials.code).success) {
       signIn.verifyCredentials(credentials);
     } else {
       signIn.setErrorMessage('Enter the 6 digits from the email.');
