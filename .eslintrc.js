@@ -87,6 +87,14 @@ module.exports = {
       env: { browser: true },
       rules: {
         'react-native/no-inline-styles': 'off',
+        // The patterns below cannot exclude a directory's index and allow one of its files.
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[source.value=/src.theme$/]',
+            message: 'Import src/theme/tokens: the index needs React Native.',
+          },
+        ],
         'no-restricted-imports': [
           'error',
           {
