@@ -90,9 +90,9 @@ export function moveField(fields, index, offset) {
 /** Inserts a copy with `copyId` and an unused label of up to `maxLabelLength` after the field at `index`. */
 export function duplicateField(fields, index, copyId, maxLabelLength) {
   const field = fields[index];
-  const labels = new Set(fields.map(({ label }) => label));
+  const labels = new Set(fields.map(({ label }) => label.toLowerCase()));
   let { label } = field;
-  for (let copyNumber = 2; labels.has(label); copyNumber += 1) {
+  for (let copyNumber = 2; labels.has(label.toLowerCase()); copyNumber += 1) {
     const suffix = ` (${copyNumber})`;
     label = field.label.slice(0, maxLabelLength - suffix.length) + suffix;
   }

@@ -140,6 +140,15 @@ test('copies get their own id and a distinct label within the length limit', () 
   ]);
 });
 
+test('a copy’s label differs from the others by more than case', () => {
+  const fields = [
+    { id: 'a', label: 'Doors' },
+    { id: 'b', label: 'doors (2)' },
+  ];
+
+  expect(duplicateField(fields, 0, 'c', 200)[1].label).toBe('Doors (3)');
+});
+
 test('only earlier yes/no and choice fields can be a condition’s source', () => {
   expect(listIds(listConditionSources(FIELDS, 'state'))).toEqual(['on']);
   expect(listIds(listConditionSources(FIELDS, 'new'))).toEqual(['on', 'state']);

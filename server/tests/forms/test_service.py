@@ -31,6 +31,7 @@ async def edit_form(supervisor, form_id, **fields):
     ("fields", "expected_text"),
     [
         ([IS_COLD, IS_COLD], "same id"),
+        ([IS_COLD, build_form_field("other", label=" cold")], "Two fields have the label “cold”"),
         ([build_form_field("size", "single_choice")], "Add a choice to “Size”"),
         ([COOLER_SIZE | {"options": ["Small", " Small"]}], "same choice twice"),
         ([build_form_field("doors", "number", minimum=2, maximum=1)], "minimum of “Doors”"),

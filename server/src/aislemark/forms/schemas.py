@@ -78,6 +78,9 @@ class FormInput(FormContent):
         for field in self.fields:
             if field.id in earlier_fields:
                 raise ValueError(f"“{field.label}” has the same id as an earlier field.")
+            # Reports and exports name a field by its label alone.
+            if any(other.label.lower() == field.label.lower() for other in earlier_fields.values()):
+                raise ValueError(f"Two fields have the label “{field.label}”.")
             check_field_settings(field)
             check_field_condition(field, earlier_fields)
             earlier_fields[field.id] = field
