@@ -17,16 +17,17 @@ export const selectVisitsByDate = createSelector([selectVisits], visits =>
   groupBy(visits, 'date'),
 );
 
-/** Returns a store's planned visits from today on, earliest first. */
+/** Returns a store's planned visits of active reps from today on, earliest first. */
 export const selectUpcomingVisits = createSelector(
-  [selectVisits, selectToday, (_state, storeId) => storeId],
-  (visits, today, storeId) =>
+  [selectVisits, selectActiveReps, selectToday, (_state, storeId) => storeId],
+  (visits, reps, today, storeId) =>
     visits
       .filter(
         visit =>
           visit.storeId === storeId &&
           isVisitPlanned(visit) &&
-          visit.date >= today,
+          visit.date >= today &&
+          reps.some(rep => rep.id === visit.repId),
       )
       .sort((a, b) => a.date.localeCompare(b.date)),
 );

@@ -68,6 +68,31 @@ async def test_the_next_visit_is_the_first_planned_one_that_is_not_past(
     assert (await read_mission(mission_id))["visit"]["id"] == next_visit_id
 
 
+@pytest.mark.parametrize(("role", "active"), [("rep", False), ("supervisor", True)])
+async def test_a_visit_of_a_former_rep_is_not_the_next_visit(
+    tenant, create_mission, plan_visit, run_action, read_mission, role, active
+):
+    former_rep = await tenant.create_user(role, active=active)
+    await plan_visit(date=get_date(1), rep_id=former_rep.user_id)
+    next_visit_id = await plan_visit(date=get_date(2))
+    mission_id = await create_mission()
+
+    await run_action("assign", ids=[mission_id])
+
+    assert (await read_mission(mission_id))["visit"]["id"] == next_visit_id
+
+
+async def test_a_visit_of_a_former_rep_takes_no_missions(
+    tenant, supervisor, create_mission, plan_visit
+):
+    former_rep = await tenant.create_user("rep", active=False)
+    body = {"ids": [await create_mission()], "visitId": await plan_visit(rep_id=former_rep.user_id)}
+
+    response = await supervisor.post("/missions/assign", json=body)
+
+    assert response.json()["code"] == "rep_not_active"
+
+
 async def test_each_store_gets_its_own_next_visit_or_is_reported(
     tenant, create_mission, plan_visit, run_action, read_mission
 ):

@@ -21,15 +21,16 @@ from aislemark.missions.schemas import (
 )
 from aislemark.organizations.service import fetch_organization
 from aislemark.scope import OrganizationScope
-from aislemark.users.models import User
+from aislemark.users.models import Role, User
 from aislemark.visits.models import Visit, VisitStatus
+from aislemark.visits.planning import check_active_rep
 from aislemark.visits.records import create_visit_not_found_error
 
 
 async def fetch_chosen_visit(scope: OrganizationScope, visit_id: UUID) -> dict[UUID, UUID]:
-    """Returns visit_id keyed by its store's id. Raises unless the visit is planned."""
+    """Returns visit_id keyed by its store's id. Raises unless an active rep has it planned."""
     result = await scope.connection.execute(
-        scope.select(Visit, Visit.store_id, Visit.status, Store.name)
+        scope.select(Visit, Visit.store_id, Visit.rep_id, Visit.status, Store.name)
         .join(Store)
         .where(Visit.id == visit_id, Visit.deleted_at.is_(None))
     )
@@ -41,15 +42,20 @@ async def fetch_chosen_visit(scope: OrganizationScope, visit_id: UUID) -> dict[U
         raise ConflictError(
             "visit_not_planned", f"The visit to {visit.name} {cause}. Choose a planned visit."
         )
+    await check_active_rep(scope, visit.rep_id)
     return {visit.store_id: visit_id}
 
 
 async def match_upcoming_visits(scope: OrganizationScope) -> ColumnElement[bool]:
-    """Matches the planned visits from the organization's today on."""
+    """Matches the planned visits of active reps from the organization's today on."""
     organization = await fetch_organization(scope)
     today = dt.datetime.now(ZoneInfo(organization.time_zone)).date()
+    active_rep_ids = scope.select(User, User.id).where(User.role == Role.REP, User.active)
     return and_(
-        Visit.status == VisitStatus.PLANNED, Visit.date >= today, Visit.deleted_at.is_(None)
+        Visit.status == VisitStatus.PLANNED,
+        Visit.date >= today,
+        Visit.deleted_at.is_(None),
+        Visit.rep_id.in_(active_rep_ids.correlate(None)),
     )
 
 
