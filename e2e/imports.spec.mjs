@@ -135,6 +135,8 @@ test('asks what an ambiguous date means, and lets the answer be changed', async 
   expect(await listValues(supervisor, 'visits', 'date')).toEqual([
     '2027-04-03',
   ]);
+  await getButton(page, 'View the plan').click();
+  await expect(page.getByRole('radio', { name: /April 3, 1 v/ })).toBeChecked();
 });
 
 test('remembers the columns of a file with the same headers', async ({

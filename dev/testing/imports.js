@@ -6,6 +6,7 @@ export function buildImportResult(overrides) {
     updatedCount: 0,
     unchangedCount: 0,
     missionCounts: null,
+    firstVisitDate: null,
     skippedCount: 0,
     skippedRows: [],
     ...overrides,

@@ -161,6 +161,16 @@ async def test_a_planned_visit_has_its_date_and_its_history(tenant, supervisor, 
     assert (event.status, event.user_id) == ("planned", supervisor.user_id)
 
 
+async def test_the_result_of_a_plan_has_its_first_imported_date(tenant, supervisor, rep):
+    await tenant.create_store(code="S1")
+    rows = [("S1", "2026-03-09"), ("S1", "2026-03-04"), ("UNKNOWN", "2026-03-01")]
+    lines = "".join(f"{rep.email},{code},{date}\n" for code, date in rows)
+
+    result = await import_file(supervisor, "visits", f"Email,Store,Date\n{lines}")
+
+    assert result["firstVisitDate"] == "2026-03-04"
+
+
 async def test_a_plan_leaves_a_started_visit_as_it_is(tenant, supervisor, rep):
     store_id = await tenant.create_store(code="S1")
     await tenant.create_visit(store_id, rep.user_id, date=dt.date(2026, 3, 4), status="in_progress")

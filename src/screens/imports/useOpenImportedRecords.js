@@ -4,12 +4,11 @@ const DESTINATIONS = {
   stores: ['Stores'],
   products: ['Products'],
   assortments: ['StoreGroups'],
-  visits: ['Tabs', { screen: 'Plan' }],
   sales: ['Tabs', { screen: 'Missions' }],
 };
 
-/** Returns a function that leaves the import for the list that shows the records of `kind`. */
-export function useOpenImportedRecords(kind) {
+/** Returns a function that leaves the import for the list that shows its records. */
+export function useOpenImportedRecords({ kind, result }) {
   const navigation = useNavigation();
   return () => {
     const assortmentRoute = navigation
@@ -17,6 +16,9 @@ export function useOpenImportedRecords(kind) {
       .routes.find(route => route.name === 'Assortment');
     if (kind === 'assortments' && assortmentRoute) {
       navigation.popTo(assortmentRoute.name, assortmentRoute.params);
+    } else if (kind === 'visits') {
+      const params = { date: result.firstVisitDate, repId: undefined };
+      navigation.popTo('Tabs', { screen: 'Plan', params });
     } else {
       navigation.popTo(...DESTINATIONS[kind]);
     }

@@ -81,6 +81,9 @@ class ImportCounts(ApiModel):
     mission_counts: dict[MissionRule, int] | None = Field(
         description="New missions per rule. Null unless the kind is sales."
     )
+    first_visit_date: dt.date | None = Field(
+        description="The earliest date of the valid rows. Null unless the kind is visits."
+    )
 
 
 class ImportResult(ImportCounts):

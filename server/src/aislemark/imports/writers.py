@@ -1,5 +1,6 @@
 """Applies the parsed rows of each kind to the database, or only counts their effect."""
 
+import datetime as dt
 from collections.abc import Awaitable, Callable, Iterator
 from dataclasses import dataclass, field
 from operator import itemgetter
@@ -53,12 +54,13 @@ class WriteOutcome:
     new_missions: list[NewMission] = field(default_factory=list)
 
 
-def count_merge(plan: MergePlan) -> WriteOutcome:
+def count_merge(plan: MergePlan, first_visit_date: dt.date | None = None) -> WriteOutcome:
     counts = ImportCounts(
         created_count=sum(map(len, plan.new_records.values())),
         updated_count=len(plan.changed_records) + plan.unchanged_count,
         unchanged_count=plan.unchanged_count,
         mission_counts=None,
+        first_visit_date=first_visit_date,
     )
     return WriteOutcome(counts)
 
@@ -141,6 +143,7 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
         }
         for email, code, date in request.rows
     )
+    dates = {date for _email, _code, date in request.rows}
     await request.lock_changes()
     visits = await plan_merge(
         scope,
@@ -148,7 +151,7 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
         records,
         itemgetter("rep_id", "store_id", "date"),
         kept_columns=["status"],
-        conditions=[Visit.date.in_({date for _email, _code, date in request.rows})],
+        conditions=[Visit.date.in_(dates)],
     )
     if request.run:
         await apply_merge(scope, visits)
@@ -163,7 +166,7 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
             ),
         )
         scope.notify_reps(visit["rep_id"] for visit in new_visits + visits.changed_records)
-    return count_merge(visits)
+    return count_merge(visits, min(dates, default=None))
 
 
 async def write_sales(request: WriteRequest) -> WriteOutcome:
@@ -192,6 +195,7 @@ async def write_sales(request: WriteRequest) -> WriteOutcome:
         updated_count=stored_count,
         unchanged_count=unchanged_count,
         mission_counts=changes.count_new_missions(),
+        first_visit_date=None,
     )
     return WriteOutcome(counts, changes.new_missions)
 

@@ -21,7 +21,7 @@ import { SkippedRows } from './SkippedRows';
 export function SucceededImport({ header, record }) {
   const dispatch = useDispatch();
   const { kind, result } = record;
-  const openRecords = useOpenImportedRecords(kind);
+  const openRecords = useOpenImportedRecords(record);
 
   // The lists must show the import even where a network blocks live updates.
   useEffect(() => {
