@@ -5,6 +5,8 @@ import { calculatePercentage, SCORE_KEYS } from './scoring';
 import { normalizeText } from './search';
 
 const MAXIMUM_SLUG_LENGTH = 40;
+// Absorbs the floating-point error of a mean that equals its target.
+const MEAN_TOLERANCE = 1e-9;
 
 export const TREND_INTERVAL_LABELS = { day: 'By visit day', week: 'By week' };
 const DEFINITIONS = {
@@ -25,7 +27,7 @@ export function calculateDonePct({ doneCount, plannedCount }) {
 }
 
 export function isBelowTarget(score, target = null) {
-  return score !== null && target !== null && score < target;
+  return score !== null && target !== null && score < target - MEAN_TOLERANCE;
 }
 
 /** Returns the keys of the scores that are below their target, the largest shortfall first. */

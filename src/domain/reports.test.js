@@ -28,6 +28,13 @@ test('missed targets are ordered by shortfall, without met, null and untargeted 
   ]);
 });
 
+test('a mean that equals its target but for floating-point error meets it', () => {
+  const meanPct = (500 / 6 + 500 / 6 + 100 + 500 / 6 + 100) / 5;
+  const scores = buildScores({ stockCompliancePct: meanPct });
+
+  expect(listMissedTargets(scores, { stockCompliancePct: 90 })).toEqual([]);
+});
+
 test.each([
   [95, 0, false],
   [94, 0, true],
