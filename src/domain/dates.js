@@ -14,14 +14,24 @@ export function toCalendarDate(date) {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
-/** Returns the calendar date of the Date `date` in the IANA zone `timeZone`. */
+function createZoneFormatter(timeZone) {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch (error) {
+    if (!(error instanceof RangeError)) {
+      throw error;
+    }
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
+/**
+ * Returns the calendar date of the Date `date` in the IANA zone `timeZone`, or in the device's zone
+ * when `timeZone` is newer than the device's time zone database.
+ */
 export function toCalendarDateInZone(date, timeZone) {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  })
+  const [month, day, year] = createZoneFormatter(timeZone)
     .format(date)
     .split('/');
   return `${year}-${month}-${day}`;

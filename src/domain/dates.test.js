@@ -25,6 +25,12 @@ test.each([
   );
 });
 
+test('toCalendarDateInZone uses the device’s date for a zone that the device lacks', () => {
+  expect(toCalendarDateInZone(new Date(2027, 0, 1, 3), 'Future/Zone')).toBe(
+    '2027-01-01',
+  );
+});
+
 test.each([
   ['2028-02-29', true],
   ['2027-02-29', false],

@@ -1,8 +1,7 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { serverApi } from '../api/serverApi';
-import { toCalendarDate } from '../domain/dates';
-import { connectivityChanged, todayChanged } from './deviceSlice';
+import { clockRead, connectivityChanged } from './deviceSlice';
 import {
   closeWorkspace,
   restoreSession,
@@ -16,7 +15,7 @@ export const startApp =
   () =>
   (dispatch, _getState, { services, getWorkspace }) => {
     const updateToday = () =>
-      dispatch(todayChanged(toCalendarDate(services.clock.now())));
+      dispatch(clockRead(services.clock.now().getTime()));
 
     function handleConnectivity(isOnline) {
       dispatch(connectivityChanged(isOnline));

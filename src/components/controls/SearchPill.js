@@ -10,6 +10,9 @@ import { Icon } from '../base/Icon';
 import { Input } from '../base/Input';
 import { IconButton } from './IconButton';
 
+// The server refuses a longer search.
+const MAXIMUM_SEARCH_LENGTH = 200;
+
 /** A search input with a clear button; `label` is its placeholder and accessible name. */
 export function SearchPill({
   label = 'Search',
@@ -31,6 +34,7 @@ export function SearchPill({
         onChangeText={onChange}
         onFocus={onFocus}
         autoFocus={autoFocus}
+        maxLength={MAXIMUM_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -19,3 +19,13 @@ export function useDiscardGuard(isDirty, confirmation = DISCARD_CONFIRMATION) {
     isLeaveAllowed.current = true;
   }, []);
 }
+
+/** Returns the `onClose` of a form's sheet, which asks first while `isDirty`. */
+export function useGuardedClose(isDirty, onClose) {
+  const confirm = useConfirm();
+  return async () => {
+    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) {
+      onClose();
+    }
+  };
+}

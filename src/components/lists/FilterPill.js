@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
-import { HeaderPill } from '../controls/HeaderPill';
+import { useMemo } from 'react';
 import { SelectSheet } from '../overlays/SelectSheet';
+import { MenuPill } from './MenuPill';
 
 /** A header pill that picks one of `options`, or with `allLabel` the value undefined. */
 export function FilterPill({
@@ -11,29 +11,25 @@ export function FilterPill({
   value,
   onChange,
 }) {
-  const [isOpen, setIsOpen] = useState(false);
   const allOptions = useMemo(
     () => [{ value: undefined, label: allLabel }, ...options],
     [allLabel, options],
   );
-  const label = allOptions.find(option => option.value === value).label;
   return (
-    <>
-      <HeaderPill
-        hasMenu
-        icon={icon}
-        title={label}
-        label={`${title}: ${label}`}
-        onPress={() => setIsOpen(true)}
-      />
-      <SelectSheet
-        isOpen={isOpen}
-        title={title}
-        options={allOptions}
-        value={value}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuPill
+      icon={icon}
+      title={title}
+      valueText={allOptions.find(option => option.value === value).label}
+      renderSheet={onClose => (
+        <SelectSheet
+          isOpen
+          title={title}
+          options={allOptions}
+          value={value}
+          onChange={onChange}
+          onClose={onClose}
+        />
+      )}
+    />
   );
 }

@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectRecord, selectSortedRecords } from '../../store/recordSelectors';
-import { HeaderPill } from '../controls/HeaderPill';
 import { SelectSheet } from '../overlays/SelectSheet';
+import { MenuPill } from './MenuPill';
 
 const RECORD_FILTERS = {
   stores: {
@@ -50,27 +50,40 @@ function RecordSheet({ table, ...sheetProps }) {
 /** A header pill that picks the id of one record of `table`, or null for all. */
 export function RecordPill({ table, value, onChange }) {
   const { title, allLabel, icon, nameKey } = RECORD_FILTERS[table];
-  const [isOpen, setIsOpen] = useState(false);
   const name = useSelector(
     state => selectRecord(state, table, value)?.[nameKey] ?? allLabel,
   );
   return (
-    <>
-      <HeaderPill
-        hasMenu
-        icon={icon}
-        title={name}
-        label={`${title}: ${name}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <MenuPill
+      icon={icon}
+      title={title}
+      valueText={name}
+      renderSheet={onClose => (
         <RecordSheet
           table={table}
           value={value}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={onClose}
         />
       )}
+    />
+  );
+}
+
+/** The pills of a filter's `{ storeId, groupId }`. Choosing one clears the other. */
+export function StorePills({ storeId, groupId, onChange }) {
+  return (
+    <>
+      <RecordPill
+        table="stores"
+        value={storeId}
+        onChange={id => onChange({ storeId: id, groupId: id ? null : groupId })}
+      />
+      <RecordPill
+        table="storeGroups"
+        value={groupId}
+        onChange={id => onChange({ groupId: id, storeId: id ? null : storeId })}
+      />
     </>
   );
 }

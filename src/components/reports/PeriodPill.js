@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import {
   formatDateRange,
   formatPeriod,
@@ -7,16 +8,16 @@ import {
   PERIOD_PRESETS,
   resolvePeriod,
 } from '../../domain/periods';
+import { selectToday } from '../../store/deviceSlice';
 import { spacing } from '../../theme';
 import { Button } from '../controls/Button';
-import { HeaderPill } from '../controls/HeaderPill';
 import { DateField } from '../forms/DateField';
+import { MenuPill } from '../lists/MenuPill';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { SelectOption } from '../overlays/SelectOption';
-import { useOrganizationToday } from './useOrganizationToday';
 
 function PeriodSheet({ period, onChange, onClose }) {
-  const today = useOrganizationToday();
+  const today = useSelector(selectToday);
   // Null while the presets are shown.
   const [range, setRange] = useState(null);
   const error = range && getDateRangeError(range);
@@ -87,25 +88,15 @@ function PeriodSheet({ period, onChange, onClose }) {
 
 /** The header pill that shows a report's `period` and changes it. */
 export function PeriodPill({ period, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const title = formatPeriod(period);
   return (
-    <>
-      <HeaderPill
-        hasMenu
-        icon="calendar-month-outline"
-        title={title}
-        label={`Date range: ${title}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PeriodSheet
-          period={period}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+    <MenuPill
+      icon="calendar-month-outline"
+      title="Date range"
+      valueText={formatPeriod(period)}
+      renderSheet={onClose => (
+        <PeriodSheet period={period} onChange={onChange} onClose={onClose} />
       )}
-    </>
+    />
   );
 }
 

@@ -1,7 +1,8 @@
+import { useSelector } from 'react-redux';
 import { resolvePeriod } from '../../domain/periods';
-import { useOrganizationToday } from './useOrganizationToday';
+import { selectToday } from '../../store/deviceSlice';
 
 /** Returns the `{ from, to }` of `period` in the organization's time zone. */
 export function usePeriodRange(period) {
-  return resolvePeriod(period, useOrganizationToday());
+  return resolvePeriod(period, useSelector(selectToday));
 }

@@ -1,17 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { EmptyState, Header, Screen, SearchPill } from '../../components';
+import { useListReportStoresInfiniteQuery } from '../../api/reports';
+import {
+  EmptyState,
+  Header,
+  Screen,
+  SearchPill,
+  useDebouncedText,
+} from '../../components';
 import {
   PagedList,
   StaleNotice,
+  usePagedItems,
   useQueryRefresh,
 } from '../../components/reports';
 import { selectOrganization } from '../../store/sessionSlice';
 import { spacing } from '../../theme';
 import { StoreRow } from './components/StoreRow';
 import { useResolvedFilter } from './filter';
-import { useRankedStores } from './useRankedStores';
 
 /** Every store of the Dashboard's `filter`, the lowest overall score first. */
 export function StoreListScreen({ route }) {
@@ -19,7 +26,13 @@ export function StoreListScreen({ route }) {
   const { scoreTargets } = useSelector(selectOrganization);
   const { params, description } = useResolvedFilter(filter);
   const [searchText, setSearchText] = useState('');
-  const { query, stores, search } = useRankedStores(params, searchText);
+  const search = useDebouncedText(searchText.trim());
+  const query = useListReportStoresInfiniteQuery({
+    ...params,
+    search,
+    includeUnvisited: true,
+  });
+  const stores = usePagedItems(query);
   const refreshProps = useQueryRefresh(query);
 
   return (

@@ -6,9 +6,9 @@ import {
   HeaderPill,
   LatestImportBanner,
   PageHeader,
-  RecordPill,
   Screen,
   SearchPill,
+  StorePills,
   Tabs,
   useDebouncedText,
 } from '../../components';
@@ -25,7 +25,6 @@ import { NoMissions } from './components/NoMissions';
 import { useMissionPage } from './useMissionPage';
 
 const NO_CRITERIA = { rule: undefined, storeId: null, groupId: null };
-const MAXIMUM_SEARCH_LENGTH = 200;
 
 /** Returns the selection in the list of `filter`, which starts empty, and its setter. */
 function useSelection(filter) {
@@ -40,9 +39,7 @@ export function MissionsScreen({ navigation }) {
   const [status, setStatus] = useState('suggested');
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedText(
-    searchText.trim().slice(0, MAXIMUM_SEARCH_LENGTH),
-  );
+  const search = useDebouncedText(searchText.trim());
   const filter = useMemo(
     () => ({ ...criteria, search, status }),
     [criteria, search, status],
@@ -78,25 +75,10 @@ export function MissionsScreen({ navigation }) {
         value={criteria.rule}
         onChange={rule => updateCriteria({ rule })}
       />
-      <RecordPill
-        table="stores"
-        value={criteria.storeId}
-        onChange={storeId =>
-          updateCriteria({
-            storeId,
-            groupId: storeId ? null : criteria.groupId,
-          })
-        }
-      />
-      <RecordPill
-        table="storeGroups"
-        value={criteria.groupId}
-        onChange={groupId =>
-          updateCriteria({
-            groupId,
-            storeId: groupId ? null : criteria.storeId,
-          })
-        }
+      <StorePills
+        storeId={criteria.storeId}
+        groupId={criteria.groupId}
+        onChange={updateCriteria}
       />
     </>
   );

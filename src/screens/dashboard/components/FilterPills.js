@@ -1,7 +1,7 @@
-import { RecordPill } from '../../../components';
+import { RecordPill, StorePills } from '../../../components';
 import { PeriodPill } from '../../../components/reports';
 
-/** The Dashboard's filters. A store and a group replace each other. */
+/** The Dashboard's filters. */
 export function FilterPills({ filter, onChange }) {
   const updateFilter = changes => onChange({ ...filter, ...changes });
   return (
@@ -10,19 +10,10 @@ export function FilterPills({ filter, onChange }) {
         period={filter.period}
         onChange={period => updateFilter({ period })}
       />
-      <RecordPill
-        table="stores"
-        value={filter.storeId}
-        onChange={storeId =>
-          updateFilter({ storeId, groupId: storeId ? null : filter.groupId })
-        }
-      />
-      <RecordPill
-        table="storeGroups"
-        value={filter.groupId}
-        onChange={groupId =>
-          updateFilter({ groupId, storeId: groupId ? null : filter.storeId })
-        }
+      <StorePills
+        storeId={filter.storeId}
+        groupId={filter.groupId}
+        onChange={updateFilter}
       />
       <RecordPill
         table="users"

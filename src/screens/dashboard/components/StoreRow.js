@@ -12,7 +12,7 @@ import { listMissedTargets } from '../../../domain/reports';
 const MAXIMUM_SCORE_CHIP_COUNT = 2;
 
 function listChips({ scores, flaggedCount, isDeleted }, targets) {
-  const missedKeys = scores ? listMissedTargets(scores, targets) : [];
+  const missedKeys = listMissedTargets(scores, targets);
   return [
     ...missedKeys.slice(0, MAXIMUM_SCORE_CHIP_COUNT).map(key => ({
       tone: 'danger',
@@ -28,7 +28,7 @@ function listChips({ scores, flaggedCount, isDeleted }, targets) {
   ].filter(Boolean);
 }
 
-/** A report's store summary, or the record of a store without visits. It opens the Store Report. */
+/** A report's store summary, which opens the Store Report. */
 export function StoreRow({ store, targets, period }) {
   const navigation = useNavigation();
   const chips = listChips(store, targets);

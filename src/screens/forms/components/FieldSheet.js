@@ -4,7 +4,6 @@ import {
   BottomSheet,
   Button,
   ControlledField,
-  DISCARD_CONFIRMATION,
   FieldError,
   FieldRow,
   NumberField,
@@ -12,6 +11,7 @@ import {
   TextField,
   useConfirm,
   useExclusiveAction,
+  useGuardedClose,
   useSchemaForm,
 } from '../../../components';
 import {
@@ -83,11 +83,7 @@ export function FieldSheet({ field, fields, onChange, onClose }) {
   }
   const submitDraft = useExclusiveAction(form.handleSubmit(applyDraft));
 
-  async function confirmClose() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
+  const confirmClose = useGuardedClose(isDirty, onClose);
 
   return (
     <BottomSheet

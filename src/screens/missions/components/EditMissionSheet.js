@@ -9,12 +9,12 @@ import {
   Button,
   Checkbox,
   ControlledField,
-  DISCARD_CONFIRMATION,
   LongTextField,
   showToast,
   TextField,
-  useConfirm,
   useExclusiveAction,
+  useGuardedClose,
+  useOverwriteGuard,
   useSchemaForm,
 } from '../../../components';
 import {
@@ -24,7 +24,7 @@ import {
 
 /** Edits what `mission` asks of the rep. A failure keeps the sheet and the text. */
 export function EditMissionSheet({ mission, onClose }) {
-  const confirm = useConfirm();
+  const confirmChanges = useOverwriteGuard('mission');
   const [updateMission, { isLoading, error }] = useUpdateMissionMutation();
   const [defaultValues] = useState(() =>
     pickSchemaFields(MISSION_EDIT_SCHEMA, mission),
@@ -36,21 +36,18 @@ export function EditMissionSheet({ mission, onClose }) {
   const { isDirty } = formState;
 
   const saveMission = useExclusiveAction(async values => {
-    const { data } = await updateMission({
-      missionId: mission.id,
-      ...pickChangedFields(values, defaultValues),
-    });
+    const changes = pickChangedFields(values, defaultValues);
+    if (!(await confirmChanges(changes, defaultValues, mission))) {
+      return;
+    }
+    const { data } = await updateMission({ missionId: mission.id, ...changes });
     if (data) {
       showToast({ title: 'Mission saved' });
       onClose();
     }
   });
 
-  async function confirmClose() {
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
+  const confirmClose = useGuardedClose(isDirty, onClose);
 
   return (
     <BottomSheet

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import {
-  DISCARD_CONFIRMATION,
   SelectSheet,
   useConfirm,
   useExclusiveAction,
+  useGuardedClose,
   useSaveEdits,
 } from '../../../components';
 
@@ -48,11 +48,7 @@ export function BulkSheet({
     }
   });
 
-  async function closeSheet() {
-    if (chosenValues.length === 0 || (await confirm(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
+  const confirmClose = useGuardedClose(chosenValues.length > 0, onClose);
 
   return (
     <SelectSheet
@@ -63,7 +59,7 @@ export function BulkSheet({
       options={options}
       value={chosenValues}
       onChange={setChosenValues}
-      onClose={closeSheet}
+      onClose={confirmClose}
       action={{
         title: describeRemoval ? 'Remove' : 'Add',
         variant: describeRemoval ? 'danger' : 'primary',

@@ -8,14 +8,13 @@ import {
   BottomSheet,
   Button,
   ControlledField,
-  DISCARD_CONFIRMATION,
   Field,
   SegmentedControl,
   showSaveFailure,
   showToast,
   TextField,
-  useConfirm,
   useExclusiveAction,
+  useGuardedClose,
 } from '../../../components';
 import { SKIP_REASON_LABELS } from '../../../domain/labels';
 import { skipVisit } from '../../../store/visitThunks';
@@ -41,8 +40,7 @@ const skipSchema = z
 export function SkipSheet({ visitId, onClose }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, watch, handleSubmit } = useForm({
     resolver: zodResolver(skipSchema),
     defaultValues: { skipReason: null, skipNote: '' },
   });
@@ -64,12 +62,10 @@ export function SkipSheet({ visitId, onClose }) {
     }
   });
 
-  async function confirmClose() {
-    const hasNote = getValues('skipNote').trim() !== '';
-    if (!hasNote || (await confirm(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
+  const confirmClose = useGuardedClose(
+    watch('skipNote').trim() !== '',
+    onClose,
+  );
 
   return (
     <BottomSheet

@@ -5,21 +5,19 @@ import {
   BottomSheet,
   Button,
   ControlledField,
-  DISCARD_CONFIRMATION,
   LongTextField,
   showToast,
   Text,
-  useConfirm,
   useExclusiveAction,
+  useGuardedClose,
 } from '../../../components';
 import { describeRejection, zRejectionForm } from '../../../domain/visitReport';
 
 /** Asks for a note, and sends `visit` back to its rep. A failure keeps the sheet and the note. */
 export function RejectSheet({ visit, onClose }) {
   const { id: visitId, submissionRevision, repName } = visit;
-  const confirm = useConfirm();
   const [rejectVisit, { isLoading }] = useRejectVisitMutation();
-  const { control, getValues, handleSubmit, setError } = useForm({
+  const { control, watch, handleSubmit, setError } = useForm({
     resolver: zodResolver(zRejectionForm),
     defaultValues: { note: '' },
   });
@@ -34,11 +32,7 @@ export function RejectSheet({ visit, onClose }) {
     }
   });
 
-  async function confirmClose() {
-    if (!getValues('note').trim() || (await confirm(DISCARD_CONFIRMATION))) {
-      onClose();
-    }
-  }
+  const confirmClose = useGuardedClose(watch('note').trim() !== '', onClose);
 
   return (
     <BottomSheet
