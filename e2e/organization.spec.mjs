@@ -14,6 +14,33 @@ async function chooseSetting(page, label, searchText) {
   await page.getByRole('radio', { name: searchText }).click();
 }
 
+test('saving asks before it replaces a colleague’s newer setting', async ({
+  supervisor,
+  openPhone,
+}) => {
+  const { organization } = await supervisor.request('GET', '/sync');
+  const { page } = await openPhone(supervisor);
+  await openSetup(page, 'Organization');
+  await getField(page, 'POP').fill('70');
+  await supervisor.request('PUT', '/organization', {
+    ...organization,
+    name: 'Solvera Drinks',
+    scoreTargets: { ...organization.scoreTargets, popCompliancePct: 80 },
+  });
+  // The Setup tab beneath the form shows the pulled name.
+  await expect(page.getByText('Solvera Drinks').first()).toBeAttached();
+
+  await getButton(page, 'Save settings').click();
+  await getButton(page, 'Save mine').click();
+
+  await expect
+    .poll(async () => (await supervisor.request('GET', '/sync')).organization)
+    .toMatchObject({
+      name: 'Solvera Drinks',
+      scoreTargets: { popCompliancePct: 70 },
+    });
+});
+
 test('organization settings reach a rep’s open app and next visit', async ({
   supervisor,
   rep,

@@ -16,3 +16,8 @@ export function mergeSettings(settings, baseSettings, currentSettings) {
     ),
   };
 }
+
+/** Returns `settings` with each score target as a top-level value, so that each is compared alone. */
+export function flattenSettings({ scoreTargets, ...settings }) {
+  return { ...settings, ...scoreTargets };
+}

@@ -2,17 +2,14 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
-import {
-  hasConflictingChange,
-  pickChangedFields,
-  pickSchemaFields,
-} from '../../domain/recordForms';
+import { pickChangedFields, pickSchemaFields } from '../../domain/recordForms';
 import { selectRecord } from '../../store/recordSelectors';
 import { selectFailedItems } from '../../store/syncSlice';
 import { useExclusiveAction } from '../base/useExclusiveAction';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useConfirm } from '../overlays/ConfirmProvider';
 import { showSaveFailure } from '../sync/showSaveFailure';
+import { useOverwriteGuard } from './useOverwriteGuard';
 import { useSaveEdits } from './useSaveEdits';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -40,6 +37,7 @@ export function useRecordEditor({
 }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmChanges = useOverwriteGuard(noun);
   const saveEdits = useSaveEdits();
   const { id: paramId, refusedData } = useRoute().params ?? {};
   const [id] = useState(() => paramId ?? uuid.v4());
@@ -62,14 +60,6 @@ export function useRecordEditor({
     onLeave();
   }
 
-  const confirmOverwrite = () =>
-    confirm({
-      title: 'Replace the newer change?',
-      message: `Someone else changed the same details of this ${noun} while you were editing.`,
-      confirmLabel: 'Save mine',
-      cancelLabel: 'Keep editing',
-    });
-
   async function saveValues(values) {
     // An opened record disappears when the server refuses its queued creation.
     const isSaved = !isNew && record !== undefined;
@@ -77,9 +67,7 @@ export function useRecordEditor({
       isSaved && !isSavedWhole && !refusedData
         ? pickChangedFields(values, openedRecord)
         : values;
-    const hasConflict =
-      isSaved && hasConflictingChange(changes, openedRecord, record);
-    if (hasConflict && !(await confirmOverwrite())) {
+    if (isSaved && !(await confirmChanges(changes, openedRecord, record))) {
       return;
     }
     try {

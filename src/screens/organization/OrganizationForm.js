@@ -12,10 +12,11 @@ import {
   showToast,
   Text,
   TextField,
+  useOverwriteGuard,
   useSchemaForm,
 } from '../../components';
 import { SCORE_LABELS } from '../../domain/labels';
-import { mergeSettings } from '../../domain/organization';
+import { flattenSettings, mergeSettings } from '../../domain/organization';
 import { pickSchemaFields } from '../../domain/recordForms';
 import { selectOrganization } from '../../store/sessionSlice';
 import { syncNow } from '../../store/sessionThunks';
@@ -31,6 +32,7 @@ function includeValue(options, value) {
 
 export function OrganizationForm({ header, timeZones, currencies }) {
   const dispatch = useDispatch();
+  const confirmChanges = useOverwriteGuard('organization');
   const [saveOrganization] = useSaveOrganizationMutation();
   const settings = pickSchemaFields(
     zOrganizationInput,
@@ -44,9 +46,12 @@ export function OrganizationForm({ header, timeZones, currencies }) {
   const { defaultValues } = form.formState;
 
   async function saveSettings(values) {
-    const { error } = await saveOrganization(
-      mergeSettings(values, defaultValues, settings),
-    );
+    const mergedSettings = mergeSettings(values, defaultValues, settings);
+    const versions = [mergedSettings, defaultValues, settings];
+    if (!(await confirmChanges(...versions.map(flattenSettings)))) {
+      return false;
+    }
+    const { error } = await saveOrganization(mergedSettings);
     if (error) {
       form.setError('root', { message: error.message });
       return false;

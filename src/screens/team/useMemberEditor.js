@@ -5,6 +5,7 @@ import {
   showToast,
   useConfirm,
   useExclusiveAction,
+  useOverwriteGuard,
   useSchemaForm,
 } from '../../components';
 import { pickChangedFields, pickSchemaFields } from '../../domain/recordForms';
@@ -25,6 +26,7 @@ export function useMemberEditor(member) {
   const { id: userId, displayName, active } = member;
   const dispatch = useDispatch();
   const confirm = useConfirm();
+  const confirmChanges = useOverwriteGuard('team member');
   const [changeUser] = useChangeUserMutation();
   const [changeActiveState, { isLoading }] = useChangeUserMutation();
   const isSelf = useSelector(state => selectUser(state).id === userId);
@@ -41,7 +43,11 @@ export function useMemberEditor(member) {
   });
 
   async function saveMember(values) {
-    const changes = pickChangedFields(values, form.formState.defaultValues);
+    const { defaultValues } = form.formState;
+    const changes = pickChangedFields(values, defaultValues);
+    if (!(await confirmChanges(changes, defaultValues, member))) {
+      return false;
+    }
     const isNewRole = changes.role && changes.role !== member.role;
     if (
       isNewRole &&
