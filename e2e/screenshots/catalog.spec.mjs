@@ -1,5 +1,6 @@
 import {
   captureNarrowScreen,
+  captureQueryStates,
   captureScreen,
 } from '../support/captureScreen.mjs';
 import {
@@ -12,6 +13,7 @@ import {
   saveRecord,
 } from '../support/catalogSteps.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { signInByLink } from '../support/phone.mjs';
 import { seedVisit } from '../support/seedVisit.mjs';
 import { getButton } from '../support/visitSteps.mjs';
 
@@ -134,4 +136,18 @@ test('Offline and conflicting edits', async ({
   await getButton(page, 'Edit, Store: Northgate Fresh').click();
   await expect(page.getByText(/^Not saved/)).not.toBeInViewport();
   await captureScreen(page, 'store-editor-conflict');
+});
+
+test('Setup before the first sync', async ({
+  stack,
+  supervisor,
+  openPhone,
+  consoleGuard,
+}) => {
+  const phone = await openPhone();
+  consoleGuard.allowMessage(/status of 500/);
+  await captureQueryStates(phone, 'setup', /\/sync(\?|$)/, async () => {
+    await signInByLink(stack, phone, supervisor.email);
+    await openSetup(phone.page);
+  });
 });

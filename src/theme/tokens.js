@@ -102,6 +102,7 @@ export const radius = { input: 10, button: 12, card: 14, sheet: 20, pill: 999 };
 
 export const sizes = {
   touchTarget: 44,
+  headerBar: 54,
   input: 48,
   button: 52,
   photoWidth: 104,

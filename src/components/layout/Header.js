@@ -106,7 +106,7 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 54,
+    minHeight: sizes.headerBar,
     paddingHorizontal: spacing.xs,
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },

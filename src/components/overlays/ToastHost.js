@@ -6,6 +6,7 @@ import {
   createThemedStyles,
   radius,
   shadows,
+  sizes,
   spacing,
   tones,
 } from '../../theme';
@@ -21,7 +22,7 @@ const VISIBILITY_MS = {
 
 let visibleToast = null;
 
-/** Shows a toast at the top; `tone` is 'success', 'info', 'warning' or 'danger'. */
+/** Shows a toast below the header's title bar; `tone` is 'success', 'info', 'warning' or 'danger'. */
 export function showToast({ title, message, tone = 'success' }) {
   const toast = {
     type: 'themed',
@@ -70,7 +71,12 @@ export function ToastHost() {
     },
     [],
   );
-  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + sizes.headerBar + spacing.sm}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -87,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
-    // The toast covers the header, whose buttons must stay usable.
+    // The controls under the toast must stay usable.
     pointerEvents: 'none',
   },
   content: { flex: 1 },
