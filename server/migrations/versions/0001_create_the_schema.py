@@ -856,7 +856,6 @@ def upgrade() -> None:
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=False),
-        sa.Column("suggested_price", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("in_range", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id", "product_id"],
@@ -880,6 +879,9 @@ def upgrade() -> None:
         sa.Column("is_own_brand", sa.Boolean(), nullable=False),
         sa.Column("category_share_pct", sa.Double(), nullable=True),
         sa.Column("visit_share_pct", sa.Double(), nullable=True),
+        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("suggested_price", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("in_range", sa.Boolean(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id", "product_id"],
             ["product.org_id", "product.id"],

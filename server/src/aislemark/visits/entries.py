@@ -52,9 +52,10 @@ async def delete_entries(scope: OrganizationScope, visit_id: UUID) -> None:
         await scope.connection.execute(scope.delete(model).where(model.visit_id == visit_id))
 
 
-def build_shelf_rows(document: VisitDocument) -> list[JsonObject]:
+def build_shelf_rows(document: VisitDocument, price_rows: list[JsonObject]) -> list[JsonObject]:
     """A listed product without an entry is unavailable, as it is in the visit's score."""
     entries = {entry.product_id: entry for entry in document.shelf_entries}
+    prices = {row["product_id"]: row for row in price_rows}
     totals = {total.category: total.total_facings for total in document.shelf_totals}
     visit_total = sum(totals.values())
     rows = []
@@ -64,6 +65,8 @@ def build_shelf_rows(document: VisitDocument) -> list[JsonObject]:
         category_total = totals.get(product.category, 0)
         rows.append(
             {
+                **prices.get(product.id, {}),
+                "suggested_price": product.suggested_price if product.id in prices else None,
                 "product_id": product.id,
                 "facings": facings,
                 "available": entry.available if entry else False,
@@ -81,10 +84,8 @@ def build_shelf_rows(document: VisitDocument) -> list[JsonObject]:
 
 async def insert_entries(scope: OrganizationScope, visit_id: UUID, document: VisitDocument) -> None:
     entries = document.model_dump(include=ENTRY_MODELS.keys() - {"shelf_entries"})
-    entries["shelf_entries"] = build_shelf_rows(document)
     products = document.config_snapshot.products_by_id
     for entry in entries["price_entries"]:
-        product = products[entry["product_id"]]
-        entry["suggested_price"] = product.suggested_price
-        entry["in_range"] = is_price_in_range(entry["price"], product)
+        entry["in_range"] = is_price_in_range(entry["price"], products[entry["product_id"]])
+    entries["shelf_entries"] = build_shelf_rows(document, entries["price_entries"])
     await scope.execute(INSERT_ENTRIES, entry_visit_id=visit_id, **entries)

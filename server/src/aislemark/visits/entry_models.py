@@ -55,6 +55,10 @@ class ShelfEntryRow(VisitEntry):
     # null unless the category has a total above 0.
     category_share_pct: Mapped[float | None]
     visit_share_pct: Mapped[float | None]
+    # Null without a price entry. Repeating it here lets the products report read one table.
+    price: Mapped[Decimal | None] = mapped_column(Numeric(10, 2))
+    suggested_price: Mapped[Decimal | None] = mapped_column(Numeric(10, 2))
+    in_range: Mapped[bool | None]
 
 
 class ShelfTotalRow(VisitEntry):
@@ -79,7 +83,6 @@ class PriceEntryRow(VisitEntry):
 
     product_id: Mapped[UUID] = mapped_column(primary_key=True)
     price: Mapped[Decimal] = mapped_column(Numeric(10, 2))
-    suggested_price: Mapped[Decimal] = mapped_column(Numeric(10, 2))
     in_range: Mapped[bool]
 
 

@@ -15,21 +15,18 @@ from aislemark.reports.answers.product_schemas import (
 from aislemark.reports.filters import ReportFilter
 from aislemark.scope import OrganizationScope
 from aislemark.text_search import match_word
-from aislemark.visits.entry_models import PriceEntryRow, ShelfEntryRow
+from aislemark.visits.entry_models import ShelfEntryRow
 
-SHELF_AGGREGATES = (
+PRODUCT_AGGREGATES = (
     ShelfEntryRow.product_id,
     func.count().label("listed_count"),
     func.count().filter(~ShelfEntryRow.available).label("unavailable_count"),
-)
-PRICE_AGGREGATES = (
-    PriceEntryRow.product_id,
-    func.count().label("price_count"),
-    func.count().filter(~PriceEntryRow.in_range).label("out_of_range_count"),
-    func.avg(PriceEntryRow.price).label("mean_price"),
-    func.min(PriceEntryRow.price).label("lowest_price"),
-    func.max(PriceEntryRow.price).label("highest_price"),
-    func.avg(PriceEntryRow.suggested_price).label("suggested_price"),
+    func.count(ShelfEntryRow.price).label("price_count"),
+    func.count().filter(~ShelfEntryRow.in_range).label("out_of_range_count"),
+    func.avg(ShelfEntryRow.price).label("mean_price"),
+    func.min(ShelfEntryRow.price).label("lowest_price"),
+    func.max(ShelfEntryRow.price).label("highest_price"),
+    func.avg(ShelfEntryRow.suggested_price).label("suggested_price"),
 )
 
 
@@ -37,40 +34,31 @@ def select_product_summaries(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> Select[*tuple[Any, ...]]:
     shelf = (
-        select_entries_by_index(scope, report_filter, ShelfEntryRow, *SHELF_AGGREGATES)
+        select_entries_by_index(scope, report_filter, ShelfEntryRow, *PRODUCT_AGGREGATES)
         .group_by(ShelfEntryRow.product_id)
         .subquery()
     )
-    prices = (
-        select_entries_by_index(scope, report_filter, PriceEntryRow, *PRICE_AGGREGATES)
-        .group_by(PriceEntryRow.product_id)
-        .subquery()
-    )
     available_count = shelf.c.listed_count - shelf.c.unavailable_count
-    price_difference = (prices.c.mean_price - prices.c.suggested_price) / prices.c.suggested_price
-    return (
-        scope.select(
-            Product,
-            Product.id,
-            Product.sku,
-            Product.name,
-            Product.brand,
-            Product.category,
-            Product.deleted_at.is_not(None).label("is_deleted"),
-            shelf.c.listed_count,
-            shelf.c.unavailable_count,
-            (100 * available_count / shelf.c.listed_count).cast(Double).label("availability_pct"),
-            func.coalesce(prices.c.price_count, 0).label("price_count"),
-            func.coalesce(prices.c.out_of_range_count, 0).label("out_of_range_count"),
-            func.round(prices.c.mean_price, 2).label("mean_price"),
-            prices.c.lowest_price,
-            prices.c.highest_price,
-            func.round(prices.c.suggested_price, 2).label("suggested_price"),
-            (100 * price_difference).cast(Double).label("price_difference_pct"),
-        )
-        .join(shelf, shelf.c.product_id == Product.id)
-        .outerjoin(prices, prices.c.product_id == Product.id)
-    )
+    price_difference = (shelf.c.mean_price - shelf.c.suggested_price) / shelf.c.suggested_price
+    return scope.select(
+        Product,
+        Product.id,
+        Product.sku,
+        Product.name,
+        Product.brand,
+        Product.category,
+        Product.deleted_at.is_not(None).label("is_deleted"),
+        shelf.c.listed_count,
+        shelf.c.unavailable_count,
+        (100 * available_count / shelf.c.listed_count).cast(Double).label("availability_pct"),
+        shelf.c.price_count,
+        shelf.c.out_of_range_count,
+        func.round(shelf.c.mean_price, 2).label("mean_price"),
+        shelf.c.lowest_price,
+        shelf.c.highest_price,
+        func.round(shelf.c.suggested_price, 2).label("suggested_price"),
+        (100 * price_difference).cast(Double).label("price_difference_pct"),
+    ).join(shelf, shelf.c.product_id == Product.id)
 
 
 async def fetch_product_summaries(
@@ -86,7 +74,7 @@ async def fetch_product_summaries(
     result = await scope.connection.execute(
         statement.order_by(order.nulls_last(), Product.name, Product.id)
     )
-    return [ProductSummary.model_validate(row) for row in result.mappings()]
+    return [ProductSummary(**row) for row in result.mappings()]
 
 
 async def fetch_product_page(
