@@ -47,21 +47,34 @@ export async function markItemsSent(tx, itemIds) {
   );
 }
 
-/** Appends the item, or replaces the one at `position`. */
-export async function saveQueueItem(tx, item) {
+/** Returns the items, without their data and in order, of the records with `recordIds`. */
+export function listItemHeaders(tx, recordIds) {
+  return tx.execute(
+    `SELECT ${COLUMNS} FROM queue_item
+     WHERE record_id IN (SELECT value FROM json_each(?)) ORDER BY position`,
+    [JSON.stringify(recordIds)],
+  );
+}
+
+/** Appends each item in order, or replaces the one at its `position`. */
+export async function saveQueueItems(tx, items) {
+  const rows = items.map(
+    ({ position, id, table, recordId, op, baseVersion, data }) => [
+      position,
+      id,
+      table,
+      recordId,
+      op,
+      baseVersion,
+      JSON.stringify(data),
+    ],
+  );
   await tx.execute(
     `INSERT OR REPLACE INTO queue_item
        (position, id, table_name, record_id, op, base_version, data_json)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
-      item.position,
-      item.id,
-      item.table,
-      item.recordId,
-      item.op,
-      item.baseVersion,
-      JSON.stringify(item.data),
-    ],
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(rows)],
   );
 }
 
@@ -74,15 +87,19 @@ export async function recordFailedAttempt(tx, itemIds, state, message) {
   );
 }
 
-export async function setBaseVersion(tx, recordId, baseVersion) {
+/** Gives the items of each record in `versionsByRecordId`, an object, that base version. */
+export async function setBaseVersions(tx, versionsByRecordId) {
   await tx.execute(
-    'UPDATE queue_item SET base_version = ? WHERE record_id = ?',
-    [baseVersion, recordId],
+    `UPDATE queue_item SET base_version = versions.value
+     FROM json_each(?) AS versions WHERE record_id = versions.key`,
+    [JSON.stringify(versionsByRecordId)],
   );
 }
 
-export async function deleteQueueItem(tx, itemId) {
-  await tx.execute('DELETE FROM queue_item WHERE id = ?', [itemId]);
+export async function deleteQueueItems(tx, itemIds) {
+  await tx.execute(`DELETE FROM queue_item WHERE ${MATCH_IDS}`, [
+    JSON.stringify(itemIds),
+  ]);
 }
 
 export async function deleteRecordItems(tx, recordId) {

@@ -12,12 +12,14 @@ export async function listRecords(tx) {
   );
 }
 
-export async function findRecord(tx, table, id) {
-  const [row] = await tx.execute(
-    'SELECT json FROM record WHERE table_name = ? AND id = ?',
-    [table, id],
+/** Returns a Map from the id of each stored record among `keys`, `[table, id]` pairs, to its version. */
+export async function findRecordVersions(tx, keys) {
+  const rows = await tx.execute(
+    `SELECT id, json ->> 'version' AS version FROM record
+     WHERE (table_name, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+    [JSON.stringify(keys)],
   );
-  return row ? JSON.parse(row.json) : null;
+  return new Map(rows.map(row => [row.id, row.version]));
 }
 
 export async function saveRecords(tx, table, records) {

@@ -1,5 +1,5 @@
-import { deleteQueueItem, listRecordItems } from '../database/queueItems';
-import { enqueueEdit } from '../sync/enqueue';
+import { deleteQueueItems, listRecordItems } from '../database/queueItems';
+import { enqueueEdit, enqueueEdits } from '../sync/enqueue';
 import { selectRecord } from './recordSelectors';
 
 const SERVER_FIELD_NAMES = ['id', 'version', 'updatedAt', 'deletedAt'];
@@ -22,12 +22,20 @@ function buildEditData(record, changes) {
 export const saveRecordEdits =
   edits =>
   (_dispatch, getState, { getWorkspace }) =>
-    getWorkspace().commitEdit(async tx => {
-      for (const { table, id, op = 'upsert', changes } of edits) {
-        const record = selectRecord(getState(), table, id);
-        const data = op === 'delete' ? null : buildEditData(record, changes);
-        await enqueueEdit(tx, { table, recordId: id, op, data });
-      }
+    getWorkspace().commitEdit(tx => {
+      const state = getState();
+      return enqueueEdits(
+        tx,
+        edits.map(({ table, id, op, changes }) => ({
+          table,
+          recordId: id,
+          op,
+          data:
+            op === 'delete'
+              ? null
+              : buildEditData(selectRecord(state, table, id), changes),
+        })),
+      );
     });
 
 /** Sends a refused item again. After a conflict, that overwrites the server's record. */
@@ -38,12 +46,17 @@ export const retryFailedItem =
       const recordItems = await listRecordItems(tx, recordId);
       const item = recordItems.find(candidate => candidate.id === id);
       if (item) {
-        await deleteQueueItem(tx, id);
+        await deleteQueueItems(tx, [id]);
         await enqueueEdit(tx, item);
       }
     });
 
-export const discardFailedItem =
-  ({ id }) =>
+export const discardFailedItems =
+  items =>
   (_dispatch, _getState, { getWorkspace }) =>
-    getWorkspace().commitEdit(tx => deleteQueueItem(tx, id));
+    getWorkspace().commitEdit(tx =>
+      deleteQueueItems(
+        tx,
+        items.map(item => item.id),
+      ),
+    );

@@ -1,7 +1,7 @@
 import { uploadPhoto } from '../api/photos';
 import { RequestError } from '../api/RequestError';
 import {
-  deleteQueueItem,
+  deleteQueueItems,
   listQueueItems,
   recordFailedAttempt,
 } from '../database/queueItems';
@@ -55,6 +55,6 @@ export async function uploadNextPhoto(context, { deferredIds }) {
     }
     return true;
   }
-  await context.commit(tx => deleteQueueItem(tx, item.id));
+  await context.commit(tx => deleteQueueItems(tx, [item.id]));
   return true;
 }

@@ -1,12 +1,12 @@
 import { RequestError } from '../api/RequestError';
 import { pushChanges, sendSubmission } from '../api/sync';
 import {
-  deleteQueueItem,
+  deleteQueueItems,
   listQueueItems,
   listRecordItems,
   markItemsSent,
   recordFailedAttempt,
-  setBaseVersion,
+  setBaseVersions,
 } from '../database/queueItems';
 import { listDraftProgress, saveDraftProgress } from '../database/visitDrafts';
 import { SUBMISSION_TABLE } from '../domain/queue';
@@ -48,7 +48,7 @@ async function recordRefusal(tx, item, message) {
   const recordItems = await listRecordItems(tx, item.recordId);
   if (recordItems.at(-1)?.id !== item.id) {
     // A later edit of the record holds all of its data, and gets its own answer.
-    await deleteQueueItem(tx, item.id);
+    await deleteQueueItems(tx, [item.id]);
     return {};
   }
   await recordFailedAttempt(tx, [item.id], 'failed', message);
@@ -57,15 +57,19 @@ async function recordRefusal(tx, item, message) {
 
 async function applyReply(tx, items, { results, records }) {
   const draftProgress = {};
+  const appliedIds = [];
+  const versionsByRecordId = {};
   for (const [index, item] of items.entries()) {
     const { outcome, version = null, message } = results[index];
     if (outcome === 'applied') {
-      await deleteQueueItem(tx, item.id);
-      await setBaseVersion(tx, item.recordId, version);
+      appliedIds.push(item.id);
+      versionsByRecordId[item.recordId] = version;
     } else {
       Object.assign(draftProgress, await recordRefusal(tx, item, message));
     }
   }
+  await deleteQueueItems(tx, appliedIds);
+  await setBaseVersions(tx, versionsByRecordId);
   const changes = await applyRecords(tx, records);
   return {
     ...changes,

@@ -8,7 +8,7 @@ import {
 import { startTestStore } from '../../dev/testing/startTestStore';
 import { selectRecord, selectRecords } from '../store/recordSelectors';
 import {
-  discardFailedItem,
+  discardFailedItems,
   retryFailedItem,
   saveRecordEdits,
 } from '../store/recordThunks';
@@ -120,6 +120,26 @@ test('a group’s deletion is sent after the edits of its stores', async () => {
   ]);
 });
 
+test('edits of one record in one save merge, except a deletion of a new one', async () => {
+  const app = await startSupervisor();
+  await app.setOnline(false);
+
+  await app.run(
+    saveRecordEdits([
+      { table: 'stores', id: store.id, changes: { name: 'First' } },
+      { table: 'stores', id: newStore.id, changes: newStore },
+      { table: 'stores', id: store.id, changes: { name: 'Second' } },
+      { table: 'stores', id: newStore.id, op: 'delete' },
+    ]),
+  );
+
+  expect(app.select(selectQueueItems)).toMatchObject([
+    { recordId: store.id, baseVersion: 1, data: { name: 'Second' } },
+    { recordId: newStore.id, baseVersion: null, op: 'upsert' },
+    { recordId: newStore.id, op: 'delete', data: null },
+  ]);
+});
+
 test('a refused creation blocks only its dependents', async () => {
   const app = await startSupervisor();
   app.api.refuseRecord(newStore.id, 'That code is taken.');
@@ -168,7 +188,7 @@ test('retrying a conflict sends it on the current version', async () => {
 test('discarding a failed item empties the queue', async () => {
   const app = await createConflict();
 
-  await app.run(discardFailedItem(app.select(selectFailedItems)[0]));
+  await app.run(discardFailedItems(app.select(selectFailedItems)));
 
   expect(app.select(selectQueueItems)).toEqual([]);
 });

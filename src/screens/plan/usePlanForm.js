@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
@@ -18,7 +18,7 @@ import {
 } from '../../domain/planning';
 import { selectToday } from '../../store/deviceSlice';
 import { selectVisitsByDate } from '../../store/planSelectors';
-import { discardFailedItem } from '../../store/recordThunks';
+import { discardFailedItems } from '../../store/recordThunks';
 import { selectFailedItems } from '../../store/syncSlice';
 import { buildCreation } from './visitEdits';
 
@@ -48,8 +48,7 @@ export function usePlanForm(reps) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const saveEdits = useSaveEdits();
-  const { id, refusedData, isFromPlan, filterRepId, ...presets } =
-    useRoute().params;
+  const { id, refusedData, isFromPlan, ...presets } = useRoute().params;
   const today = useSelector(selectToday);
   const failedItem = useSelector(state =>
     selectFailedItems(state).find(item => item.recordId === id),
@@ -66,6 +65,17 @@ export function usePlanForm(reps) {
   const visitsByDate = useSelector(
     state => frozenVisitsByDate ?? selectVisitsByDate(state),
   );
+
+  // A field's error can depend on another field, and the form revalidates only the changed one.
+  const {
+    trigger,
+    formState: { isSubmitted },
+  } = form;
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger();
+    }
+  }, [isSubmitted, trigger, plan]);
 
   const limitError = getLimitError(plan);
   const { newVisits, duplicates } = useMemo(() => {
@@ -86,13 +96,11 @@ export function usePlanForm(reps) {
       return;
     }
     if (failedItem) {
-      await dispatch(discardFailedItem(failedItem)).catch(showSaveFailure);
+      await dispatch(discardFailedItems([failedItem])).catch(showSaveFailure);
     }
     allowLeave();
     if (isFromPlan) {
-      // The Plan tab shows the first date, and keeps its filter only if it shows the new visits.
-      const params = { date, repId: filterRepId === repId ? repId : undefined };
-      navigation.popTo('Tabs', { screen: 'Plan', params });
+      navigation.popTo('Tabs', { screen: 'Plan', params: { date, repId } });
     } else {
       navigation.goBack();
     }

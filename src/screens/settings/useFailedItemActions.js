@@ -8,7 +8,7 @@ import {
   SUBMISSION_TABLE,
 } from '../../domain/queue';
 import { giveUpPhoto } from '../../store/captureThunks';
-import { discardFailedItem, retryFailedItem } from '../../store/recordThunks';
+import { discardFailedItems, retryFailedItem } from '../../store/recordThunks';
 import { selectUser } from '../../store/sessionSlice';
 import { syncNow } from '../../store/sessionThunks';
 
@@ -89,7 +89,7 @@ export function useFailedItemActions(item, name) {
     createDestructiveAction(
       'Discard change',
       `Your change to ${name} will be removed from this phone.`,
-      discardFailedItem(item),
+      discardFailedItems([item]),
     ),
     editorName ? editAction : retryAction,
   ];

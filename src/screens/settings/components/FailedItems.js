@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   Icon,
   ListRow,
   RowGroup,
   SectionTitle,
+  showSaveFailure,
   Text,
+  useConfirm,
 } from '../../../components';
 import { formatCount } from '../../../domain/formatting';
+import { discardFailedItems } from '../../../store/recordThunks';
 import { selectFailedItems } from '../../../store/syncSlice';
 import { spacing } from '../../../theme';
 import { describeQueueItem } from '../describeQueueItem';
@@ -40,8 +43,31 @@ function FailedItemRow({ item }) {
   );
 }
 
+/** One plan can be refused as thousands of `items`, for example when its rep was deactivated. */
+function DiscardPlanButton({ items }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const title = `Discard ${formatCount(items.length, 'visit change')}`;
+
+  async function discardItems() {
+    const isConfirmed = await confirm({
+      title: `${title}?`,
+      message:
+        'The refused changes to your plan will be removed from this phone.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(discardFailedItems(items)).catch(showSaveFailure);
+    }
+  }
+
+  return <Button variant="dangerText" title={title} onPress={discardItems} />;
+}
+
 export function FailedItems() {
   const items = useSelector(selectFailedItems);
+  const planItems = items.filter(item => item.table === 'visits');
   const hiddenCount = items.length - MAXIMUM_SHOWN_COUNT;
   if (items.length === 0) {
     return null;
@@ -60,6 +86,7 @@ export function FailedItems() {
           these.
         </Text>
       )}
+      {planItems.length > 1 && <DiscardPlanButton items={planItems} />}
     </>
   );
 }
