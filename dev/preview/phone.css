@@ -29,6 +29,15 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: 34px !important;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. Here react-native-screens removes it, and FlashList
+ * would measure rows of zero height and render all of them.
+ */
+div[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #status-bar,
 #home-indicator {
   position: fixed;
