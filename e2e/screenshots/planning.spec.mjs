@@ -9,6 +9,7 @@ import {
 } from '../support/missionSteps.mjs';
 import {
   chooseDate,
+  chooseInField,
   getDateAfter,
   getPickerField,
   goToDate,
@@ -68,7 +69,7 @@ test('Plan', async ({ openPhone }) => {
 
 test('Plan visits', async ({ openPhone }) => {
   const { page } = await openDemoTab(openPhone, 'Plan');
-  await pressFirst(page, 'Add visits');
+  await getButton(page, 'Add visits').click();
   await getButton(page, 'Plan visits').last().click();
   await captureScreen(page, 'plan-visits-errors');
 
@@ -79,7 +80,7 @@ test('Plan visits', async ({ openPhone }) => {
   await getPickerField(page, 'Stores').click();
   await captureScreen(page, 'plan-visits-stores');
   await getButton(page, 'Done').click();
-  await page.getByRole('radio', { name: '2 weeks' }).click();
+  await chooseInField(page, 'Repeat', 'Every 2 weeks');
   await chooseDate(page, 'End date', getDateAfter(56));
   await captureScreen(page, 'plan-visits');
   await page

@@ -10,13 +10,19 @@ export function getDateAfter(dayCount) {
 
 /** Returns the button of the picker field called `label`. */
 export const getPickerField = (page, label) =>
-  page.getByRole('button', { name: new RegExp(`^${label}\\b`) }).last();
+  page.getByRole('button', { name: new RegExp(`^${label}: `) }).last();
 
 /** Picks the calendar date `date` in the date field, or other button, called `label`. */
 export async function chooseDate(page, label, date) {
   await getPickerField(page, label).click();
   await page.getByLabel('Selected date').fill(date);
   await getButton(page, 'OK').click();
+}
+
+/** Picks `optionName` in the select field called `label`. */
+export async function chooseInField(page, label, optionName) {
+  await getPickerField(page, label).click();
+  await page.getByRole('radio', { name: optionName }).click();
 }
 
 /** Shows `date` on the Plan tab. */
@@ -28,9 +34,8 @@ export function goToDate(page, date) {
 export async function fillPlan(page, { repName, storeNames, date }) {
   await openTab(page, 'Plan');
   await getButton(page, 'Add visits').click();
-  await expect(page.getByRole('radiogroup', { name: 'Repeat' })).toBeVisible();
-  await getPickerField(page, 'Rep').click();
-  await page.getByRole('radio', { name: repName }).click();
+  await expect(getPickerField(page, 'Repeat')).toBeVisible();
+  await chooseInField(page, 'Rep', repName);
   await getPickerField(page, 'Stores').click();
   for (const name of storeNames) {
     await page.getByRole('checkbox', { name }).click();
@@ -48,7 +53,7 @@ export async function savePlan(page, visitCount) {
       ? '1 visit'
       : `${visitCount.toLocaleString('en-US')} visits`;
   await getButton(page, `Plan ${countText}`).click();
-  await expect(page.getByRole('radiogroup', { name: 'Repeat' })).toHaveCount(0);
+  await expect(getPickerField(page, 'Repeat')).toHaveCount(0);
 }
 
 /** Plans one visit through the screens, for today unless `date` is given. */

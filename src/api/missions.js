@@ -22,13 +22,7 @@ export const MISSION_EDIT_SCHEMA = z.object(
  * Each page of `listMissions` is its own cache entry, so a live update refetches only the pages
  * that are on screen, however far the list was scrolled.
  */
-export const {
-  useChangeMissionsMutation,
-  useGetMissionQuery,
-  useListMissionsQuery,
-  useListUpcomingVisitsQuery,
-  useUpdateMissionMutation,
-} = serverApi.injectEndpoints({
+const missionsApi = serverApi.injectEndpoints({
   endpoints: build => ({
     listMissions: build.query({
       query: params => ({ url: '/missions', params, schema: zMissionPage }),
@@ -70,3 +64,15 @@ export const {
     }),
   }),
 });
+
+export const {
+  useChangeMissionsMutation,
+  useGetMissionQuery,
+  useListMissionsQuery,
+  useListUpcomingVisitsQuery,
+  useUpdateMissionMutation,
+} = missionsApi;
+
+/** Matches the Redux action of a `changeMissions` request that succeeded. */
+export const isMissionChange =
+  missionsApi.endpoints.changeMissions.matchFulfilled;

@@ -23,6 +23,13 @@ export function toggleMission({ isAll, missions }, mission) {
   return { isAll, missions: toggledMissions };
 }
 
+/** Forgets the missions with `missionIds`, which no longer match the list's filter. */
+export function removeMissions({ isAll, missions }, missionIds) {
+  const remainingMissions = new Map(missions);
+  missionIds.forEach(id => remainingMissions.delete(id));
+  return { isAll, missions: remainingMissions };
+}
+
 export function isMissionSelected({ isAll, missions }, missionId) {
   return missions.has(missionId) !== isAll;
 }

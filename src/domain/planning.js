@@ -101,10 +101,7 @@ export function getLimitError(plan) {
 export function findPlanErrors(plan, today) {
   return {
     repId: plan.repId === null ? 'Choose a rep.' : null,
-    storeIds:
-      plan.storeIds.length === 0
-        ? 'Choose at least one store.'
-        : getLimitError(plan),
+    storeIds: plan.storeIds.length === 0 ? 'Choose at least one store.' : null,
     date: getDateError(plan.date, today),
     endDate: getEndDateError(plan),
   };

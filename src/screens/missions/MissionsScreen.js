@@ -23,17 +23,9 @@ import { MissionActions } from './components/MissionActions';
 import { MissionList } from './components/MissionList';
 import { NoMissions } from './components/NoMissions';
 import { useMissionPage } from './useMissionPage';
+import { useMissionSelection } from './useMissionSelection';
 
 const NO_CRITERIA = { rule: undefined, storeId: null, groupId: null };
-
-/** Returns the selection in the list of `filter`, which starts empty, and its setter. */
-function useSelection(filter) {
-  const [state, setState] = useState({ filter, selection: EMPTY_SELECTION });
-  return [
-    state.filter === filter ? state.selection : EMPTY_SELECTION,
-    selection => setState({ filter, selection }),
-  ];
-}
 
 export function MissionsScreen({ navigation }) {
   const [status, setStatus] = useState('suggested');
@@ -48,7 +40,7 @@ export function MissionsScreen({ navigation }) {
   // A query without the status keeps the counts in place while another tab loads.
   const countQuery = useListMissionsQuery({ ...criteria, search, limit: 1 });
   const refreshProps = useQueryRefresh(query, countQuery);
-  const [selection, setSelection] = useSelection(filter);
+  const [selection, setSelection] = useMissionSelection(filter);
   const statusCounts = countQuery.currentData?.statusCounts;
   const target = resolveSelection(
     selection,
@@ -131,7 +123,7 @@ export function MissionsScreen({ navigation }) {
           <View style={styles.listHeader}>
             <LatestImportBanner kind="sales" />
             <SearchPill
-              label="Search missions, stores, products"
+              label="Search product or store"
               value={searchText}
               onChange={setSearchText}
             />

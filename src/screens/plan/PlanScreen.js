@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -18,12 +18,14 @@ import { VisitActions } from './components/VisitActions';
 import { WeekStrip } from './components/WeekStrip';
 import { useRepOptions } from './useRepOptions';
 
-/** The route's params hold the view: `date`, by default today, and the filter's `repId`. */
+/** PlanVisits returns here with the `date` and `repId` of its new visits as params. */
 export function PlanScreen({ navigation, route }) {
   const today = useSelector(selectToday);
   const users = useSelector(selectUsers);
-  const date = route.params?.date ?? today;
-  const filterRepId = route.params?.repId;
+  // Null follows today past midnight.
+  const [chosenDate, setChosenDate] = useState(null);
+  const [filterRepId, setFilterRepId] = useState(undefined);
+  const date = chosenDate ?? today;
   const filterReps = useMemo(
     () => users.filter(user => isActiveRep(user) || user.id === filterRepId),
     [users, filterRepId],
@@ -31,13 +33,16 @@ export function PlanScreen({ navigation, route }) {
   const repOptions = useRepOptions(filterReps, date);
   const [actionTarget, setActionTarget] = useState(null);
 
+  const { params } = route;
+  useEffect(() => {
+    if (params) {
+      setChosenDate(params.date);
+      setFilterRepId(repId => (repId === params.repId ? repId : undefined));
+    }
+  }, [params]);
+
   const planVisits = repId =>
-    navigation.navigate('PlanVisits', {
-      date,
-      repId,
-      filterRepId,
-      isFromPlan: true,
-    });
+    navigation.navigate('PlanVisits', { date, repId, isFromPlan: true });
 
   return (
     <Screen
@@ -53,7 +58,7 @@ export function PlanScreen({ navigation, route }) {
                   allLabel="All reps"
                   options={repOptions}
                   value={filterRepId}
-                  onChange={repId => navigation.setParams({ repId })}
+                  onChange={setFilterRepId}
                 />
               </View>
               <IconButton
@@ -71,9 +76,7 @@ export function PlanScreen({ navigation, route }) {
             date={date}
             repId={filterRepId}
             onChange={newDate =>
-              navigation.setParams({
-                date: newDate === today ? undefined : newDate,
-              })
+              setChosenDate(newDate === today ? null : newDate)
             }
           />
         </PageHeader>

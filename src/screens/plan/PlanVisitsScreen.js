@@ -5,7 +5,6 @@ import {
   ControlledField,
   DateField,
   EmptyState,
-  Field,
   FieldGroup,
   Footer,
   Header,
@@ -25,10 +24,10 @@ import { usePlanForm } from './usePlanForm';
 import { useRepOptions } from './useRepOptions';
 
 const REPEAT_OPTIONS = [
-  { value: 0, label: 'Once' },
-  { value: 1, label: 'Weekly' },
-  { value: 2, label: '2 weeks' },
-  { value: 4, label: '4 weeks' },
+  { value: 0, label: 'Does not repeat' },
+  { value: 1, label: 'Every week' },
+  { value: 2, label: 'Every 2 weeks' },
+  { value: 4, label: 'Every 4 weeks' },
 ];
 const DUPLICATE_OPTIONS = [
   { value: false, label: 'Leave out' },
@@ -36,57 +35,51 @@ const DUPLICATE_OPTIONS = [
 ];
 const HEADER = <Header title="Plan visits" />;
 
-function SegmentedField({ label, options, value, onChange }) {
-  return (
-    <Field label={label}>
-      <SegmentedControl
-        label={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </Field>
-  );
+/** Returns the Footer props of the note above the button, which stays in view on a small phone. */
+function getFooterNote({ form, plan, limitError, newVisits, duplicates }) {
+  const problem =
+    limitError ??
+    (Object.keys(form.formState.errors).length > 0 &&
+      'Correct the marked fields to plan.');
+  if (problem) {
+    return { hint: problem, hintColor: 'danger' };
+  }
+  if (duplicates.length === 0) {
+    return {};
+  }
+  const outcome = plan.isDuplicateAdded ? 'included' : 'left out';
+  return {
+    hint:
+      newVisits.length === 0
+        ? 'Every visit is a duplicate. Change the plan, or add them anyway.'
+        : `${formatCount(duplicates.length, 'duplicate')} ${outcome}.`,
+    hintColor: 'warning',
+  };
 }
 
 function PlanForm({ reps }) {
   const today = useSelector(selectToday);
-  const {
-    form,
-    plan,
-    limitError,
-    newVisits,
-    duplicates,
-    refusalMessage,
-    isSaving,
-    submitPlan,
-  } = usePlanForm(reps);
-  const { control, formState } = form;
+  const planForm = usePlanForm(reps);
+  const { plan, limitError, newVisits, duplicates, refusalMessage } = planForm;
+  const { control } = planForm.form;
   const repOptions = useRepOptions(reps, plan.date);
   const isRepeated = plan.intervalWeeks > 0;
   const isAllOmitted = newVisits.length === 0 && duplicates.length > 0;
-  const hasErrors = Object.keys(formState.errors).length > 0;
-  let hint = null;
-  if (isAllOmitted) {
-    hint = 'Every visit is a duplicate. Change the plan, or add them anyway.';
-  } else if (hasErrors) {
-    hint = 'Correct the marked fields to plan.';
-  }
 
   return (
     <Screen
       header={HEADER}
       footer={
-        <Footer hint={hint} hintColor="danger">
+        <Footer {...getFooterNote(planForm)}>
           <Button
             title={
               newVisits.length > 0
                 ? `Plan ${formatCount(newVisits.length, 'visit')}`
                 : 'Plan visits'
             }
-            isDisabled={isAllOmitted}
-            isLoading={isSaving}
-            onPress={() => submitPlan()}
+            isDisabled={isAllOmitted || limitError !== null}
+            isLoading={planForm.isSaving}
+            onPress={() => planForm.submitPlan()}
           />
         </Footer>
       }
@@ -123,7 +116,7 @@ function PlanForm({ reps }) {
             minimumDate={today}
           />
           <ControlledField
-            as={SegmentedField}
+            as={SelectField}
             control={control}
             name="intervalWeeks"
             label="Repeat"
@@ -140,14 +133,11 @@ function PlanForm({ reps }) {
             />
           )}
         </FieldGroup>
-        {limitError && (
-          <Banner tone="danger" title="Too many visits" message={limitError} />
-        )}
         {duplicates.length > 0 && (
           <FieldGroup>
             <DuplicateWarning existingVisits={duplicates} />
             <ControlledField
-              as={SegmentedField}
+              as={SegmentedControl}
               control={control}
               name="isDuplicateAdded"
               label="Duplicates"
@@ -169,7 +159,7 @@ function PlanForm({ reps }) {
 
 /**
  * Plans new visits. The route's params preset `date`, `repId` and `storeId`, or hold the `id` and
- * `refusedData` of a refused visit to replace. The Plan tab adds `isFromPlan` and its `filterRepId`.
+ * `refusedData` of a refused visit to replace. With `isFromPlan`, the Plan tab then shows them.
  */
 export function PlanVisitsScreen({ navigation }) {
   const reps = useSelector(selectActiveReps);

@@ -83,14 +83,23 @@ export function MissionActions({
       ) : (
         <View style={styles.buttons}>
           {deleteButton}
-          {status !== 'accepted' &&
-            renderButton('assign', {
-              variant: 'text',
-              title: status === 'assigned' ? 'Change visit' : 'Assign',
-            })}
-          {renderButton(MAIN_MISSION_ACTIONS[status], {
-            style: styles.mainButton,
-          })}
+          {status === 'assigned' ? (
+            <>
+              {renderButton('unassign', { variant: 'text' })}
+              {renderButton('assign', {
+                title: 'Change visit',
+                style: styles.mainButton,
+              })}
+            </>
+          ) : (
+            <>
+              {status === 'suggested' &&
+                renderButton('assign', { variant: 'text' })}
+              {renderButton(MAIN_MISSION_ACTIONS[status], {
+                style: styles.mainButton,
+              })}
+            </>
+          )}
         </View>
       )}
       {isAssignSheetOpen && (

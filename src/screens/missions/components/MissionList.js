@@ -66,6 +66,8 @@ export function MissionList({
       ref={listRef}
       data={indexes}
       keyExtractor={getRowKey}
+      // A row that is kept for reuse would keep its page subscribed to live updates.
+      maxItemsInRecyclePool={0}
       renderItem={({ index }) => (
         <MissionRow
           filter={filter}

@@ -100,7 +100,7 @@ export function ChangeVisitsForm({
         <Banner
           icon="target"
           title={missionNotice}
-          message="The Missions tab can assign missions to the new rep’s visits."
+          message="Reassign missions from the Missions tab."
         />
       )}
       <Button

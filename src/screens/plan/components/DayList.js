@@ -9,20 +9,20 @@ import {
   Text,
   useSyncRefresh,
 } from '../../../components';
-import { countDaysBetween, listWeekDates } from '../../../domain/dates';
+import { countDaysBetween } from '../../../domain/dates';
 import { formatRelativeDate } from '../../../domain/formatting';
 import {
-  countRepLoads,
   HISTORY_DAY_COUNT,
   listDayVisits,
   summarizeVisits,
 } from '../../../domain/planning';
 import { selectToday } from '../../../store/deviceSlice';
-import { selectUsers, selectVisitsByDate } from '../../../store/planSelectors';
+import { selectUsers } from '../../../store/planSelectors';
 import { selectRecordsById } from '../../../store/recordSelectors';
 import { spacing } from '../../../theme';
 import { buildDayRows } from '../dayRows';
 import { describeSummary } from '../planTexts';
+import { useWeek } from '../useWeek';
 import { PlannedVisitRow } from './PlannedVisitRow';
 import { RepRow } from './RepRow';
 
@@ -36,19 +36,16 @@ export function DayList({ date, repId, onPlan, onOpenActions }) {
   const today = useSelector(selectToday);
   const users = useSelector(selectUsers);
   const storesById = useSelector(state => selectRecordsById(state, 'stores'));
-  const visitsByDate = useSelector(selectVisitsByDate);
+  const { visitsByDate, weekDates, loads } = useWeek(date);
+  const dayIndex = weekDates.indexOf(date);
+  const maximumLoad = Math.max(1, ...[...loads.values()].flat());
 
-  const { rows, summary, loads, dayIndex, maximumLoad } = useMemo(() => {
+  const { rows, summary } = useMemo(() => {
     const visits = listDayVisits(visitsByDate, date, repId);
     const reps = users.filter(user => !repId || user.id === repId);
-    const weekDates = listWeekDates(date);
-    const weekLoads = countRepLoads(visitsByDate, weekDates);
     return {
       rows: buildDayRows({ visits, reps, storesById }),
       summary: summarizeVisits(visits, today),
-      loads: weekLoads,
-      dayIndex: weekDates.indexOf(date),
-      maximumLoad: Math.max(1, ...[...weekLoads.values()].flat()),
     };
   }, [visitsByDate, date, repId, users, storesById, today]);
 

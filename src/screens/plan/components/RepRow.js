@@ -41,7 +41,7 @@ function WeekLoad({ counts = EMPTY_WEEK, dayIndex, maximumLoad }) {
         ))}
       </View>
       <Text variant="small" allowFontScaling={false}>
-        Week {formatNumber(weekCount)}
+        {formatNumber(weekCount)} this week
       </Text>
     </View>
   );

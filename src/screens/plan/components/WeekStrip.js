@@ -1,27 +1,31 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, IconButton, Text, Touchable } from '../../../components';
+import { addCalendarDays, parseCalendarDate } from '../../../domain/dates';
 import {
-  addCalendarDays,
-  listWeekDates,
-  parseCalendarDate,
-} from '../../../domain/dates';
-import {
+  formatDate,
   formatLongDate,
   formatNumber,
+  formatShortDate,
   formatWeekday,
 } from '../../../domain/formatting';
-import { formatDateRange } from '../../../domain/periods';
 import { listDayVisits, summarizeVisits } from '../../../domain/planning';
 import { useServices } from '../../../services/ServicesContext';
 import { selectToday } from '../../../store/deviceSlice';
-import { selectVisitsByDate } from '../../../store/planSelectors';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { describeSummary } from '../planTexts';
+import { useWeek } from '../useWeek';
 
 // Seven columns leave no room for larger text.
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+
+/** Formats a week briefly enough for the smallest phone, with its year only if that is not today's. */
+function formatWeek(weekDates, today) {
+  const lastDate = weekDates.at(-1);
+  const isThisYear = lastDate.slice(0, 4) === today.slice(0, 4);
+  return `${formatShortDate(weekDates[0])} – ${isThisYear ? formatShortDate(lastDate) : formatDate(lastDate)}`;
+}
 
 function DayButton({ date, summary, isToday, isSelected, onPress }) {
   const styles = useStyles();
@@ -78,10 +82,16 @@ export function WeekStrip({ date, repId, onChange }) {
   const styles = useStyles();
   const { DatePicker } = useServices().pickers;
   const today = useSelector(selectToday);
-  const visitsByDate = useSelector(selectVisitsByDate);
+  const { visitsByDate, weekDates } = useWeek(date);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const weekDates = listWeekDates(date);
-  const weekText = formatDateRange({ from: weekDates[0], to: weekDates[6] });
+  const summaries = useMemo(
+    () =>
+      weekDates.map(weekDate =>
+        summarizeVisits(listDayVisits(visitsByDate, weekDate, repId), today),
+      ),
+    [visitsByDate, weekDates, repId, today],
+  );
+  const weekText = formatWeek(weekDates, today);
 
   return (
     <>
@@ -126,10 +136,7 @@ export function WeekStrip({ date, repId, onChange }) {
           <DayButton
             key={index}
             date={weekDate}
-            summary={summarizeVisits(
-              listDayVisits(visitsByDate, weekDate, repId),
-              today,
-            )}
+            summary={summaries[index]}
             isToday={weekDate === today}
             isSelected={weekDate === date}
             onPress={() => onChange(weekDate)}
