@@ -55,6 +55,16 @@ export function getDateError(date, today) {
   return date < today ? 'Choose today or a later date.' : null;
 }
 
+/** Returns why a visit cannot be planned for `repId`, or null. */
+export function getRepError(repId, activeReps) {
+  if (repId === null) {
+    return 'Choose a rep.';
+  }
+  return activeReps.some(rep => rep.id === repId)
+    ? null
+    : 'The person you chose is no longer an active rep. Choose another.';
+}
+
 function getEndDateError({ date, intervalWeeks, endDate }) {
   if (intervalWeeks === 0) {
     return null;
@@ -98,9 +108,9 @@ export function getLimitError(plan) {
 }
 
 /** Returns a message or null for each field of `plan`. */
-export function findPlanErrors(plan, today) {
+export function findPlanErrors(plan, today, activeReps) {
   return {
-    repId: plan.repId === null ? 'Choose a rep.' : null,
+    repId: getRepError(plan.repId, activeReps),
     storeIds: plan.storeIds.length === 0 ? 'Choose at least one store.' : null,
     date: getDateError(plan.date, today),
     endDate: getEndDateError(plan),

@@ -38,13 +38,14 @@ test.each([
 
 test.each([
   [{ repId: null }, 'repId'],
+  [{ repId: 'formerRep' }, 'repId'],
   [{ storeIds: [] }, 'storeIds'],
   [{ date: '2027-01-11' }, 'date'],
   [{ intervalWeeks: 1 }, 'endDate'],
   [{ intervalWeeks: 1, endDate: '2027-01-11' }, 'endDate'],
   [{ intervalWeeks: 1, endDate: '2028-02-01' }, 'endDate'],
 ])('a plan with %j has an error only in %s', (overrides, fieldName) => {
-  const errors = findPlanErrors(buildPlan(overrides), TODAY);
+  const errors = findPlanErrors(buildPlan(overrides), TODAY, [{ id: 'rep' }]);
   expect(Object.keys(errors).filter(name => errors[name])).toEqual([fieldName]);
 });
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   buildMission,
   buildStore,
@@ -9,6 +9,10 @@ import { renderApp } from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/renderRoute';
 
 const rep = buildUser({ displayName: 'Ana Silva' });
+const otherRep = buildUser({
+  displayName: 'Ben Okafor',
+  email: 'ben@example.com',
+});
 const stores = ['Harbor Foods', 'Valley Grocer'].map(name =>
   buildStore({ name, code: name }),
 );
@@ -20,7 +24,7 @@ async function renderPlan(overrides) {
   );
   const phone = await renderApp({
     user: buildUser({ role: 'supervisor', email: 'supervisor@example.com' }),
-    records: { users: [rep], stores, visits },
+    records: { users: [rep, otherRep], stores, visits },
   });
   await userEvent.press(screen.getByRole('tab', { name: 'Plan' }));
   return { ...phone, visits };
@@ -82,4 +86,58 @@ test('refused changes to a plan are discarded together', async () => {
   await waitFor(() =>
     expect(screen.queryByText('It has been started.')).toBeNull(),
   );
+});
+
+async function chooseRep(label) {
+  await pressButton(label);
+  await userEvent.press(screen.getByRole('radio', { name: /^Ben Okafor/ }));
+}
+
+/** Changes a record on the server, and waits until `shownText` has left the screen. */
+async function changeOnServer(api, table, changes, shownText) {
+  await act(async () => {
+    api.saveRecord(table, changes);
+    api.announceChange();
+  });
+  await waitFor(() => expect(screen.queryByText(shownText)).toBeNull());
+}
+
+test('a reassignment to a rep who was deactivated meanwhile keeps the visit', async () => {
+  const { api } = await renderPlan([{}]);
+  await pressButton('Change the day of Ana Silva');
+  await pressButton(/Reassign to another rep/);
+  await chooseRep(/^New rep/);
+  await changeOnServer(
+    api,
+    'users',
+    { id: otherRep.id, active: false },
+    'Ben Okafor',
+  );
+
+  await pressButton('Reassign visit');
+
+  expect(await screen.findByText(/no longer an active rep/)).toBeOnTheScreen();
+  expect(listPushedItems(api)).toEqual([]);
+});
+
+test('a plan leaves out a store that was deleted meanwhile', async () => {
+  const { api } = await renderPlan([]);
+  await pressButton('Add visits');
+  await chooseRep(/^Rep: Choose/);
+  await pressButton(/^Stores/);
+  for (const { name } of stores) {
+    await userEvent.press(
+      screen.getByRole('checkbox', { name: new RegExp(name) }),
+    );
+  }
+  await pressButton(/^Done/);
+
+  await changeOnServer(
+    api,
+    'stores',
+    { id: stores[0].id, deletedAt: '2027-01-12T09:00:00Z' },
+    /Harbor Foods/,
+  );
+
+  expect(await screen.findByText('Plan 1 visit')).toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ export function usePlanForm(reps) {
   const form = useSchemaForm({
     schema: planSchema,
     defaultValues: buildDefaultValues(refusedData ?? presets, reps, today),
-    findErrors: values => findPlanErrors(values, today),
+    findErrors: values => findPlanErrors(values, today, reps),
   });
   const allowLeave = useDiscardGuard(form.formState.isDirty);
   const plan = useWatch({ control: form.control });

@@ -13,7 +13,11 @@ import {
 } from '../../../components';
 import { zVisitPlan } from '../../../api/generated/schemas';
 import { formatCount, formatShortDate } from '../../../domain/formatting';
-import { findMoveDuplicates, getDateError } from '../../../domain/planning';
+import {
+  findMoveDuplicates,
+  getDateError,
+  getRepError,
+} from '../../../domain/planning';
 import { selectToday } from '../../../store/deviceSlice';
 import {
   selectActiveReps,
@@ -25,7 +29,7 @@ import { buildMove, buildReassignment } from '../visitEdits';
 import { DuplicateWarning } from './DuplicateWarning';
 
 const changeSchema = z.object({
-  repId: z.string('Choose a rep.'),
+  repId: z.string().nullable(),
   date: zVisitPlan.shape.date,
 });
 
@@ -40,6 +44,7 @@ export function ChangeVisitsForm({
   const saveEdits = useSaveEdits();
   const today = useSelector(selectToday);
   const visitsByDate = useSelector(selectVisitsByDate);
+  const reps = useSelector(selectActiveReps);
   const { control, watch, handleSubmit, formState } = useSchemaForm({
     schema: changeSchema,
     defaultValues: {
@@ -47,6 +52,7 @@ export function ChangeVisitsForm({
       date: currentDate < today ? today : currentDate,
     },
     findErrors: values => ({
+      repId: isReassignment && getRepError(values.repId, reps),
       date:
         !isReassignment && values.date === currentDate
           ? 'Choose a different date.'
@@ -54,7 +60,7 @@ export function ChangeVisitsForm({
     }),
   });
   const date = watch('date');
-  const repOptions = useRepOptions(useSelector(selectActiveReps), date);
+  const repOptions = useRepOptions(reps, date);
   const duplicates = findMoveDuplicates(visits, date, visitsByDate);
   const missionNotice = isReassignment && describeMissionReturn(visits);
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, SelectField, SelectSheet } from '../../../components';
@@ -34,6 +34,15 @@ export function StoresField({ value, onChange, error }) {
         })),
     };
   }, [stores, groups]);
+
+  // The sheet does not list a deleted store, so the user could not deselect it.
+  useEffect(() => {
+    const storesById = indexBy(stores, 'id');
+    const listedIds = value.filter(id => storesById.has(id));
+    if (listedIds.length < value.length) {
+      onChange(listedIds);
+    }
+  }, [stores, value, onChange]);
 
   function addGroup(groupId) {
     const groupStoreIds = storesByGroupId.get(groupId).map(store => store.id);
