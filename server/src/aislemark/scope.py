@@ -41,6 +41,11 @@ class ChangeNotification(BaseModel):
     rep_ids: set[UUID] = set()
     is_for_all_reps: bool = False
 
+    def build_payload(self) -> str:
+        if len(self.rep_ids) > MAXIMUM_NOTIFIED_REP_COUNT:
+            return ChangeNotification(org_id=self.org_id, is_for_all_reps=True).model_dump_json()
+        return self.model_dump_json()
+
 
 class OrganizationStatements:
     """Builds statements with the organization filter.
@@ -78,7 +83,9 @@ ADVANCE_CHANGED_AT = (
     .values(changed_at=func.greatest(func.clock_timestamp(), NEXT_TIMESTAMP))
     .returning(Organization.changed_at)
 )
-NOTIFY_CHANGE = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload", type_=Text)))
+NOTIFY = func.pg_notify(CHANGE_CHANNEL, bindparam("payload", type_=Text))
+NOTIFY_CHANGE = select(NOTIFY)
+ADVANCE_AND_NOTIFY = ADVANCE_CHANGED_AT.returning(NOTIFY)
 
 
 class OrganizationScope(OrganizationStatements):
@@ -90,6 +97,7 @@ class OrganizationScope(OrganizationStatements):
         self.org_id = org_id
         self._changed_at: dt.datetime | None = None
         self._notification = ChangeNotification(org_id=org_id)
+        self._sent_payload: str | None = None
 
     async def execute(self, statement: Executable, **parameters: Any) -> Result[*tuple[Any, ...]]:
         """Runs a PREBUILT statement for this organization."""
@@ -113,6 +121,14 @@ class OrganizationScope(OrganizationStatements):
             self._changed_at = (await self.execute(ADVANCE_CHANGED_AT)).scalar_one()
         return self._changed_at
 
+    async def lock_changes_for_rep(self, rep_id: UUID) -> None:
+        """lock_changes() and notify_reps() in one statement, which shortens the lock."""
+        self.notify_reps([rep_id])
+        if self._changed_at is None:
+            self._sent_payload = self._notification.build_payload()
+            result = await self.execute(ADVANCE_AND_NOTIFY, payload=self._sent_payload)
+            self._changed_at = result.scalar_one()
+
     async def build_synced_update(self, model: type[SyncedEntity]) -> Update:
         """Takes the change lock and returns an update that advances version and updated_at."""
         changed_at = await self.lock_changes()
@@ -128,10 +144,9 @@ class OrganizationScope(OrganizationStatements):
         """Queues the live update of a transaction that took the change lock."""
         if self._changed_at is None:
             return
-        notification = self._notification
-        if len(notification.rep_ids) > MAXIMUM_NOTIFIED_REP_COUNT:
-            notification = ChangeNotification(org_id=self.org_id, is_for_all_reps=True)
-        await self.connection.execute(NOTIFY_CHANGE, {"payload": notification.model_dump_json()})
+        payload = self._notification.build_payload()
+        if payload != self._sent_payload:
+            await self.connection.execute(NOTIFY_CHANGE, {"payload": payload})
 
 
 @asynccontextmanager

@@ -37,15 +37,27 @@ SELECT_APPLIED = PREBUILT.select(AppliedMutation).where(
 )
 
 
+def parse_progress(item: PushItem) -> PushItem:
+    """Parses a visit document ahead of the change lock. apply_item() refuses an invalid one."""
+    if item.table is not PushTable.VISIT_PROGRESS:
+        return item
+    try:
+        return item.model_copy(update={"data": VisitProgress.model_validate(item.data)})
+    except ValidationError:
+        return item
+
+
 async def apply_item(
     scope: OrganizationScope, caller: Caller, item: PushItem, sent_at: dt.datetime
 ) -> int | None:
-    """Returns the version that item produced."""
+    """Returns the version that item produced. An item that raises leaves no write behind."""
     if item.table not in REP_TABLES:
         check_supervisor_role(caller)
-        if item.table is PushTable.VISITS:
-            return await apply_plan_edit(scope, caller.user_id, item)
-        return await apply_versioned_edit(scope, item)
+        async with scope.connection.begin_nested():
+            if item.table is PushTable.VISITS:
+                return await apply_plan_edit(scope, caller.user_id, item)
+            return await apply_versioned_edit(scope, item)
+    # Work on a visit needs no savepoint, because each of its refusals precedes its first write.
     if item.op is PushOperation.DELETE:
         raise InvalidInputError("invalid_operation", "Work on a visit cannot be deleted.")
     if item.table is PushTable.VISIT_PROGRESS:
@@ -74,22 +86,25 @@ async def fetch_applied_versions(
 async def apply_items(
     scope: OrganizationScope, caller: Caller, request: PushRequest
 ) -> list[PushResult]:
+    items = [parse_progress(item) for item in request.items]
     # The lock makes a concurrent resend wait. It precedes the savepoints, because rolling
     # back to one releases the locks that were taken after it.
-    await scope.lock_changes()
-    applied_versions = await fetch_applied_versions(scope, request.items)
+    if caller.role is Role.REP:
+        await scope.lock_changes_for_rep(caller.user_id)
+    else:
+        await scope.lock_changes()
+    applied_versions = await fetch_applied_versions(scope, items)
     # Edits that were queued behind each other name the same baseVersion. Each one builds on the
     # version that the previous one produced.
     successor_versions: dict[tuple[PushTable, UUID, int | None], int | None] = {}
     new_mutations, results = [], []
-    for item in request.items:
+    for item in items:
         edit_key = (item.table, item.record_id, item.base_version)
         if item.mutation_id not in applied_versions:
             base_version = successor_versions.get(edit_key, item.base_version)
             rebased_item = item.model_copy(update={"base_version": base_version})
             try:
-                async with scope.connection.begin_nested():
-                    version = await apply_item(scope, caller, rebased_item, request.sent_at)
+                version = await apply_item(scope, caller, rebased_item, request.sent_at)
             except (ApiError, ValidationError) as error:
                 results.append(describe_failure(item, error))
                 continue

@@ -1,22 +1,44 @@
 """Writes to visit rows. Each one advances the version and notifies the visit's rep."""
 
 from collections.abc import Iterable, Mapping
-from typing import Any
-from uuid import UUID, uuid4
+from typing import Any, NamedTuple
+from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, insert
 
 from aislemark.database import JsonObject
 from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import PREBUILT, OrganizationScope
+from aislemark.scope import ORG_ID, PREBUILT, OrganizationScope
 from aislemark.visits.models import Visit, VisitEvent, VisitStatus
 
+
+class HistoryStep(NamedTuple):
+    """The values of a VisitEvent. user_id is None for a step that the server takes."""
+
+    status: VisitStatus
+    submission_revision: int
+    user_id: UUID | None
+    note: str | None = None
+    unscored_document: JsonObject | None = None
+
+    def build_parameters(self) -> dict[str, Any]:
+        """The prefix keeps them apart from the visit's columns in UPDATE_VISIT_WITH_EVENT."""
+        return {f"event_{name}": value for name, value in self._asdict().items()}
+
+
+INSERT_EVENT = insert(VisitEvent).values(
+    org_id=ORG_ID,
+    id=func.gen_random_uuid(),
+    visit_id=bindparam("changed_visit_id"),
+    **{name: bindparam(f"event_{name}") for name in HistoryStep._fields},
+)
 UPDATE_VISIT = (
     PREBUILT.update(Visit)
-    .where(Visit.id == bindparam("visit_id"))
+    .where(Visit.id == bindparam("changed_visit_id"))
     .values(version=Visit.version + 1)
     .returning(Visit.version)
 )
+UPDATE_VISIT_WITH_EVENT = UPDATE_VISIT.add_cte(INSERT_EVENT.cte())
 
 
 async def stamp_visits(scope: OrganizationScope, visit_ids: Iterable[UUID | None]) -> None:
@@ -33,32 +55,24 @@ async def stamp_visits(scope: OrganizationScope, visit_ids: Iterable[UUID | None
         scope.notify_reps(rep_ids)
 
 
-async def update_visit(scope: OrganizationScope, visit: AnyRow, values: Mapping[str, Any]) -> int:
-    """Sets the columns in values, and returns the visit's new version."""
-    updated_at = await scope.lock_changes()
-    result = await scope.execute(UPDATE_VISIT, visit_id=visit.id, updated_at=updated_at, **values)
+async def update_visit(
+    scope: OrganizationScope,
+    visit: AnyRow,
+    values: Mapping[str, Any],
+    step: HistoryStep | None = None,
+) -> int:
+    """Sets the columns in values, appends step to the history, and returns the new version."""
+    result = await scope.execute(
+        UPDATE_VISIT_WITH_EVENT if step else UPDATE_VISIT,
+        changed_visit_id=visit.id,
+        updated_at=await scope.lock_changes(),
+        **values,
+        **(step.build_parameters() if step else {}),
+    )
     scope.notify_reps([visit.rep_id])
     return int(result.scalar_one())
 
 
-async def record_event(
-    scope: OrganizationScope,
-    visit_id: UUID,
-    status: VisitStatus,
-    submission_revision: int,
-    *,
-    user_id: UUID | None,
-    note: str | None = None,
-    unscored_document: JsonObject | None = None,
-) -> None:
-    """Appends a step to the status history. user_id is None for a step that the server takes."""
-    event = {
-        "id": uuid4(),
-        "visit_id": visit_id,
-        "status": status,
-        "submission_revision": submission_revision,
-        "user_id": user_id,
-        "note": note,
-        "unscored_document": unscored_document,
-    }
-    await scope.insert_rows(VisitEvent, [event])
+async def record_event(scope: OrganizationScope, visit_id: UUID, step: HistoryStep) -> None:
+    """Appends step to the history, and leaves the visit's row as it is."""
+    await scope.execute(INSERT_EVENT, changed_visit_id=visit_id, **step.build_parameters())

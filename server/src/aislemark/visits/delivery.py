@@ -13,7 +13,7 @@ from aislemark.integrations.models import WebhookEvent
 from aislemark.photos.models import PhotoFile
 from aislemark.rows import AnyRow
 from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
-from aislemark.visits.changes import record_event, update_visit
+from aislemark.visits.changes import HistoryStep, update_visit
 from aislemark.visits.entry_models import VisitPhotoRow
 from aislemark.visits.flags import add_flags
 from aislemark.visits.models import Visit, VisitFlag, VisitStatus
@@ -77,13 +77,11 @@ async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: U
     if not (delivery and build_delivery_values(delivery)):
         return
     async with open_scope(engine, org_id) as scope:
-        await scope.lock_changes()
+        await scope.lock_changes_for_rep(delivery.rep_id)
         delivery = await fetch_delivery(scope, visit_id)
         if not (delivery and (values := build_delivery_values(delivery))):
             return
-        await update_visit(scope, delivery, values)
+        step = HistoryStep(VisitStatus.SYNCED, delivery.submission_revision, user_id=None)
+        await update_visit(scope, delivery, values, step if delivery.is_complete else None)
         if delivery.is_complete:
-            await record_event(
-                scope, visit_id, VisitStatus.SYNCED, delivery.submission_revision, user_id=None
-            )
             await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)

@@ -3,7 +3,8 @@
 from itertools import starmap
 from uuid import UUID
 
-from sqlalchemy import CTE, Uuid, bindparam, column, func, insert, select
+from pydantic_core import to_json
+from sqlalchemy import CTE, Text, Uuid, bindparam, column, func, insert, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from aislemark.database import JsonObject
@@ -35,7 +36,7 @@ def build_entry_insert(field_name: str, model: type[entry_models.VisitEntry]) ->
         if name not in ("org_id", "visit_id")
     ]
     entries = (
-        func.jsonb_to_recordset(bindparam(field_name, type_=JSONB))
+        func.jsonb_to_recordset(bindparam(field_name, type_=Text).cast(JSONB))
         .table_valued(*entry_columns)
         .render_derived(with_types=True)
     )
@@ -82,10 +83,15 @@ def build_shelf_rows(document: VisitDocument, price_rows: list[JsonObject]) -> l
     return rows
 
 
-async def insert_entries(scope: OrganizationScope, visit_id: UUID, document: VisitDocument) -> None:
+def build_entries(document: VisitDocument) -> dict[str, str]:
+    """Returns the rows of each of ENTRY_MODELS as JSON text."""
     entries = document.model_dump(include=ENTRY_MODELS.keys() - {"shelf_entries"})
     products = document.config_snapshot.products_by_id
     for entry in entries["price_entries"]:
         entry["in_range"] = is_price_in_range(entry["price"], products[entry["product_id"]])
     entries["shelf_entries"] = build_shelf_rows(document, entries["price_entries"])
+    return {name: to_json(rows).decode() for name, rows in entries.items()}
+
+
+async def insert_entries(scope: OrganizationScope, visit_id: UUID, entries: dict[str, str]) -> None:
     await scope.execute(INSERT_ENTRIES, entry_visit_id=visit_id, **entries)

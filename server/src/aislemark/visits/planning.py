@@ -10,7 +10,7 @@ from aislemark.errors import ConflictError, InvalidInputError
 from aislemark.rows import AnyRow, fetch_row, soft_delete_rows, upsert_synced_row
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import Role, User
-from aislemark.visits.changes import record_event, update_visit
+from aislemark.visits.changes import HistoryStep, record_event, update_visit
 from aislemark.visits.missions import release_missions
 from aislemark.visits.models import Visit, VisitStatus
 from aislemark.visits.schemas import VisitPlan
@@ -52,7 +52,7 @@ async def create_visit(
     version = await upsert_synced_row(
         scope, Visit, visit_id, {**plan.model_dump(), "status": VisitStatus.PLANNED}
     )
-    await record_event(scope, visit_id, VisitStatus.PLANNED, 0, user_id=supervisor_id)
+    await record_event(scope, visit_id, HistoryStep(VisitStatus.PLANNED, 0, supervisor_id))
     scope.notify_reps([plan.rep_id])
     return version
 

@@ -4,13 +4,13 @@ import datetime as dt
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, case
 
 from aislemark.auth.sessions import Caller
 from aislemark.errors import InvalidInputError
 from aislemark.rows import AnyRow
 from aislemark.scope import PREBUILT, OrganizationScope
-from aislemark.visits.changes import record_event, update_visit
+from aislemark.visits.changes import HistoryStep, update_visit
 from aislemark.visits.document import CheckIn, VisitDocument
 from aislemark.visits.flags import add_flags, derive_flags
 from aislemark.visits.missions import settle_missions
@@ -19,18 +19,25 @@ from aislemark.visits.records import COLUMNS_WITHOUT_DOCUMENT, create_visit_not_
 from aislemark.visits.schemas import VisitProgress
 
 SELECT_OWN_VISIT = PREBUILT.select(
-    Visit, *COLUMNS_WITHOUT_DOCUMENT, Visit.document["checkIn"].label("check_in")
+    Visit,
+    *COLUMNS_WITHOUT_DOCUMENT,
+    # Only a rejected visit needs it, and reading it decompresses the whole document.
+    case((Visit.submission_revision > 0, Visit.document["checkIn"])).label("check_in"),
 ).where(Visit.id == bindparam("visit_id"), Visit.rep_id == bindparam("rep_id"))
 
 
-async def lock_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> AnyRow:
-    """Takes the change lock and returns caller's visit, deleted or not, without its document."""
-    await scope.lock_changes()
+async def fetch_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> AnyRow:
+    """Returns caller's visit, deleted or not, without its document."""
     result = await scope.execute(SELECT_OWN_VISIT, visit_id=visit_id, rep_id=caller.user_id)
     visit = result.one_or_none()
     if visit is None:
         raise create_visit_not_found_error()
     return visit
+
+
+async def lock_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> AnyRow:
+    await scope.lock_changes_for_rep(caller.user_id)
+    return await fetch_own_visit(scope, caller, visit_id)
 
 
 def check_revision_exists(visit: AnyRow, submission_revision: int) -> None:
@@ -39,6 +46,11 @@ def check_revision_exists(visit: AnyRow, submission_revision: int) -> None:
             "unknown_revision",
             "This visit does not match the server's copy. Sync, then try again.",
         )
+
+
+def accepts_work(visit: AnyRow, submission_revision: int) -> bool:
+    """False once a submit or a rejection has overtaken submission_revision, and from then on."""
+    return submission_revision == visit.submission_revision and visit.status not in DONE_STATUSES
 
 
 def was_rejected(visit: AnyRow) -> bool:
@@ -92,7 +104,7 @@ async def apply_progress(
     """Returns the visit's version. Progress that a submit or rejection overtook is ignored."""
     visit = await lock_own_visit(scope, caller, visit_id)
     check_revision_exists(visit, progress.submission_revision)
-    if progress.submission_revision < visit.submission_revision or visit.status in DONE_STATUSES:
+    if not accepts_work(visit, progress.submission_revision):
         return int(visit.version)
 
     status = VisitStatus(progress.status)
@@ -101,13 +113,5 @@ async def apply_progress(
     if status is VisitStatus.SKIPPED:
         values |= {"skip_reason": progress.skip_reason, "skip_note": progress.skip_note or None}
         await settle_missions(scope, visit, document.mission_answers if document else [])
-    if status is not visit.status:
-        await record_event(
-            scope,
-            visit_id,
-            status,
-            visit.submission_revision,
-            user_id=caller.user_id,
-            note=values["skip_note"],
-        )
-    return await update_visit(scope, visit, values)
+    step = HistoryStep(status, visit.submission_revision, caller.user_id, values["skip_note"])
+    return await update_visit(scope, visit, values, None if status is visit.status else step)

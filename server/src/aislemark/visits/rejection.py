@@ -7,7 +7,7 @@ from aislemark.integrations.events import publish_visit_event
 from aislemark.integrations.models import WebhookEvent
 from aislemark.rows import fetch_row
 from aislemark.scope import OrganizationScope
-from aislemark.visits.changes import record_event, update_visit
+from aislemark.visits.changes import HistoryStep, update_visit
 from aislemark.visits.document import VisitDocument
 from aislemark.visits.missions import reopen_missions
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
@@ -46,13 +46,6 @@ async def store_rejection(
             "reviewed_at": None,
             "reviewer_id": None,
         },
-    )
-    await record_event(
-        scope,
-        visit_id,
-        VisitStatus.REJECTED,
-        visit.submission_revision,
-        user_id=supervisor_id,
-        note=rejection.note,
+        HistoryStep(VisitStatus.REJECTED, visit.submission_revision, supervisor_id, rejection.note),
     )
     await publish_visit_event(scope, WebhookEvent.VISIT_REJECTED, visit_id)
