@@ -15,6 +15,7 @@ from tests.support.documents import (
     build_product_document,
     build_snapshot,
 )
+from tests.support.statements import record_statements
 from tests.support.sync import submit_visit
 
 
@@ -63,6 +64,17 @@ async def test_each_visit_occurs_once_across_batches(create_visit, export_rows):
     visits = [(date, str(await create_visit(date, document=build_document()))) for date in dates]
 
     assert pick_cells(await export_rows("Visit"), "Date", "Visit ID") == sorted(visits)
+
+
+async def test_a_batch_costs_one_statement(app, create_visit, export_rows):
+    for _ in range(BATCH_SIZE + 1):
+        await create_visit(document=build_document())
+
+    with record_statements(app) as statements:
+        await export_rows("Visit")
+
+    # The session, the organization and its COMMIT, two batches, and the empty one at the end.
+    assert len(statements) == 6
 
 
 async def test_a_visit_row_has_scores_flags_and_position(create_visit, export_rows):

@@ -7,7 +7,7 @@ from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Text, func, select, tuple_
+from sqlalchemy import ColumnElement, Date, Executable, Text, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
@@ -17,7 +17,7 @@ from aislemark.reports.export_rows import build_rows, build_shared_cells
 from aislemark.reports.filters import IS_DONE, ReportFilter, VisitFilter, select_visits
 from aislemark.reports.visit_list import build_list_condition, select_named_visits
 from aislemark.rows import AnyRow
-from aislemark.scope import open_scope
+from aislemark.scope import OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.visits.entry_models import PriceEntryRow
 from aislemark.visits.models import Visit
 
@@ -33,34 +33,45 @@ OUT_OF_RANGE_PRODUCT_IDS = (
     .where(~PriceEntryRow.in_range)
     .label("out_of_range_product_ids")
 )
+IS_AFTER_LAST_VISIT = tuple_(*SORT_KEY) > tuple_(
+    bindparam("last_date", type_=Date), bindparam("last_id", type_=Uuid)
+)
+
+
+def select_batch(
+    scope: OrganizationScope, report_filter: VisitFilter, *conditions: ColumnElement[bool]
+) -> Executable:
+    """Selects the first BATCH_SIZE done visits, in SORT_KEY order, that meet conditions."""
+    visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE, *conditions)
+    return (
+        select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
+        .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
+        .order_by(*SORT_KEY)
+    )
 
 
 async def fetch_batch(
-    engine: AsyncEngine, org_id: UUID, report_filter: VisitFilter, last_visit: AnyRow | None
+    engine: AsyncEngine, org_id: UUID, statement: Executable, **parameters: object
 ) -> Sequence[AnyRow]:
-    """Returns the BATCH_SIZE done visits that follow last_visit in SORT_KEY order.
-
-    Each batch has its own transaction, so that a slow download holds no connection.
-    """
-    async with open_scope(engine, org_id) as scope:
-        is_listed = await build_list_condition(scope, report_filter)
-        visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE, is_listed)
-        if last_visit is not None:
-            visit_ids = visit_ids.where(tuple_(*SORT_KEY) > (last_visit.date, last_visit.id))
-        result = await scope.connection.execute(
-            select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
-            .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
-            .order_by(*SORT_KEY)
-        )
-        return result.all()
+    """Returns its connection to the pool, so that a slow download holds none."""
+    async with open_autocommit_scope(engine, org_id) as scope:
+        return (await scope.execute(statement, **parameters)).all()
 
 
 def format_cell(value: object) -> str:
     if value is None or value == "":
         return ""
-    if isinstance(value, float) and value.is_integer():
-        value = int(value)
+    if isinstance(value, int | float):
+        return str(value).removesuffix(".0")
     return format_csv_rows([[escape_cell(value)]]).removesuffix(LINE_END)
+
+
+class CellCache(dict[object, str]):
+    """format_cell() by value. A lookup is faster than one through functools.cache."""
+
+    def __missing__(self, value: object) -> str:
+        self[value] = cell = format_cell(value)
+        return cell
 
 
 @cache
@@ -72,7 +83,7 @@ def compile_line_format(columns: tuple[str, ...]) -> str:
 
 def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
     """Formats each distinct value once. Most cells are empty or repeat those of other rows."""
-    format_cached_cell = cache(format_cell)
+    format_cached_cell = CellCache().__getitem__
     lines = []
     for visit in visits:
         shared_cells = build_shared_cells(visit)
@@ -88,11 +99,17 @@ async def stream_export(
 ) -> AsyncIterator[str]:
     async with open_scope(engine, org_id) as scope:
         time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
+        is_listed = await build_list_condition(scope, report_filter)
+        first_batch = select_batch(scope, report_filter, is_listed)
+        next_batch = select_batch(scope, report_filter, is_listed, IS_AFTER_LAST_VISIT)
     yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
-    visits = await fetch_batch(engine, org_id, report_filter, None)
+    visits = await fetch_batch(engine, org_id, first_batch)
     while visits:
-        lines, visits = await asyncio.gather(
+        # The query goes out before the thread takes the GIL, so PostgreSQL works meanwhile.
+        visits, lines = await asyncio.gather(
+            fetch_batch(
+                engine, org_id, next_batch, last_date=visits[-1].date, last_id=visits[-1].id
+            ),
             asyncio.to_thread(format_visits, visits, time_zone),
-            fetch_batch(engine, org_id, report_filter, visits[-1]),
         )
         yield lines
