@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
@@ -38,7 +38,7 @@ class ChangeNotification(BaseModel):
     """The NOTIFY payload of a committed change. It concerns every supervisor, and these reps."""
 
     org_id: UUID
-    rep_ids: set[UUID] = set()
+    rep_ids: set[UUID] = Field(default_factory=set)
     is_for_all_reps: bool = False
 
     def build_payload(self) -> str:

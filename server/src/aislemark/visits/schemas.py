@@ -1,12 +1,16 @@
 import datetime as dt
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import AwareDatetime, Field, PlainValidator, model_validator
 
+from aislemark.database import JsonObject
 from aislemark.schemas import ApiModel, LongText, Ordinal, RequiredLongText, SyncedRecord
 from aislemark.visits.document import ListedMission, VisitDocument
 from aislemark.visits.models import SkipReason, VisitFlag, VisitStatus
+
+# A VisitDocument as the database holds it. It was validated on its way in.
+StoredDocument = Annotated[JsonObject, PlainValidator(dict, json_schema_input_type=VisitDocument)]
 
 
 class VisitScores(ApiModel):
@@ -78,4 +82,4 @@ class VisitRecord(VisitPlan, SyncedRecord):
     flags: list[VisitFlag]
     scores: VisitScores | None = Field(description="Set while the visit is submitted or synced.")
     missions: list[ListedMission] = Field(description="The missions assigned to or done in it.")
-    document: VisitDocument | None = Field(description="Only the visit's own rep receives it.")
+    document: StoredDocument | None = Field(description="Only the visit's own rep receives it.")
