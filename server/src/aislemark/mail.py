@@ -26,6 +26,11 @@ def get_sender(settings: Settings) -> Address:
     return Address("Aislemark", "no-reply", urlsplit(settings.public_url).hostname)
 
 
+def escape_subject(subject: str) -> str:
+    """Removes line breaks, and breaks up RFC 2047 encoded words, which could decode to some."""
+    return " ".join(subject.split()).replace("=?", "= ?")
+
+
 def build_message(
     settings: Settings, recipient: str, subject: str, template_name: str, **values: object
 ) -> EmailMessage:
@@ -34,7 +39,7 @@ def build_message(
     message = EmailMessage()
     message["From"] = sender
     message["To"] = recipient
-    message["Subject"] = subject
+    message["Subject"] = escape_subject(subject)
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender.domain)
     message["Auto-Submitted"] = "auto-generated"

@@ -1,4 +1,7 @@
 import datetime as dt
+import email
+import email.policy
+import math
 import re
 from uuid import uuid4
 
@@ -72,6 +75,12 @@ async def test_a_score_is_compared_with_its_target(create_visit, build_email):
     assert "- Stock: 90% (n/a), target 90%\n" in text
 
 
+async def test_a_mean_that_equals_its_target_meets_it(create_visit, build_email):
+    await create_visit(stock_compliance_pct=math.nextafter(90, 0))
+
+    assert "- Stock: 90% (n/a), target 90%\n" in get_text(await build_email())
+
+
 async def test_only_stores_that_fell_are_listed_largest_fall_first(
     tenant, create_visit, build_email
 ):
@@ -135,8 +144,8 @@ async def test_sales_at_risk_add_up_the_open_missions(tenant, store_id, build_em
         await create_mission(tenant, store_id, status=status, sales_at_risk=amount)
 
     assert list_section_lines(await build_email(), "OPEN SALES AT RISK")[:2] == [
-        "An estimated $1,234.50 in 2 open missions.",
-        "- Restock Cola 600 ml: $1,200.00 (Northgate Market · Stock 0)",
+        "An estimated $1,235 in 2 open missions.",
+        "- Restock Cola 600 ml: $1,200 (Northgate Market · Stock 0)",
     ]
 
 
@@ -147,12 +156,16 @@ async def test_a_period_without_visits_has_no_score_table(build_email):
     assert "n/a" not in get_text(message) + parse_html(message).get_text()
 
 
-async def test_names_stay_text(tenant, create_visit, build_email):
-    name = '<img src="x"> & Co\r\nBcc: a@example.com'
+async def rename_organization(tenant, name):
     async with tenant.open_scope() as scope:
         await scope.connection.execute(
             update(Organization).where(Organization.id == tenant.org_id).values(name=name)
         )
+
+
+async def test_names_stay_text(tenant, create_visit, build_email):
+    name = '<img src="x"> & Co\r\nBcc: a@example.com'
+    await rename_organization(tenant, name)
     await create_visit(store_id=await tenant.create_store(name=name), flags=["short_visit"])
 
     message = await build_email()
@@ -161,3 +174,16 @@ async def test_names_stay_text(tenant, create_visit, build_email):
     assert (html.find("img"), message["Bcc"]) == (None, None)
     assert html.get_text().count('<img src="x"> & Co') == 2
     assert all(link["href"].startswith(PORTAL_URL) for link in html.find_all("a"))
+
+
+@pytest.mark.parametrize(
+    "name", ["=?utf-8?q?A=0D=0AReply-To:_a@example.com?=", "=?utf-8?q?Caf=C3=A9?= Ñandú"]
+)
+async def test_an_encoded_word_in_a_name_is_not_decoded(tenant, build_email, name):
+    await rename_organization(tenant, name)
+
+    content = (await build_email()).as_bytes(policy=email.policy.SMTP)
+
+    message = email.message_from_bytes(content, policy=email.policy.default)
+    assert message["Reply-To"] is None
+    assert name.removeprefix("=") in message["Subject"]

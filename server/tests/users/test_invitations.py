@@ -83,3 +83,7 @@ async def test_a_failed_delivery_creates_no_user(tenant, supervisor, mail_server
 
 async def test_a_rep_cannot_invite(rep, email):
     assert (await invite(rep, email)).status_code == 403
+
+
+async def test_an_address_with_an_encoded_word_is_refused(supervisor):
+    assert (await invite(supervisor, "=?utf-8?q?other?=@example.com")).status_code == 422

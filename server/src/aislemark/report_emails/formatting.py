@@ -42,6 +42,14 @@ def format_money(amount: Decimal | None, currency: str) -> str:
     return format_currency(amount, currency, locale=LOCALE, currency_digits=amount % 1 == 0)
 
 
+def format_estimate(amount: Decimal | None, currency: str) -> str:
+    """Rounds to whole units, halves up, as the lists of missions do."""
+    if amount is None:
+        return NOT_APPLICABLE
+    rounded = amount.quantize(Decimal(1), ROUND_HALF_UP)
+    return format_currency(rounded, currency, "¤#,##0", locale=LOCALE, currency_digits=False)
+
+
 def format_short_date(date: dt.date) -> str:
     return format_date(date, "MMM d", locale=LOCALE)
 

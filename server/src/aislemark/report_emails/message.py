@@ -18,6 +18,8 @@ from aislemark.reports.schemas import Dashboard, VisitSummary
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
 
+# Absorbs the floating-point error of a mean that equals its target, as src/domain/reports.js does.
+MEAN_TOLERANCE = 1e-9
 SCORE_LABELS = {
     "share_of_shelf_pct": "Share of shelf",
     "availability_pct": "Availability",
@@ -38,6 +40,10 @@ class KpiRow:
     change: str
 
 
+def is_below_target(score: float | None, target: float | None) -> bool:
+    return score is not None and target is not None and score < target - MEAN_TOLERANCE
+
+
 def build_kpi_row(dashboard: Dashboard, score_name: str) -> KpiRow:
     score = getattr(dashboard.current.scores, score_name)
     previous_score = getattr(dashboard.previous.scores, score_name)
@@ -47,7 +53,7 @@ def build_kpi_row(dashboard: Dashboard, score_name: str) -> KpiRow:
         label=SCORE_LABELS[score_name],
         score=format_percent(score),
         target=None if target is None else format_percent(target),
-        is_below_target=score is not None and target is not None and score < target,
+        is_below_target=is_below_target(score, target),
         change=format_point_change(change),
     )
 
@@ -70,8 +76,7 @@ async def build_report_message(
     message = build_message(
         settings,
         report.email,
-        # A header cannot hold the line breaks that a name may contain.
-        " ".join(f"{title} for {organization.name}: {date_range}".split()),
+        f"{title} for {organization.name}: {date_range}",
         "report_email",
         title=title,
         organization_name=organization.name,

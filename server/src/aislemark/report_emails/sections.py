@@ -7,6 +7,7 @@ from aislemark.missions.risk import fetch_open_risk
 from aislemark.organizations.schemas import OrganizationRecord
 from aislemark.report_emails.formatting import (
     format_count,
+    format_estimate,
     format_money,
     format_percent,
     format_point_change,
@@ -15,21 +16,13 @@ from aislemark.report_emails.formatting import (
 from aislemark.reports.answers.product_schemas import ProductFilter, ProductSummary
 from aislemark.reports.answers.products import fetch_product_summaries
 from aislemark.reports.declines import fetch_store_declines
+from aislemark.reports.export_columns import FLAG_LABELS
 from aislemark.reports.filters import PeriodFilter, VisitListQuery
 from aislemark.reports.schemas import Dashboard, VisitListItem
 from aislemark.reports.visit_list import fetch_visit_page
 from aislemark.scope import OrganizationScope
-from aislemark.visits.models import VisitFlag
 
 ROW_LIMIT = 5
-FLAG_LABELS = {
-    VisitFlag.OUTSIDE_GEOFENCE: "Outside store area",
-    VisitFlag.SHORT_VISIT: "Short visit",
-    VisitFlag.LOCATION_UNVERIFIED: "Location unverified",
-    VisitFlag.MOCK_LOCATION: "Mock location",
-    VisitFlag.CLOCK_SKEW: "Phone clock was off",
-    VisitFlag.PHOTO_MISSING: "Photo missing",
-}
 
 
 def format_price_range(product: ProductSummary, currency: str) -> str:
@@ -168,13 +161,13 @@ class SectionBuilder:
             SectionRow(
                 mission.title,
                 f"{mission.store_name} · {mission.reason}",
-                format_money(mission.sales_at_risk, currency),
+                format_estimate(mission.sales_at_risk, currency),
                 f"{url}?{urlencode({'status': mission.status, 'storeId': mission.store_id})}",
             )
             for mission in risk.top_missions
         ]
         summary = format_count(risk.mission_count, "open mission")
         if risk.sales_at_risk is not None:
-            summary = f"An estimated {format_money(risk.sales_at_risk, currency)} in {summary}"
+            summary = f"An estimated {format_estimate(risk.sales_at_risk, currency)} in {summary}"
         empty_text = "No mission is open."
         return Section("Open sales at risk", rows, empty_text, "All missions", url, f"{summary}.")

@@ -1,6 +1,6 @@
 import datetime as dt
 
-from pydantic import EmailStr
+from pydantic import EmailStr, field_validator
 
 from aislemark.schemas import ApiModel, Name, SyncedRecord
 from aislemark.users.models import Role
@@ -21,6 +21,14 @@ class Invitation(ApiModel):
     email: EmailStr
     display_name: Name
     role: Role
+
+    @field_validator("email")
+    @classmethod
+    def check_no_encoded_word(cls, email: str) -> str:
+        """The To header would decode an RFC 2047 encoded word into another recipient."""
+        if "=?" in email:
+            raise ValueError('An email address cannot contain "=?".')
+        return email
 
 
 class UserChanges(ApiModel):
