@@ -60,6 +60,18 @@ async def test_a_lost_photo_flags_the_visit_at_once(rep, visit_id, photos, submi
     assert (visit["status"], visit["flags"]) == ("submitted", ["photo_missing"])
 
 
+async def test_a_photo_lost_after_the_review_clears_it(
+    tenant, supervisor, rep, visit_id, photos, submitted_visit
+):
+    review = {"submissionRevision": 0, "isReviewed": True}
+    (await supervisor.post(f"/visits/{visit_id}/review", json=review)).raise_for_status()
+
+    await give_up_photo(rep, visit_id, photos[0])
+
+    visit = await tenant.fetch_row(Visit, visit_id)
+    assert (visit.reviewed_at, visit.reviewer_id) == (None, None)
+
+
 async def test_giving_up_the_last_photo_syncs_the_visit(rep, visit_id, photos, submitted_visit):
     await upload_photo(rep, visit_id, photos[0]["id"])
 

@@ -60,6 +60,8 @@ def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
     values: dict[str, Any] = {}
     if delivery.has_lost_photo and VisitFlag.PHOTO_MISSING not in delivery.flags:
         values["flags"] = add_flags(delivery.flags, [VisitFlag.PHOTO_MISSING])
+        # The reviewer has not seen this flag.
+        values |= {"reviewed_at": None, "reviewer_id": None}
     if delivery.is_complete:
         values["status"] = VisitStatus.SYNCED
     return values
