@@ -14,8 +14,9 @@ test('portal: an API key is shown once and works until it is revoked', async ({
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await page.getByLabel('Name').fill('Data warehouse');
   await page.keyboard.press('Escape');
-  await expect(page.getByText('Discard what you typed?')).toBeVisible();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
   await expectAccessible(page);
+  await clickButton(page, 'Keep editing');
   await clickButton(page, 'Create key');
 
   const token = await page.getByRole('code').textContent();
@@ -48,7 +49,7 @@ test('portal: a webhook lists its deliveries with their results', async ({
   consoleGuard,
 }) => {
   consoleGuard.allowMessage(/422/);
-  const page = await openPortal(supervisor, '/add-ons');
+  const page = await openPortal(supervisor, '/add-ons?status=invalid');
   await clickButton(page, 'New webhook');
   await page.getByLabel('Address').fill('not an address');
   await clickButton(page, 'Add webhook');

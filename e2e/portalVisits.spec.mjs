@@ -1,9 +1,5 @@
 import { expect, test } from './support/fixtures.mjs';
-import {
-  createStore,
-  describeAudit,
-  seedKnownVisits,
-} from './support/knownVisits.mjs';
+import { seedKnownVisits } from './support/knownVisits.mjs';
 import {
   expectAccessible,
   getPageHeading,
@@ -11,50 +7,14 @@ import {
 } from './support/portal.mjs';
 import { exportCsv } from './support/reportSteps.mjs';
 import {
-  getPastDate,
-  seedProducts,
-  seedSubmittedVisit,
-} from './support/seedSubmittedVisit.mjs';
+  expectOpenVisit,
+  seedNumberedVisits,
+  startReview,
+} from './support/reviewSteps.mjs';
+import { getPastDate } from './support/seedSubmittedVisit.mjs';
 import { getButton } from './support/visitSteps.mjs';
 
-const getStoreName = number => `Store ${String(number).padStart(2, '0')}`;
 const getHistory = page => page.getByRole('region', { name: 'History' });
-
-/** Submits one visit to each of `count` stores, which sort by name in the order of their numbers. */
-async function seedNumberedVisits({ supervisor, rep }, count) {
-  const products = await seedProducts(supervisor, [
-    { name: 'Cola', suggestedPrice: '2.00' },
-  ]);
-  const visits = [];
-  for (let number = 1; number <= count; number += 1) {
-    const store = await createStore(supervisor, {
-      code: `S${number}`,
-      name: getStoreName(number),
-    });
-    visits.push(
-      await seedSubmittedVisit(
-        { supervisor, rep, store },
-        describeAudit(products, { facings: [10], price: '2.00' }),
-      ),
-    );
-  }
-  return visits;
-}
-
-async function expectOpenVisit(page, number) {
-  await expect(getPageHeading(page, getStoreName(number))).toBeVisible();
-  await expect(getButton(page, 'Reject')).toBeEnabled();
-}
-
-async function startReview(openPortal, supervisor) {
-  const page = await openPortal(
-    supervisor,
-    '/visits?status=unreviewed&sort=store',
-  );
-  await page.getByRole('link', { name: 'Start reviewing' }).click();
-  await expectOpenVisit(page, 1);
-  return page;
-}
 
 test('portal: Visits lists flagged visits first, and filters by state', async ({
   organization,

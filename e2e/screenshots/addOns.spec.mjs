@@ -42,6 +42,32 @@ test('portal Add-ons', async ({ supervisor, openPortal, receiver }) => {
   await capturePortalPage(page, 'add-ons');
 });
 
+for (const [name, urlPattern] of [
+  ['add-ons', /\/(api-keys|webhook)[^.]*$/],
+  ['settings', /\/report-email$/],
+]) {
+  test(`portal ${name}, loading and failed`, async ({
+    supervisor,
+    openPortal,
+  }) => {
+    const page = await openPortal(supervisor);
+    let failRequests;
+    const failure = new Promise(resolve => {
+      failRequests = resolve;
+    });
+    await page.route(urlPattern, async route => {
+      await failure;
+      await route.fulfill({ status: 500 });
+    });
+    await page.goto(`/portal/${name}`);
+    await expect(page.getByLabel('Loading').first()).toBeVisible();
+    await captureScreen(page, `portal-${name}-loading`);
+    failRequests();
+    await expect(page.getByText('Couldn’t load this').first()).toBeVisible();
+    await capturePortalPage(page, `${name}-error`);
+  });
+}
+
 test('report email setting', async ({ supervisor, openPortal, openPhone }) => {
   const portalPage = await openPortal(supervisor, '/settings');
   await expect(portalPage.getByText('How often')).toBeVisible();

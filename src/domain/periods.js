@@ -3,6 +3,8 @@ import { addCalendarDays, countDaysBetween } from './dates';
 import { formatDate, formatShortDate } from './formatting';
 
 const MAXIMUM_PERIOD_YEARS = 10;
+const FIRST_YEAR = 1900;
+const LAST_YEAR = 2999;
 
 const getMonthStart = date => `${date.slice(0, 7)}-01`;
 
@@ -54,6 +56,9 @@ export function formatPeriod(period) {
 export function getDateRangeError({ from, to }) {
   if (to < from) {
     return 'Choose an end date on or after the start date.';
+  }
+  if (from < `${FIRST_YEAR}-01-01` || to > `${LAST_YEAR}-12-31`) {
+    return `Choose dates from ${FIRST_YEAR} to ${LAST_YEAR}.`;
   }
   return countDaysBetween(from, to) >= MAXIMUM_PERIOD_YEARS * 366
     ? `Choose a period of at most ${MAXIMUM_PERIOD_YEARS} years.`

@@ -25,6 +25,8 @@ test.each([
   ['2027-01-13', '2027-01-12', expect.stringMatching(/on or after/)],
   ['2017-01-13', '2027-01-12', null],
   ['2016-01-12', '2027-01-12', expect.stringMatching(/at most 10 years/)],
+  ['1899-12-31', '1900-01-01', 'Choose dates from 1900 to 2999.'],
+  ['2999-12-31', '3000-01-01', 'Choose dates from 1900 to 2999.'],
 ])('the range %s to %s is validated', (from, to, expectedError) => {
   expect(getDateRangeError({ from, to })).toEqual(expectedError);
 });

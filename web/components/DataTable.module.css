@@ -63,6 +63,11 @@
   .scroller {
     overflow: visible;
   }
+  /* This also repeats the header on each page. */
+  .table thead,
+  .table tr {
+    break-inside: avoid;
+  }
   .pagination button {
     display: none;
   }

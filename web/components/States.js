@@ -18,6 +18,18 @@ export function EmptyState({ icon, title, message, action }) {
 
 /** `error` is the error of a query. A refusal offers no Retry, since it would be refused again. */
 export function ErrorState({ error, onRetry }) {
+  // A query's input comes from the URL, and this message of the server is meant for programmers.
+  if (error.code === 'invalid_input') {
+    return (
+      <div role="alert">
+        <EmptyState
+          icon="filter-off-outline"
+          title="This address has a filter that isn’t valid"
+          action={<Button to={{ search: '' }}>Clear the filters</Button>}
+        />
+      </div>
+    );
+  }
   return (
     <div role="alert">
       <EmptyState

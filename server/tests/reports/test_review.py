@@ -160,3 +160,12 @@ async def test_the_export_follows_the_lists_filter(supervisor, create_visit):
     )
 
     assert {row["Date"] for row in rows} == {"2026-03-09"}
+
+
+async def test_the_export_follows_the_store_search(tenant, supervisor, create_visit):
+    for name in ("Café Harbor", "Harbor Foods"):
+        await create_visit(store_id=await tenant.create_store(name=name), document=build_document())
+
+    rows = await download_rows(supervisor, "/reports/export.csv", search="harbor cafe")
+
+    assert {row["Store"] for row in rows} == {"Café Harbor"}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { zDeliveryStatus } from '../../../src/api/generated/schemas';
 import {
   useListDeliveriesQuery,
   useResendDeliveryMutation,
@@ -93,7 +94,8 @@ function DeliveryDialog({ delivery, onClose }) {
 }
 
 export function DeliveriesCard() {
-  const [{ status }, updateParams] = useUrlParams();
+  const [params, updateParams] = useUrlParams();
+  const status = zDeliveryStatus.safeParse(params.status).data;
   const tableState = useTableState({ pageSize: PAGE_SIZE });
   const { offset, limit } = tableState.params;
   const query = useListDeliveriesQuery(

@@ -1,4 +1,5 @@
 import { Link } from 'react-router';
+import { zSummarySort } from '../../../src/api/generated/schemas';
 import {
   useGetBreakdownPageQuery,
   useGetStorePageQuery,
@@ -25,6 +26,7 @@ const BREAKDOWNS = [
 function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
   const { filter, getFilteredPath } = useReportFilter();
   const tableState = useTableState({
+    sortSchema: zSummarySort,
     sort: 'overallScorePct',
     pageSize: PAGE_SIZE,
   });

@@ -1,4 +1,5 @@
 import { useListReportFormsQuery } from '../../../src/api/answerReports';
+import { zFormResponseSort } from '../../../src/api/generated/schemas';
 import { formatCount } from '../../../src/domain/formatting';
 import {
   Card,
@@ -83,6 +84,7 @@ export function FormsPage() {
   const { filter } = useReportFilter();
   const [params, updateParams] = useUrlParams();
   const tableState = useTableState({
+    sortSchema: zFormResponseSort,
     sort: 'date',
     descending: true,
     pageSize: 25,

@@ -5,18 +5,17 @@ import {
 } from '../../../src/api/missions';
 import {
   describeIssue,
-  DISCARD_CONFIRMATION,
   pickChangedFields,
   pickSchemaFields,
   trimValues,
 } from '../../../src/domain/recordForms';
 import {
   Button,
-  ConfirmDialog,
   Dialog,
   Notice,
   showToast,
   TextField,
+  useDiscardGuard,
 } from '../../components';
 import styles from './missions.module.css';
 
@@ -26,9 +25,12 @@ export function EditMissionDialog({ mission, onClose }) {
   const initialValues = pickSchemaFields(MISSION_EDIT_SCHEMA, mission);
   const [values, setValues] = useState(initialValues);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const trimmedValues = trimValues(MISSION_EDIT_SCHEMA, values);
   const changes = pickChangedFields(trimmedValues, initialValues);
+  const { requestClose, confirmation } = useDiscardGuard(
+    Object.keys(changes).length > 0,
+    onClose,
+  );
   const issues =
     MISSION_EDIT_SCHEMA.safeParse(trimmedValues, { error: describeIssue }).error
       ?.issues ?? [];
@@ -52,9 +54,6 @@ export function EditMissionDialog({ mission, onClose }) {
       onClose();
     }
   }
-
-  const requestClose = () =>
-    Object.keys(changes).length > 0 ? setIsConfirmingClose(true) : onClose();
 
   return (
     <>
@@ -98,13 +97,7 @@ export function EditMissionDialog({ mission, onClose }) {
           </Button>
         </form>
       </Dialog>
-      {isConfirmingClose && (
-        <ConfirmDialog
-          {...DISCARD_CONFIRMATION}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      {confirmation}
     </>
   );
 }

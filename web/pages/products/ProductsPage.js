@@ -1,4 +1,5 @@
 import { useListReportProductsQuery } from '../../../src/api/answerReports';
+import { zProductSort } from '../../../src/api/generated/schemas';
 import { formatCount } from '../../../src/domain/formatting';
 import {
   Card,
@@ -37,6 +38,7 @@ export function ProductsPage() {
   const { filter } = useReportFilter();
   const [{ search = '' }, updateParams] = useUrlParams();
   const tableState = useTableState({
+    sortSchema: zProductSort,
     sort: 'unavailableCount',
     descending: true,
   });

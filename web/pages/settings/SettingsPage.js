@@ -15,7 +15,40 @@ import {
   Skeleton,
 } from '../../components';
 import { useSession } from '../../session/SessionContext';
+import {
+  readShortcutSetting,
+  saveShortcutSetting,
+} from '../visit/shortcutSetting';
 import styles from './settings.module.css';
+
+const SHORTCUT_OPTIONS = [
+  {
+    value: 'on',
+    label: 'On',
+    description: 'R, X, U, J, K and the arrow keys act on the open visit',
+  },
+  { value: 'off', label: 'Off', description: 'Use the buttons instead' },
+];
+
+function ShortcutsCard() {
+  const [setting, setSetting] = useState(readShortcutSetting);
+
+  function changeSetting(value) {
+    saveShortcutSetting(value);
+    setSetting(value);
+  }
+
+  return (
+    <Card title="Keyboard shortcuts">
+      <ChoiceGroup
+        label="In this browser"
+        options={SHORTCUT_OPTIONS}
+        value={setting}
+        onChange={changeSetting}
+      />
+    </Card>
+  );
+}
 
 function ReportEmailForm({ savedFrequency }) {
   const [draft, setDraft] = useState(null);
@@ -79,6 +112,7 @@ export function SettingsPage() {
             </QueryState>
           </div>
         </Card>
+        <ShortcutsCard />
       </div>
     </>
   );

@@ -1,4 +1,6 @@
 .column {
+  display: grid;
+  gap: var(--space-md);
   max-width: 40rem;
 }
 .stack {

@@ -8,6 +8,7 @@ import {
   KpiOverview,
   KpiSkeleton,
 } from '../../reports/KpiOverview';
+import { useVisitList } from '../visits/useVisitList';
 import { VisitListCard } from '../visits/VisitListCard';
 
 function describeStore({ store, groupName, current }) {
@@ -30,6 +31,7 @@ export function StoreReportPage() {
   const storeSelection = { storeId, groupId: undefined };
   const storeFilter = { ...filter, ...storeSelection };
   const query = useGetStoreReportQuery(storeFilter);
+  const { csvExport } = useVisitList(storeId);
   const storeName = query.data?.store.name;
 
   return (
@@ -41,7 +43,7 @@ export function StoreReportPage() {
       >
         <FilterBar
           fields={['period', 'rep']}
-          csvExport={{ name: storeName, params: storeSelection }}
+          csvExport={csvExport && { ...csvExport, name: storeName }}
         >
           <span className="screen-only">
             <Button

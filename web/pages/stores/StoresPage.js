@@ -1,3 +1,4 @@
+import { zSummarySort } from '../../../src/api/generated/schemas';
 import { useGetStorePageQuery } from '../../../src/api/review';
 import { formatCount } from '../../../src/domain/formatting';
 import {
@@ -17,7 +18,10 @@ import { STORE_COLUMNS } from '../../reports/summaryColumns';
 export function StoresPage() {
   const { filter } = useReportFilter();
   const [{ search = '' }, updateParams] = useUrlParams();
-  const tableState = useTableState({ sort: 'overallScorePct' });
+  const tableState = useTableState({
+    sortSchema: zSummarySort,
+    sort: 'overallScorePct',
+  });
   const query = useGetStorePageQuery({
     ...filter,
     ...tableState.params,
@@ -35,7 +39,7 @@ export function StoresPage() {
           formatCount(query.currentData.totalCount, 'store')
         }
       >
-        <FilterBar />
+        <FilterBar csvExport={{ params: { search } }} />
       </PageHeader>
       <Card
         isFlush

@@ -4,14 +4,23 @@ import {
   describeRejection,
   zRejectionForm,
 } from '../../../src/domain/visitReport';
-import { Button, Dialog, showToast, TextField } from '../../components';
+import {
+  Button,
+  Dialog,
+  showToast,
+  TextField,
+  useDiscardGuard,
+} from '../../components';
 
 /** Asks for a note, and sends `visit` back to its rep. A failure keeps the dialog and the note. */
 export function RejectDialog({ visit, onRejected, onClose }) {
   const [rejectVisit, { isLoading }] = useRejectVisitMutation();
   const [note, setNote] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { requestClose, confirmation } = useDiscardGuard(
+    note.trim() !== '',
+    onClose,
+  );
 
   async function sendRejection() {
     const form = zRejectionForm.safeParse({ note });
@@ -49,17 +58,14 @@ export function RejectDialog({ visit, onRejected, onClose }) {
     }
   }
 
-  const confirmClose = () => (note.trim() ? setIsDiscarding(true) : onClose());
-  const keepEditing = () => setIsDiscarding(false);
-
   return (
     <>
       <Dialog
         title="Reject this visit?"
-        onClose={confirmClose}
+        onClose={requestClose}
         actions={
           <>
-            <Button onClick={confirmClose}>Cancel</Button>
+            <Button onClick={requestClose}>Cancel</Button>
             <Button variant="danger" isBusy={isLoading} onClick={sendRejection}>
               Reject and send back
             </Button>
@@ -79,22 +85,7 @@ export function RejectDialog({ visit, onRejected, onClose }) {
           onKeyDown={sendOnEnter}
         />
       </Dialog>
-      {isDiscarding && (
-        <Dialog
-          title="Discard your note?"
-          onClose={keepEditing}
-          actions={
-            <>
-              <Button data-autofocus onClick={keepEditing}>
-                Keep editing
-              </Button>
-              <Button variant="danger" onClick={onClose}>
-                Discard
-              </Button>
-            </>
-          }
-        />
-      )}
+      {confirmation}
     </>
   );
 }

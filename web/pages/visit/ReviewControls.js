@@ -6,17 +6,25 @@ import { formatNumber } from '../../../src/domain/formatting';
 import { isVisitDone } from '../../../src/domain/visitStatus';
 import { Button, showToast } from '../../components';
 import { RejectDialog } from './RejectDialog';
+import { areShortcutsEnabled } from './shortcutSetting';
 import { useShortcuts } from './useShortcuts';
 import { useVisitQueue } from './useVisitQueue';
 import styles from './visit.module.css';
 
 function ShortcutButton({ shortcut, children, ...props }) {
+  const activeShortcut = areShortcutsEnabled() ? shortcut : undefined;
   return (
-    <Button aria-keyshortcuts={shortcut} disabled={!props.onClick} {...props}>
+    <Button
+      aria-keyshortcuts={activeShortcut}
+      disabled={!props.onClick}
+      {...props}
+    >
       {children}
-      <kbd aria-hidden className={styles.key}>
-        {shortcut}
-      </kbd>
+      {activeShortcut && (
+        <kbd aria-hidden className={styles.key}>
+          {activeShortcut}
+        </kbd>
+      )}
     </Button>
   );
 }
@@ -43,6 +51,10 @@ export function ReviewControls({ visitId, visit, list }) {
 
   function continueReview() {
     setRejectedVisit(null);
+    // The user may have opened another page while the request was pending.
+    if (!window.location.pathname.endsWith(visitId)) {
+      return;
+    }
     if (nextId) {
       openVisit(nextId);
     } else if (position) {

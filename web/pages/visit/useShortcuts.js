@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
+import { areShortcutsEnabled } from './shortcutSetting';
 
-/** Runs the handler of a pressed key, by its lowercase name, unless a dialog is open. */
+/** Runs the handler of a pressed key, by its lowercase name, unless shortcuts are off or a dialog is open. */
 export function useShortcuts(handlers) {
   const handleKeyDown = useEffectEvent(event => {
     const { key, altKey, ctrlKey, metaKey, repeat } = event;
@@ -8,6 +9,7 @@ export function useShortcuts(handlers) {
     // A held key must not mark a run of visits as reviewed.
     if (
       handler &&
+      areShortcutsEnabled() &&
       !(altKey || ctrlKey || metaKey || repeat) &&
       !document.querySelector('dialog[open]')
     ) {

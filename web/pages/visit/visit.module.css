@@ -141,3 +141,12 @@
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 }
+/* At a page break, CSS columns split a card in spite of break-inside. */
+@media print {
+  .sections {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    align-items: start;
+    columns: auto;
+  }
+}

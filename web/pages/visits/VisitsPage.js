@@ -6,12 +6,11 @@ import { useVisitList } from './useVisitList';
 import { VisitListCard } from './VisitListCard';
 
 export function VisitsPage() {
-  const { view, selection, tableState, getVisitPath } = useVisitList();
+  const { csvExport, selection, tableState, getVisitPath } = useVisitList();
   const page = useGetVisitPageQuery({
     ...selection,
     ...tableState.params,
   }).currentData;
-  const { status, flaggedOnly } = selection;
   const firstVisit = page?.items.find(
     visit => visit.scores && !visit.reviewedAt,
   );
@@ -22,11 +21,7 @@ export function VisitsPage() {
         title="Visits"
         subtitle={page && formatCount(page.totalCount, 'visit')}
       >
-        <FilterBar
-          csvExport={
-            view.hasNoAnswers ? null : { params: { status, flaggedOnly } }
-          }
-        />
+        <FilterBar csvExport={csvExport} />
       </PageHeader>
       <VisitListCard
         action={

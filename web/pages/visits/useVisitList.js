@@ -1,3 +1,4 @@
+import { zVisitSort } from '../../../src/api/generated/schemas';
 import { useTableState, useUrlParams } from '../../components';
 import { useReportFilter } from '../../filter/useReportFilter';
 
@@ -40,6 +41,7 @@ export function useVisitList(storeId) {
   const [params, updateParams] = useUrlParams();
   const { filter, getFilteredPath } = useReportFilter();
   const tableState = useTableState({
+    sortSchema: zVisitSort,
     sort: storeId ? 'date' : 'flags',
     descending: true,
   });
@@ -49,6 +51,7 @@ export function useVisitList(storeId) {
         value === (params.flagged === 'true' ? 'flagged' : params.status),
     ) ?? VISIT_VIEWS[0];
   const { status, flagged } = view;
+  const flaggedOnly = Boolean(flagged);
   const { sort, descending } = tableState.params;
   const storeSelection = storeId && { storeId, groupId: undefined };
   const listParams = {
@@ -67,10 +70,13 @@ export function useVisitList(storeId) {
       ...filter,
       ...storeSelection,
       status,
-      flaggedOnly: Boolean(flagged),
+      flaggedOnly,
       sort,
       descending,
     },
+    csvExport: view.hasNoAnswers
+      ? null
+      : { params: { ...storeSelection, status, flaggedOnly } },
     listPath: getFilteredPath('/visits', listParams),
     getVisitPath: visitId => getFilteredPath(`/visits/${visitId}`, listParams),
     selectView(value) {

@@ -10,11 +10,18 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, Date, Executable, Text, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from aislemark.catalog.models import Store
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
 from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS
 from aislemark.reports.export_rows import build_rows, build_shared_cells
-from aislemark.reports.filters import IS_DONE, ReportFilter, VisitFilter, select_visits
+from aislemark.reports.filters import (
+    IS_DONE,
+    ExportFilter,
+    ReportFilter,
+    match_store_search,
+    select_visits,
+)
 from aislemark.reports.visit_list import build_list_condition, select_named_visits
 from aislemark.rows import AnyRow
 from aislemark.scope import OrganizationScope, open_autocommit_scope, open_scope
@@ -39,10 +46,12 @@ IS_AFTER_LAST_VISIT = tuple_(*SORT_KEY) > tuple_(
 
 
 def select_batch(
-    scope: OrganizationScope, report_filter: VisitFilter, *conditions: ColumnElement[bool]
+    scope: OrganizationScope, report_filter: ExportFilter, *conditions: ColumnElement[bool]
 ) -> Executable:
     """Selects the first BATCH_SIZE done visits, in SORT_KEY order, that meet conditions."""
     visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE, *conditions)
+    if report_filter.search:
+        visit_ids = visit_ids.join(Store).where(*match_store_search(report_filter.search))
     return (
         select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
         .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
@@ -95,7 +104,7 @@ def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
 
 
 async def stream_export(
-    engine: AsyncEngine, org_id: UUID, report_filter: VisitFilter
+    engine: AsyncEngine, org_id: UUID, report_filter: ExportFilter
 ) -> AsyncIterator[str]:
     async with open_scope(engine, org_id) as scope:
         time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)

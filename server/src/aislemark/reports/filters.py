@@ -6,13 +6,13 @@ from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
-from sqlalchemy import Select, and_, func
+from sqlalchemy import ColumnElement, Select, and_, func
 
 from aislemark.catalog.models import Store
 from aislemark.paging import PageQuery
 from aislemark.schemas import ApiModel
 from aislemark.scope import OrganizationScope
-from aislemark.text_search import SearchText
+from aislemark.text_search import SearchText, match_word
 from aislemark.visits.models import DONE_STATUSES, Visit
 
 MAXIMUM_PERIOD_YEARS = 10
@@ -23,6 +23,7 @@ HAS_FLAG = func.cardinality(Visit.flags) > 0
 IS_FLAGGED = and_(IS_DONE, HAS_FLAG)
 
 PeriodDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1), le=dt.date(2999, 12, 31))]
+StoreSearchText = Annotated[SearchText, Field(description="Words of the store's name or code.")]
 
 
 class ReportFilter(ApiModel):
@@ -79,6 +80,10 @@ class VisitFilter(ReportFilter):
     )
 
 
+class ExportFilter(VisitFilter):
+    search: StoreSearchText = ""
+
+
 class VisitSelection(VisitFilter):
     sort: VisitSort = VisitSort.DATE
     descending: bool = True
@@ -110,7 +115,7 @@ class SummaryListQuery(PageQuery, ReportFilter):
 
 
 class StoreListQuery(SummaryListQuery):
-    search: SearchText = Field(default="", description="Words of the store's name or code.")
+    search: StoreSearchText = ""
     include_unvisited: bool = Field(
         default=False,
         description="Also the stores without a matching visit, unless `repId` is set.",
@@ -124,6 +129,10 @@ class BreakdownKey(StrEnum):
 
 class BreakdownQuery(SummaryListQuery):
     by: BreakdownKey
+
+
+def match_store_search(search: str) -> list[ColumnElement[bool]]:
+    return [match_word(word, Store.name, Store.code) for word in search.split()]
 
 
 def select_visits(

@@ -12,9 +12,9 @@ from aislemark.reports.export import stream_export
 from aislemark.reports.filter_options import FilterOptions, FilterOptionsQuery, fetch_filter_options
 from aislemark.reports.filters import (
     BreakdownQuery,
+    ExportFilter,
     PeriodFilter,
     StoreListQuery,
-    VisitFilter,
     VisitListQuery,
     VisitQueueQuery,
 )
@@ -101,7 +101,7 @@ async def get_store_report(
 
 @router.get("/reports/export.csv", response_class=CsvResponse)
 async def export_visits(
-    engine: Engine, caller: ReportCaller, report_filter: Annotated[VisitFilter, Query()]
+    engine: Engine, caller: ReportCaller, report_filter: Annotated[ExportFilter, Query()]
 ) -> CsvResponse:
     """Streams every answer of the submitted and synced visits that match the filter."""
     return create_csv_response("visits", stream_export(engine, caller.org_id, report_filter))

@@ -19,12 +19,12 @@ from aislemark.reports.filters import (
     ReportFilter,
     StoreListQuery,
     SummarySort,
+    match_store_search,
     select_visits,
 )
 from aislemark.reports.kpis import fetch_kpi_report
 from aislemark.reports.schemas import StoreReport, StoreSummary, StoreSummaryPage
 from aislemark.scope import OrganizationScope
-from aislemark.text_search import match_word
 from aislemark.visits.models import Visit, VisitFlag
 
 GROUP_NAME = StoreGroup.name.label("group_name")
@@ -131,7 +131,7 @@ async def fetch_store_page(scope: OrganizationScope, query: StoreListQuery) -> S
     result = await scope.connection.scalars(
         ranking.where(
             match_listed_stores(query, ranking.selected_columns.store_id.is_not(None)),
-            *(match_word(word, Store.name, Store.code) for word in query.search.split()),
+            *match_store_search(query.search),
         )
     )
     # Ranking aggregates every store anyway, so one pass yields both the page and the count.
