@@ -174,7 +174,7 @@ test('portal: Forms summarizes each version under its own labels', async ({
         },
       },
     );
-  await submitResponse(
+  const firstVisit = await submitResponse(
     form,
     {
       note: 'Dusty',
@@ -216,4 +216,14 @@ test('portal: Forms summarizes each version under its own labels', async ({
   await expect(page.getByRole('dialog', { name: 'Front' })).toContainText(
     'Still uploading',
   );
+
+  await page.goto(`/portal/visits/${firstVisit.id}`);
+  await expect(getCard(page, 'Cooler check').getByRole('listitem')).toHaveText([
+    'Note Dusty',
+    'Doors 1',
+    'Is it cold? No',
+    'Size Large',
+    'Serviced Feb 1, 2026',
+    'Front 1 photo',
+  ]);
 });

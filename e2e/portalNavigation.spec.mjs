@@ -130,3 +130,20 @@ test('portal: the export follows the store search and a store’s visit tab', as
   await expect(page.getByText('No flagged visits')).toBeVisible();
   expect(await listExportedStores()).toEqual([]);
 });
+
+test('portal: a printed list names its tab and its search', async ({
+  supervisor,
+  openPortal,
+}) => {
+  const page = await openPortal(
+    supervisor,
+    '/missions?status=done&search=cola',
+  );
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(
+    page.getByRole('group', { name: 'Status' }).getByRole('button'),
+  ).toHaveText(['Done 0']);
+  await expect(page.getByRole('searchbox')).toHaveValue('cola');
+});

@@ -12,9 +12,7 @@ export function Card({ title, actions, isFlush = false, children }) {
       {(title || actions) && (
         <div className={styles.cardHeader}>
           {title && <h2 id={titleId}>{title}</h2>}
-          {actions && (
-            <div className={`${styles.actions} screen-only`}>{actions}</div>
-          )}
+          {actions && <div className={styles.actions}>{actions}</div>}
         </div>
       )}
       <div className={isFlush ? undefined : styles.cardBody}>{children}</div>

@@ -64,9 +64,12 @@
     overflow: visible;
   }
   /* This also repeats the header on each page. */
-  .table thead,
-  .table tr {
+  .table thead {
     break-inside: avoid;
+  }
+  /* Chromium leaves a button's box out of a repeated header. */
+  .table th button {
+    display: contents;
   }
   .pagination button {
     display: none;

@@ -148,4 +148,9 @@
     border: 1px solid var(--color-divider);
     box-shadow: none;
   }
+  /* The selected tab and the search text stay, because they say what a printed list holds. */
+  .cardHeader .actions :is(a, button):not([aria-pressed='true']),
+  .cardHeader .actions label:has(:placeholder-shown) {
+    display: none;
+  }
 }

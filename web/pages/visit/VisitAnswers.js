@@ -25,7 +25,7 @@ export function VisitPhotos({ visitDocument, photos }) {
 
 function AnswerRow({ row, visitDocument }) {
   const { title, details, text, value, verdict, photoOwner, isHeading } = row;
-  const isPhotoAnswer = photoOwner && !value && !verdict;
+  const isPhotoAnswer = photoOwner && !text && !value && !verdict;
   const result = isPhotoAnswer
     ? formatCount(listPhotos(visitDocument, photoOwner).length, 'photo')
     : value;
