@@ -3,6 +3,7 @@ import { clickButton, getRows, test } from '../support/addOnSteps.mjs';
 import {
   captureNarrowScreen,
   captureScreen,
+  holdRequests,
 } from '../support/captureScreen.mjs';
 import { expect } from '../support/fixtures.mjs';
 import { capturePortalPage } from '../support/portal.mjs';
@@ -51,14 +52,7 @@ for (const [name, urlPattern] of [
     openPortal,
   }) => {
     const page = await openPortal(supervisor);
-    let failRequests;
-    const failure = new Promise(resolve => {
-      failRequests = resolve;
-    });
-    await page.route(urlPattern, async route => {
-      await failure;
-      await route.fulfill({ status: 500 });
-    });
+    const failRequests = await holdRequests(page, urlPattern);
     await page.goto(`/portal/${name}`);
     await expect(page.getByLabel('Loading').first()).toBeVisible();
     await captureScreen(page, `portal-${name}-loading`);

@@ -45,13 +45,8 @@ export async function captureNarrowScreen(page, name) {
   await page.setViewportSize(viewport);
 }
 
-/** Captures the screen that `openScreen` loads, with the requests to `urlPattern` held, failed and retried. */
-export async function captureQueryStates(
-  { page, device },
-  name,
-  urlPattern,
-  openScreen,
-) {
+/** Holds the requests to `urlPattern`, and returns a function that answers them with status 500. */
+export async function holdRequests(page, urlPattern) {
   let failRequests;
   const failure = new Promise(resolve => {
     failRequests = resolve;
@@ -60,6 +55,17 @@ export async function captureQueryStates(
     await failure;
     await route.fulfill({ status: 500 });
   });
+  return failRequests;
+}
+
+/** Captures the screen that `openScreen` loads, with the requests to `urlPattern` held, failed and retried. */
+export async function captureQueryStates(
+  { page, device },
+  name,
+  urlPattern,
+  openScreen,
+) {
+  const failRequests = await holdRequests(page, urlPattern);
   await openScreen();
   await captureScreen(page, `${name}-loading`);
   failRequests();

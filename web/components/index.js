@@ -18,6 +18,7 @@ export { ProgressBar } from './ProgressBar';
 export { SegmentedControl } from './SegmentedControl';
 export { EmptyState, ErrorState, QueryState, Skeleton } from './States';
 export { showToast, Toasts } from './Toasts';
+export { UrlSearchField } from './UrlSearchField';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useDownload } from './useDownload';
 export { useTableState } from './useTableState';

@@ -14,8 +14,8 @@ import {
   EmptyState,
   PageHeader,
   Popover,
-  SearchField,
   SegmentedControl,
+  UrlSearchField,
   useTableState,
   useUrlParams,
 } from '../../components';
@@ -129,11 +129,7 @@ export function MissionsPage() {
               value={filter.status}
               onChange={status => updateParams({ status })}
             />
-            <SearchField
-              label="Search product or store"
-              value={filter.search ?? ''}
-              onChange={search => updateParams({ search }, { replace: true })}
-            />
+            <UrlSearchField label="Search product or store" />
           </>
         }
       >

@@ -7,7 +7,7 @@ import {
   EmptyState,
   PageHeader,
   QueryState,
-  SearchField,
+  UrlSearchField,
   useTableState,
   useUrlParams,
 } from '../../components';
@@ -36,7 +36,7 @@ function NoProducts({ search }) {
 export function ProductsPage() {
   const { currency } = useSession().organization;
   const { filter } = useReportFilter();
-  const [{ search = '' }, updateParams] = useUrlParams();
+  const [{ search = '' }] = useUrlParams();
   const tableState = useTableState({
     sortSchema: zProductSort,
     sort: 'unavailableCount',
@@ -70,13 +70,7 @@ export function ProductsPage() {
       <Card
         isFlush
         title="Availability and prices"
-        actions={
-          <SearchField
-            label="Search products"
-            value={search}
-            onChange={text => updateParams({ search: text }, { replace: true })}
-          />
-        }
+        actions={<UrlSearchField label="Search products" />}
       >
         <QueryState query={query}>
           {({ items, totalCount }) => (

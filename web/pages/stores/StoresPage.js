@@ -7,7 +7,7 @@ import {
   EmptyState,
   PageHeader,
   QueryState,
-  SearchField,
+  UrlSearchField,
   useTableState,
   useUrlParams,
 } from '../../components';
@@ -17,7 +17,7 @@ import { STORE_COLUMNS } from '../../reports/summaryColumns';
 
 export function StoresPage() {
   const { filter } = useReportFilter();
-  const [{ search = '' }, updateParams] = useUrlParams();
+  const [{ search = '' }] = useUrlParams();
   const tableState = useTableState({
     sortSchema: zSummarySort,
     sort: 'overallScorePct',
@@ -41,16 +41,7 @@ export function StoresPage() {
       >
         <FilterBar csvExport={{ params: { search } }} />
       </PageHeader>
-      <Card
-        isFlush
-        actions={
-          <SearchField
-            label="Search by name or code"
-            value={search}
-            onChange={text => updateParams({ search: text }, { replace: true })}
-          />
-        }
-      >
+      <Card isFlush actions={<UrlSearchField label="Search by name or code" />}>
         <QueryState query={query}>
           {({ items, totalCount }) => (
             <DataTable
