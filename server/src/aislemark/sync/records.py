@@ -1,8 +1,9 @@
 """Reads the synced tables as API records."""
 
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from typing import Any
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Result
 
 from aislemark.catalog import models
 from aislemark.database import SyncedEntity
@@ -27,6 +28,15 @@ TABLE_NAMES: dict[type[SyncedEntity], str] = {
 }
 
 
+def iterate_dicts(result: Result[*tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
+    """Pydantic reads a dict several times faster than a row's attributes.
+
+    One dict exists at a time, which spares the garbage collector a scan of thousands.
+    """
+    column_names = list(result.keys())
+    return (dict(zip(column_names, row, strict=True)) for row in result)
+
+
 async def fetch_records(
     scope: OrganizationScope,
     conditions: Mapping[type[SyncedEntity], ColumnElement[bool]],
@@ -36,7 +46,5 @@ async def fetch_records(
     records: dict[str, object] = {"visits": visits}
     for model, condition in conditions.items():
         result = await scope.connection.execute(scope.select(model).where(condition))
-        column_names = list(result.keys())
-        # Pydantic reads a dict several times faster than a row's attributes.
-        records[TABLE_NAMES[model]] = [dict(zip(column_names, row, strict=True)) for row in result]
+        records[TABLE_NAMES[model]] = iterate_dicts(result)
     return SyncRecords.model_validate(records)
