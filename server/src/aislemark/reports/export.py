@@ -2,8 +2,9 @@
 
 import asyncio
 import csv
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncIterator, Callable, Sequence
 from functools import cache
+from operator import itemgetter
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from aislemark.catalog.models import Store
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
-from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS
+from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS, Cells
 from aislemark.reports.export_rows import build_rows, build_shared_cells
 from aislemark.reports.filters import (
     IS_DONE,
@@ -84,10 +85,12 @@ class CellCache(dict[object, str]):
 
 
 @cache
-def compile_line_format(columns: tuple[str, ...]) -> str:
-    """Returns a format string with one argument for each of columns. Other cells are empty."""
-    fields = {column: f"{{{index}}}" for index, column in enumerate(columns)}
-    return ",".join(fields.get(column, "") for column in DETAIL_COLUMNS) + LINE_END
+def compile_line_format(
+    columns: tuple[str, ...],
+) -> tuple[str, Callable[[Cells], Sequence[object]]]:
+    """Returns a format with a %s for each of columns, and a getter of the values in its order."""
+    line_format = ",".join("%s" if column in columns else "" for column in DETAIL_COLUMNS)
+    return line_format + LINE_END, itemgetter(*sorted(columns, key=DETAIL_COLUMNS.index))
 
 
 def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
@@ -98,8 +101,8 @@ def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
         shared_cells = build_shared_cells(visit)
         prefix = "".join(f"{format_cached_cell(shared_cells[name])}," for name in SHARED_COLUMNS)
         for cells in build_rows(visit, time_zone):
-            line_format = compile_line_format(tuple(cells))
-            lines.append(prefix + line_format.format(*map(format_cached_cell, cells.values())))
+            line_format, get_values = compile_line_format(tuple(cells))
+            lines.append(prefix + line_format % tuple(map(format_cached_cell, get_values(cells))))
     return "".join(lines)
 
 
