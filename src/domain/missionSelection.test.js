@@ -12,7 +12,7 @@ const first = { id: 'first', storeId: 'north' };
 const second = { id: 'second', storeId: 'south' };
 
 test('a list of one page is selected by id', () => {
-  const selection = selectAllMissions({ items: [first], nextOffset: null });
+  const selection = selectAllMissions({ items: [first], totalCount: 1 });
 
   expect(resolveSelection(selection, filter, 1)).toEqual({
     body: { ids: ['first'] },
@@ -23,7 +23,7 @@ test('a list of one page is selected by id', () => {
 
 test('a longer list is selected by its filter, without the cleared missions', () => {
   const selection = toggleMission(
-    selectAllMissions({ items: [first, second], nextOffset: 50 }),
+    selectAllMissions({ items: [first, second], totalCount: 20_000 }),
     first,
   );
 
