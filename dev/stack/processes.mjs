@@ -57,7 +57,7 @@ const isResponding = url =>
  * Starts `program` and waits until `readyUrl` answers. `stdio` is spawn's option; where it pipes
  * stderr, `onErrorLine` receives each line.
  *
- * @returns {Promise<{ pid: number, exited: Promise, stop: () => Promise }>}
+ * @returns {Promise<{ pid: number, exited: Promise, stop: (signal?: string) => Promise }>}
  */
 export async function startService(
   program,
@@ -74,8 +74,8 @@ export async function startService(
     createInterface(child.stderr).on('line', onErrorLine);
   }
 
-  async function stop() {
-    child.kill();
+  async function stop(signal = 'SIGTERM') {
+    child.kill(signal);
     const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exited;
     clearTimeout(timer);

@@ -28,7 +28,13 @@ function createDatabaseUrl() {
   return url.href;
 }
 
-async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
+async function startBackend({
+  cleanups,
+  directory,
+  isSeeded,
+  workerCount,
+  onServerLogLine,
+}) {
   const mailCatcher = await startMailCatcher({ smtpPort: 0, httpPort: 0 });
   cleanups.add(mailCatcher.stop);
 
@@ -50,21 +56,26 @@ async function startBackend({ cleanups, directory, isSeeded, workerCount }) {
 
   const port = await reserveFreePort();
   environment.PUBLIC_URL = getLocalUrl(port);
-  const server = await startServer({
+  const serverOptions = {
     port,
     workerCount,
     environment,
     // stdout carries only the access log.
     stdio: ['ignore', 'ignore', 'pipe'],
-    onErrorLine: printServerProblem,
-  });
-  cleanups.add(server.stop);
+    onErrorLine: onServerLogLine,
+  };
+  let server = await startServer(serverOptions);
+  cleanups.add(() => server.stop());
 
   return {
     apiUrl: environment.PUBLIC_URL,
     mailUrl: mailCatcher.mailUrl,
     serverPid: server.pid,
     environment,
+    killServer: () => server.stop('SIGKILL'),
+    async restartServer() {
+      server = await startServer(serverOptions);
+    },
   };
 }
 
@@ -91,14 +102,17 @@ async function startPreview({ cleanups, directory, mode, backend }) {
  * @param {boolean} [options.hasPortal] Whether to build the portal for the server to serve.
  * @param {'development' | 'production' | null} [options.previewMode] null starts no preview.
  * @param {number} [options.workerCount] The number of server processes.
- * @returns {Promise<{ apiUrl, mailUrl, previewUrl, serverPid, environment, stop }>}
- *   `environment` holds the server's settings, for running `aislemark` commands.
+ * @param {(line: string) => void} [options.onServerLogLine] Receives the server's stderr.
+ * @returns {Promise<{ apiUrl, mailUrl, previewUrl, serverPid, environment, killServer, restartServer, stop }>}
+ *   `environment` holds the server's settings, for running `aislemark` commands. `killServer()`
+ *   sends SIGKILL to a single-process server, and `restartServer()` then starts one on its port.
  */
 export async function startStack({
   isSeeded = false,
   hasPortal = false,
   previewMode = 'development',
   workerCount = 1,
+  onServerLogLine = printServerProblem,
 } = {}) {
   const cleanups = createCleanupStack();
   try {
@@ -109,6 +123,7 @@ export async function startStack({
       directory,
       isSeeded,
       workerCount,
+      onServerLogLine,
     });
     if (hasPortal) {
       await buildPortal(backend.environment.PORTAL_DIRECTORY);
