@@ -1,5 +1,7 @@
 // `npm run dev`: prepares the development database, then runs every service until Ctrl-C.
-import { join } from 'node:path';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { startMailCatcher } from './mail/mailCatcher.mjs';
 import {
   createDatabase,
@@ -19,7 +21,7 @@ import {
 } from './stack/processes.mjs';
 import { SetupError } from './stack/SetupError.mjs';
 
-const DEFAULT_SECRET_KEY = 'aislemark-development-key-not-for-production';
+const SECRET_KEY_PATH = join(ROOT_DIRECTORY, 'build/dev-secret-key');
 const TERMINAL_STDIO = ['ignore', 'inherit', 'inherit'];
 
 const cleanups = createCleanupStack();
@@ -27,6 +29,17 @@ const interruption = new AbortController();
 const interrupted = new Promise(resolve => {
   interruption.signal.addEventListener('abort', resolve);
 });
+
+/** Returns this checkout's random key, which is stored so that sessions outlive a restart. */
+function loadSecretKey() {
+  if (!existsSync(SECRET_KEY_PATH)) {
+    mkdirSync(dirname(SECRET_KEY_PATH), { recursive: true });
+    writeFileSync(SECRET_KEY_PATH, randomBytes(32).toString('hex'), {
+      mode: 0o600,
+    });
+  }
+  return readFileSync(SECRET_KEY_PATH, 'utf8');
+}
 
 function printMessage({ to, subject, link, code }) {
   console.log(`Mail to ${to}: ${subject}`);
@@ -75,7 +88,7 @@ async function runServices() {
     startMailCatcher({ smtpPort, httpPort, onMessage: printMessage }),
   );
   const environment = {
-    SECRET_KEY: DEFAULT_SECRET_KEY,
+    SECRET_KEY: loadSecretKey(),
     PUBLIC_URL: apiUrl,
     MEDIA_DIRECTORY: join(ROOT_DIRECTORY, 'media'),
     ...process.env,

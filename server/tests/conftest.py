@@ -1,4 +1,5 @@
 import asyncio
+import secrets
 import ssl
 import subprocess
 
@@ -31,7 +32,7 @@ def settings(database_url, mail_server, tmp_path_factory):
     return Settings(
         database_url=database_url,
         smtp_url=f"smtp://127.0.0.1:{mail_server.port}",
-        secret_key="a-secret-key-that-only-these-tests-use",
+        secret_key=secrets.token_hex(32),
         media_directory=tmp_path_factory.mktemp("media"),
         webhook_allowed_hosts="127.0.0.1",
     )
@@ -85,7 +86,7 @@ async def visit_id(tenant, store_id, rep):
     return await tenant.create_visit(store_id, rep.user_id)
 
 
-@pytest.fixture
+@pytest.fixture(scope="session")
 def environment(settings):
     return {
         "DATABASE_URL": settings.database_url,

@@ -4,6 +4,7 @@ import asyncio
 import datetime as dt
 import json
 import os
+import secrets
 import sys
 from zoneinfo import ZoneInfo
 
@@ -48,7 +49,7 @@ async def database(tmp_path_factory):
     async with create_temporary_database() as url:
         environment = {
             "DATABASE_URL": url,
-            "SECRET_KEY": "a-secret-key-that-only-these-tests-use",
+            "SECRET_KEY": secrets.token_hex(32),
             "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("seed-media")),
         }
         database = SeededDatabase(await asyncpg.connect(url), environment)

@@ -9,13 +9,12 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.database import create_engine
+from aislemark.database import CONNECT_TIMEOUT_SECONDS, create_engine
 from aislemark.errors import ApiError
 from aislemark.settings import DatabaseSettings
 
 # The id of the newest migration.
 SCHEMA_REVISION = "0001"
-CONNECT_TIMEOUT_SECONDS = 10
 
 Result = TypeVar("Result")
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID
 
+import asyncpg
 from pydantic_core import from_json, to_json
 from sqlalchemy import (
     AdaptedConnection,
@@ -18,11 +19,31 @@ from sqlalchemy import (
     event,
 )
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import DBAPIError, DisconnectionError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 JsonObject = dict[str, Any]
+
+CONNECT_TIMEOUT_SECONDS = 10
+
+
+class DatabaseConnectError(Exception):
+    """No connection could be opened. It is no ApiError, which would refuse a pushed item."""
+
+
+def is_database_unavailable(error: BaseException) -> bool:
+    """Returns whether error comes from a lost or overloaded database, so that a retry can work."""
+    if isinstance(error, BaseExceptionGroup):
+        return all(map(is_database_unavailable, error.exceptions))
+    if isinstance(error, DBAPIError):
+        return error.connection_invalidated or isinstance(error, OperationalError)
+    # asyncpg raises TimeoutError for a command timeout, and COPY bypasses SQLAlchemy's errors.
+    return isinstance(
+        error,
+        DatabaseConnectError | PoolTimeoutError | TimeoutError | asyncpg.PostgresConnectionError,
+    )
 
 
 def discard_closed_connection(
@@ -33,12 +54,23 @@ def discard_closed_connection(
         raise DisconnectionError
 
 
-def create_engine(database_url: str) -> AsyncEngine:
-    # asyncpg parses the URL itself, because it rejects libpq options such as sslmode
-    # when SQLAlchemy passes them as keyword arguments.
+def create_engine(database_url: str, command_timeout_seconds: float | None = None) -> AsyncEngine:
+    async def open_connection() -> Any:
+        # asyncpg parses the URL itself, because it rejects libpq options such as sslmode
+        # when SQLAlchemy passes them as keyword arguments.
+        try:
+            return await asyncpg.connect(
+                database_url,
+                timeout=CONNECT_TIMEOUT_SECONDS,
+                command_timeout=command_timeout_seconds,
+            )
+        except (OSError, asyncpg.PostgresError) as error:
+            raise DatabaseConnectError(repr(error)) from error
+
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url},
+        async_creator=open_connection,
+        hide_parameters=True,
         pool_size=10,
         # Shorter than the idle timeouts after which firewalls drop a connection silently.
         pool_recycle=180,

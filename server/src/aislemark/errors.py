@@ -63,6 +63,21 @@ class UnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
 
+class InternalError(ApiError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+
+
+def create_database_error() -> UnavailableError:
+    return UnavailableError(
+        "database_unavailable", "The server is unavailable right now. Try again in a moment."
+    )
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    reply = ErrorReply(code=error.code, message=error.message)
+    return JSONResponse(reply.model_dump(), error.status_code)
+
+
 def convert_validation_error(error: ValidationError | RequestValidationError) -> InvalidInputError:
     """Returns an error that names the first invalid field and the cause."""
     first_error = error.errors()[0]
@@ -78,8 +93,7 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
         reply = ErrorReply(code=f"http_{error.status_code}", message=error.detail)
         return JSONResponse(reply.model_dump(), error.status_code, error.headers)
     assert isinstance(error, ApiError)
-    reply = ErrorReply(code=error.code, message=error.message)
-    return JSONResponse(reply.model_dump(), error.status_code)
+    return build_error_response(error)
 
 
 def register_error_handler(app: FastAPI) -> None:

@@ -27,10 +27,14 @@ from aislemark.photos.router import router as photos_router
 from aislemark.report_emails.router import router as report_emails_router
 from aislemark.reports.answers.router import router as answer_reports_router
 from aislemark.reports.router import router as reports_router
+from aislemark.request_context import RequestContextMiddleware
 from aislemark.settings import Settings
 from aislemark.sync.router import router as sync_router
 from aislemark.users.router import router as users_router
 from aislemark.visits.router import router as visits_router
+
+# Frees a connection to a database that hangs. The statements of an import take far less.
+COMMAND_TIMEOUT_SECONDS = 300
 
 ROUTERS = [
     health.router,
@@ -58,7 +62,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         app.state.settings = settings or Settings()
-        app.state.engine = create_engine(app.state.settings.database_url)
+        app.state.engine = create_engine(app.state.settings.database_url, COMMAND_TIMEOUT_SECONDS)
         app.state.change_hub = ChangeHub()
         # Imported modules live forever, and scanning them adds about 0.1 s to a full collection.
         gc.freeze()
@@ -66,9 +70,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             async with (
                 run_change_listener(app.state.settings.database_url, app.state.change_hub),
                 run_dispatcher(app.state.engine, app.state.settings),
+                run_scheduler(app.state.engine, app.state.settings) as app.state.scheduler,
             ):
-                with run_scheduler(app.state.engine, app.state.settings) as app.state.scheduler:
-                    yield
+                yield
         finally:
             await app.state.engine.dispose()
 
@@ -86,6 +90,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     # Level 1 takes a fraction of the default's CPU time, and JSON still shrinks several times.
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(RequestContextMiddleware)
     register_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)

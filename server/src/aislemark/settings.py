@@ -3,6 +3,8 @@
 A field's description completes the sentence "Set NAME to", which start-up errors print.
 """
 
+import re
+from itertools import pairwise
 from pathlib import Path
 from typing import Annotated
 
@@ -10,6 +12,18 @@ from pydantic import AnyUrl, Field, HttpUrl, NameEmail, SecretStr, field_validat
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MINIMUM_SECRET_KEY_LENGTH = 32
+MINIMUM_SECRET_KEY_PATTERN_COUNT = 20
+PLACEHOLDER_PATTERN = re.compile(
+    "aislemark|change|development|example|insecure|password|production|secret", re.IGNORECASE
+)
+
+
+def count_patterns(text: str) -> int:
+    """Counts the distinct pairs of differences between adjacent characters.
+
+    32 random characters have about 29. Repetitions and sequences, such as "abcd", have few.
+    """
+    return len(set(pairwise(ord(second) - ord(first) for first, second in pairwise(text))))
 
 
 class DatabaseSettings(BaseSettings):
@@ -49,6 +63,16 @@ class Settings(DatabaseSettings):
         default=frozenset(),
         description="the private hosts that webhooks may reach, separated by commas",
     )
+
+    @field_validator("secret_key")
+    @classmethod
+    def check_secret_key_strength(cls, secret_key: SecretStr) -> SecretStr:
+        text = secret_key.get_secret_value()
+        if count_patterns(text) < MINIMUM_SECRET_KEY_PATTERN_COUNT:
+            raise ValueError("secret_key is a repetition or a sequence")
+        if PLACEHOLDER_PATTERN.search(text):
+            raise ValueError("secret_key contains a placeholder word")
+        return secret_key
 
     @field_validator("webhook_allowed_hosts", mode="before")
     @classmethod

@@ -24,6 +24,7 @@ async def read_until(stream, pattern):
 class ServerProcess:
     output: asyncio.StreamReader
     url: str
+    process: asyncio.subprocess.Process
 
 
 @asynccontextmanager
@@ -37,13 +38,13 @@ async def run_listener(command, environment):
     )
     try:
         match = await read_until(process.stdout, r"http://127\.0\.0\.1:\d+")
-        yield ServerProcess(process.stdout, match[0])
+        yield ServerProcess(process.stdout, match[0], process)
     finally:
         with suppress(ProcessLookupError):
             process.terminate()
         await process.wait()
 
 
-def run_server_process(environment):
+def run_server_process(environment, *options):
     program = Path(sys.executable).with_name("aislemark")
-    return run_listener([program, "serve", "--port", "0"], environment)
+    return run_listener([program, "serve", "--port", "0", *options], environment)
