@@ -18,7 +18,6 @@ from aislemark.auth.sessions import Caller
 from aislemark.rows import AnyRow, match_ids
 from aislemark.scope import OrganizationScope, open_scope
 from aislemark.users.models import Role, User
-from aislemark.visits.delivery import mark_synced_if_complete
 from aislemark.visits.document import ListedMission
 from aislemark.visits.models import SkipReason, Visit, VisitEvent, VisitStatus
 from aislemark.visits.progress import apply_progress
@@ -116,10 +115,6 @@ async def simulate_visits(
             morning = dt.datetime.combine(visit.date, dt.time(8, 45)).astimezone()
             start = morning + dt.timedelta(minutes=minutes)
             await simulate_visit(scope, photo_writer, visit, missions[visit.id], start, today)
-
-    for visit_id in visit_ids:
-        await mark_synced_if_complete(engine, DEMO_ORG_ID, visit_id)
-    async with open_scope(engine, DEMO_ORG_ID) as scope:
         await backdate_visits(scope, visit_ids)
 
 

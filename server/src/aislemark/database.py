@@ -27,6 +27,8 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 JsonObject = dict[str, Any]
 
 CONNECT_TIMEOUT_SECONDS = 10
+# For each process. Four processes fit PostgreSQL's default of 100 connections.
+POOL_SIZE = 20
 
 
 class DatabaseConnectError(Exception):
@@ -71,7 +73,11 @@ def create_engine(database_url: str, command_timeout_seconds: float | None = Non
         "postgresql+asyncpg://",
         async_creator=open_connection,
         hide_parameters=True,
-        pool_size=10,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed after each use, so a peak would reconnect continually.
+        max_overflow=0,
+        # Reusing the latest connections finds their statements prepared.
+        pool_use_lifo=True,
         # Shorter than the idle timeouts after which firewalls drop a connection silently.
         pool_recycle=180,
         json_serializer=lambda value: to_json(value).decode(),

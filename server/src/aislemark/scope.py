@@ -1,9 +1,9 @@
 """Transactions that are confined to one organization."""
 
 import datetime as dt
-from collections.abc import AsyncIterator, Iterable, Mapping, Sequence
-from contextlib import asynccontextmanager
-from typing import Any
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping, Sequence
+from contextlib import asynccontextmanager, suppress
+from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -13,6 +13,7 @@ from sqlalchemy import (
     Delete,
     Executable,
     Result,
+    Row,
     Select,
     Text,
     Update,
@@ -32,6 +33,12 @@ from aislemark.organizations.models import Organization
 CHANGE_CHANNEL = "aislemark_changes"
 # PostgreSQL limits a NOTIFY payload to 8000 bytes.
 MAXIMUM_NOTIFIED_REP_COUNT = 150
+
+Outcome = TypeVar("Outcome")
+
+
+class ConcurrentChangeError(Exception):
+    """Another transaction changed a row that this one read without the change lock."""
 
 
 class ChangeNotification(BaseModel):
@@ -85,7 +92,9 @@ ADVANCE_CHANGED_AT = (
 )
 NOTIFY = func.pg_notify(CHANGE_CHANNEL, bindparam("payload", type_=Text))
 NOTIFY_CHANGE = select(NOTIFY)
-ADVANCE_AND_NOTIFY = ADVANCE_CHANGED_AT.returning(NOTIFY)
+ADVANCE_AND_NOTIFY = ADVANCE_CHANGED_AT.returning(NOTIFY).cte("change_lock")
+# As the updated_at of a statement, it takes the change lock ahead of the statement's row locks.
+LOCKING_TIMESTAMP = select(ADVANCE_AND_NOTIFY.c.changed_at).scalar_subquery()
 
 
 class OrganizationScope(OrganizationStatements):
@@ -121,13 +130,23 @@ class OrganizationScope(OrganizationStatements):
             self._changed_at = (await self.execute(ADVANCE_CHANGED_AT)).scalar_one()
         return self._changed_at
 
-    async def lock_changes_for_rep(self, rep_id: UUID) -> None:
-        """lock_changes() and notify_reps() in one statement, which shortens the lock."""
-        self.notify_reps([rep_id])
-        if self._changed_at is None:
-            self._sent_payload = self._notification.build_payload()
-            result = await self.execute(ADVANCE_AND_NOTIFY, payload=self._sent_payload)
-            self._changed_at = result.scalar_one()
+    @property
+    def has_change_lock(self) -> bool:
+        return self._changed_at is not None
+
+    async def lock_changes_with(
+        self, statement: Executable, **parameters: Any
+    ) -> Row[*tuple[Any, ...]] | None:
+        """Takes the change lock, writes a row and notifies in one round trip.
+
+        statement sets updated_at to LOCKING_TIMESTAMP, and returns it. If it matches no row,
+        the result is None and the transaction must roll back.
+        """
+        self._sent_payload = self._notification.build_payload()
+        result = await self.execute(statement, payload=self._sent_payload, **parameters)
+        if row := result.one_or_none():
+            self._changed_at = row.updated_at
+        return row
 
     async def build_synced_update(self, model: type[SyncedEntity]) -> Update:
         """Takes the change lock and returns an update that advances version and updated_at."""
@@ -156,6 +175,19 @@ async def open_scope(engine: AsyncEngine, org_id: UUID) -> AsyncIterator[Organiz
         scope = OrganizationScope(connection, org_id)
         yield scope
         await scope.send_notification()
+
+
+async def run_optimistically(
+    engine: AsyncEngine, org_id: UUID, write: Callable[[OrganizationScope], Awaitable[Outcome]]
+) -> Outcome:
+    """Runs write in a transaction, and again in a new one after a ConcurrentChangeError.
+
+    write can therefore do its reads ahead of the change lock, which keeps the lock short.
+    """
+    while True:
+        with suppress(ConcurrentChangeError):
+            async with open_scope(engine, org_id) as scope:
+                return await write(scope)
 
 
 @asynccontextmanager

@@ -35,8 +35,6 @@ def record_statements(app):
 
 def count_locked_statements(statements):
     """Counts the statements after the one that takes the change lock, up to its COMMIT."""
-    is_lock = [
-        statement.startswith("UPDATE organization SET changed_at") for statement in statements
-    ]
+    is_lock = ["UPDATE organization SET changed_at" in statement for statement in statements]
     lock_index = is_lock.index(True)
     return statements.index("COMMIT", lock_index) - lock_index

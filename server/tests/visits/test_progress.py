@@ -121,3 +121,20 @@ async def test_fault_11_a_check_in_restores_a_deleted_visit(supervisor, rep, vis
     visit = await push_progress(rep, visit_id, "in_progress", CHECKED_IN)
 
     assert (visit["status"], visit["deletedAt"]) == ("in_progress", None)
+
+
+async def test_a_check_in_is_answered_without_its_document(rep, visit_id):
+    check_in = build_progress_item(visit_id, "in_progress", build_document(checkOutAt=None))
+
+    [visit] = (await push_items(rep, check_in))["records"]["visits"]
+
+    assert (visit["status"], visit["document"]) == ("in_progress", None)
+
+
+async def test_a_check_in_after_the_submit_is_answered_with_the_document(rep, visit_id):
+    submitted_visit = (await submit_visit(rep, visit_id, build_document())).json()
+    check_in = build_progress_item(visit_id, "in_progress", build_document(checkOutAt=None))
+
+    [visit] = (await push_items(rep, check_in))["records"]["visits"]
+
+    assert visit["document"] == submitted_visit["document"]

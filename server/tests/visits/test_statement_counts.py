@@ -12,7 +12,7 @@ async def test_statement_counts_of_a_check_in(app, rep, visit_id):
     with record_statements(app) as statements:
         await push_item(rep, item)
 
-    assert (len(statements), count_locked_statements(statements)) == (9, 5)
+    assert (len(statements), count_locked_statements(statements)) == (8, 2)
 
 
 async def test_statement_counts_of_a_submit(app, rep, visit_id, product_id):
@@ -21,7 +21,7 @@ async def test_statement_counts_of_a_submit(app, rep, visit_id, product_id):
     with record_statements(app) as statements:
         await submit_visit(rep, visit_id, document)
 
-    assert (len(statements), count_locked_statements(statements)) == (12, 5)
+    assert (len(statements), count_locked_statements(statements)) == (11, 2)
 
 
 async def test_statement_counts_of_the_last_photo(app, rep, visit_id):
@@ -31,7 +31,7 @@ async def test_statement_counts_of_the_last_photo(app, rep, visit_id):
     with record_statements(app) as statements:
         await upload_photo(rep, visit_id, photo["id"])
 
-    assert (len(statements), count_locked_statements(statements)) == (9, 4)
+    assert (len(statements), count_locked_statements(statements)) == (6, 2)
 
 
 async def test_an_earlier_photo_takes_no_change_lock(app, rep, visit_id):
@@ -44,8 +44,8 @@ async def test_an_earlier_photo_takes_no_change_lock(app, rep, visit_id):
     assert [statement.split()[0] for statement in statements] == [
         "SELECT",
         "INSERT",
-        "COMMIT",
         "SELECT",
+        "COMMIT",
     ]
 
 
@@ -54,4 +54,4 @@ async def test_an_invalid_submit_is_refused_before_the_change_lock(app, rep, vis
         response = await submit_visit(rep, visit_id, build_document(checkOutAt=None))
 
     assert response.json()["code"] == "check_out_required"
-    assert [statement.split()[0] for statement in statements] == ["SELECT", "SELECT"]
+    assert [statement.split()[0] for statement in statements] == ["SELECT"] * 3

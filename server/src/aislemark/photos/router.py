@@ -16,7 +16,6 @@ from aislemark.photos.urls import (
     sign_photo_urls,
 )
 from aislemark.scope import open_scope
-from aislemark.visits.delivery import mark_synced_if_complete
 
 router = APIRouter(tags=["photos"])
 
@@ -33,8 +32,6 @@ async def upload_photo(
     ] = None,
 ) -> PhotoUploadReply:
     await store_photo(engine, settings, caller, photo_id, visit_id, await file.read())
-    if visit_id is not None:
-        await mark_synced_if_complete(engine, caller.org_id, visit_id)
     return PhotoUploadReply(remote_key=photo_id)
 
 

@@ -35,8 +35,6 @@ def flush_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-# One call in aiofiles' thread pool costs less CPU time than one for each step.
-@aiofiles.os.wrap
 def write_file(path: Path, content: bytes) -> None:
     """Writes content atomically and durably: path is either absent or complete after a crash."""
     temporary_path = path.with_suffix(f".{uuid4().hex}.tmp")
@@ -63,5 +61,5 @@ async def prepare_photo_file(
     if variant is PhotoVariant.ORIGINAL:
         raise create_photo_not_found_error()
     original_path = await prepare_photo_file(settings, org_id, photo_id, PhotoVariant.ORIGINAL)
-    await write_file(path, await asyncio.to_thread(render_thumbnail, original_path))
+    await asyncio.to_thread(lambda: write_file(path, render_thumbnail(original_path)))
     return path

@@ -5,14 +5,23 @@ from collections import defaultdict
 from uuid import UUID
 
 from pydantic import ValidationError
+from sqlalchemy import ARRAY, Integer, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.dependencies import check_supervisor_role
 from aislemark.auth.sessions import Caller
 from aislemark.database import SyncedEntity
 from aislemark.errors import ApiError, ConflictError, InvalidInputError, convert_validation_error
-from aislemark.rows import match_bound_ids, match_ids
-from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
+from aislemark.rows import UUID_ARRAY, match_bound_ids, match_ids
+from aislemark.scope import (
+    ORG_ID,
+    PREBUILT,
+    ConcurrentChangeError,
+    OrganizationScope,
+    open_autocommit_scope,
+    run_optimistically,
+)
 from aislemark.sync.edits import VERSIONED_TABLES, apply_plan_edit, apply_versioned_edit
 from aislemark.sync.models import AppliedMutation
 from aislemark.sync.records import fetch_records
@@ -28,23 +37,26 @@ from aislemark.sync.schemas import (
 from aislemark.users.models import Role
 from aislemark.visits.delivery import give_up_photo, mark_synced_if_complete
 from aislemark.visits.progress import apply_progress
-from aislemark.visits.records import fetch_visits_by_id
+from aislemark.visits.records import fetch_pushed_visits
 from aislemark.visits.schemas import LostPhoto, VisitProgress
 
 REP_TABLES = (PushTable.VISIT_PROGRESS, PushTable.LOST_PHOTOS)
 SELECT_APPLIED = PREBUILT.select(AppliedMutation).where(
     match_bound_ids(AppliedMutation.id, "mutation_ids")
 )
-
-
-def parse_progress(item: PushItem) -> PushItem:
-    """Parses a visit document ahead of the change lock. apply_item() refuses an invalid one."""
-    if item.table is not PushTable.VISIT_PROGRESS:
-        return item
-    try:
-        return item.model_copy(update={"data": VisitProgress.model_validate(item.data)})
-    except ValidationError:
-        return item
+INSERT_APPLIED = (
+    insert(AppliedMutation)
+    .from_select(
+        ["org_id", "id", "record_version"],
+        select(
+            ORG_ID,
+            func.unnest(bindparam("mutation_ids", type_=UUID_ARRAY)),
+            func.unnest(bindparam("record_versions", type_=ARRAY(Integer))),
+        ),
+    )
+    .on_conflict_do_nothing()
+    .returning(AppliedMutation.id)
+)
 
 
 async def apply_item(
@@ -83,22 +95,31 @@ async def fetch_applied_versions(
     return {row.id: row.record_version for row in rows}
 
 
+async def store_applied_versions(
+    scope: OrganizationScope, versions: dict[UUID, int | None]
+) -> None:
+    if not versions:
+        return
+    result = await scope.execute(
+        INSERT_APPLIED, mutation_ids=[*versions], record_versions=[*versions.values()]
+    )
+    if len(result.all()) < len(versions):
+        raise ConcurrentChangeError("A concurrent resend has applied one of the items.")
+
+
 async def apply_items(
     scope: OrganizationScope, caller: Caller, request: PushRequest
 ) -> list[PushResult]:
-    items = [parse_progress(item) for item in request.items]
-    # The lock makes a concurrent resend wait. It precedes the savepoints, because rolling
-    # back to one releases the locks that were taken after it.
-    if caller.role is Role.REP:
-        await scope.lock_changes_for_rep(caller.user_id)
-    else:
+    # The lock precedes a supervisor's savepoints, because rolling back to one releases the locks
+    # that were taken after it. A rep's work takes it with its first write.
+    if caller.role is Role.SUPERVISOR:
         await scope.lock_changes()
-    applied_versions = await fetch_applied_versions(scope, items)
+    applied_versions = await fetch_applied_versions(scope, request.items)
     # Edits that were queued behind each other name the same baseVersion. Each one builds on the
     # version that the previous one produced.
     successor_versions: dict[tuple[PushTable, UUID, int | None], int | None] = {}
-    new_mutations, results = [], []
-    for item in items:
+    new_versions, results = {}, []
+    for item in request.items:
         edit_key = (item.table, item.record_id, item.base_version)
         if item.mutation_id not in applied_versions:
             base_version = successor_versions.get(edit_key, item.base_version)
@@ -108,19 +129,19 @@ async def apply_items(
             except (ApiError, ValidationError) as error:
                 results.append(describe_failure(item, error))
                 continue
-            applied_versions[item.mutation_id] = version
-            new_mutations.append({"id": item.mutation_id, "record_version": version})
+            applied_versions[item.mutation_id] = new_versions[item.mutation_id] = version
         version = successor_versions[edit_key] = applied_versions[item.mutation_id]
         results.append(
             PushResult(mutation_id=item.mutation_id, outcome=PushOutcome.APPLIED, version=version)
         )
-    await scope.insert_rows(AppliedMutation, new_mutations)
+    await store_applied_versions(scope, new_versions)
     return results
 
 
 async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest) -> PushReply:
-    async with open_scope(engine, caller.org_id) as scope:
-        results = await apply_items(scope, caller, request)
+    results = await run_optimistically(
+        engine, caller.org_id, lambda scope: apply_items(scope, caller, request)
+    )
 
     record_ids: defaultdict[type[SyncedEntity], set[UUID]] = defaultdict(set)
     visit_ids = set()
@@ -138,5 +159,5 @@ async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest
 
     conditions = {model: match_ids(model.id, ids) for model, ids in record_ids.items()}
     async with open_autocommit_scope(engine, caller.org_id) as scope:
-        visits = await fetch_visits_by_id(scope, caller, visit_ids)
+        visits = await fetch_pushed_visits(scope, caller, visit_ids)
         return PushReply(results=results, records=await fetch_records(scope, conditions, visits))

@@ -120,5 +120,6 @@ class PushResult(ApiModel):
 class PushReply(ApiModel):
     results: list[PushResult]
     records: SyncRecords = Field(
-        description="The current record of each item, where it exists and the caller may read it."
+        description="The current record of each item, where it exists and the caller may read it. "
+        "A visit that is in progress or completed comes without its document."
     )

@@ -1,14 +1,21 @@
 """Writes to visit rows. Each one advances the version and notifies the visit's rep."""
 
 from collections.abc import Iterable, Mapping
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, insert
+from sqlalchemy import Update, bindparam, func, insert
 
 from aislemark.database import JsonObject
 from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import ORG_ID, PREBUILT, OrganizationScope
+from aislemark.scope import (
+    LOCKING_TIMESTAMP,
+    ORG_ID,
+    PREBUILT,
+    ConcurrentChangeError,
+    OrganizationScope,
+)
 from aislemark.visits.models import Visit, VisitEvent, VisitStatus
 
 
@@ -22,7 +29,7 @@ class HistoryStep(NamedTuple):
     unscored_document: JsonObject | None = None
 
     def build_parameters(self) -> dict[str, Any]:
-        """The prefix keeps them apart from the visit's columns in UPDATE_VISIT_WITH_EVENT."""
+        """The prefix keeps them apart from the visit's columns in build_visit_update()."""
         return {f"event_{name}": value for name, value in self._asdict().items()}
 
 
@@ -32,13 +39,21 @@ INSERT_EVENT = insert(VisitEvent).values(
     visit_id=bindparam("changed_visit_id"),
     **{name: bindparam(f"event_{name}") for name in HistoryStep._fields},
 )
-UPDATE_VISIT = (
-    PREBUILT.update(Visit)
-    .where(Visit.id == bindparam("changed_visit_id"))
-    .values(version=Visit.version + 1)
-    .returning(Visit.version)
-)
-UPDATE_VISIT_WITH_EVENT = UPDATE_VISIT.add_cte(INSERT_EVENT.cte())
+
+
+@cache
+def build_visit_update(has_event: bool, has_change_lock: bool) -> Update:
+    statement = (
+        PREBUILT.update(Visit)
+        .where(
+            Visit.id == bindparam("changed_visit_id"), Visit.version == bindparam("read_version")
+        )
+        .values(version=Visit.version + 1)
+        .returning(Visit.version, Visit.updated_at)
+    )
+    if not has_change_lock:
+        statement = statement.values(updated_at=LOCKING_TIMESTAMP)
+    return statement.add_cte(INSERT_EVENT.cte()) if has_event else statement
 
 
 async def stamp_visits(scope: OrganizationScope, visit_ids: Iterable[UUID | None]) -> None:
@@ -61,16 +76,26 @@ async def update_visit(
     values: Mapping[str, Any],
     step: HistoryStep | None = None,
 ) -> int:
-    """Sets the columns in values, appends step to the history, and returns the new version."""
-    result = await scope.execute(
-        UPDATE_VISIT_WITH_EVENT if step else UPDATE_VISIT,
-        changed_visit_id=visit.id,
-        updated_at=await scope.lock_changes(),
+    """Sets the columns in values, appends step to the history, and returns the new version.
+
+    A caller that read visit without the change lock runs in run_optimistically().
+    """
+    scope.notify_reps([visit.rep_id])
+    statement = build_visit_update(step is not None, scope.has_change_lock)
+    parameters = {
+        "changed_visit_id": visit.id,
+        "read_version": visit.version,
         **values,
         **(step.build_parameters() if step else {}),
-    )
-    scope.notify_reps([visit.rep_id])
-    return int(result.scalar_one())
+    }
+    if scope.has_change_lock:
+        changed_at = await scope.lock_changes()
+        row = (await scope.execute(statement, updated_at=changed_at, **parameters)).one_or_none()
+    else:
+        row = await scope.lock_changes_with(statement, **parameters)
+    if row is None:
+        raise ConcurrentChangeError(f"Visit {visit.id} is no longer at version {visit.version}.")
+    return int(row.version)
 
 
 async def record_event(scope: OrganizationScope, visit_id: UUID, step: HistoryStep) -> None:

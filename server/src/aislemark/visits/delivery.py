@@ -1,9 +1,10 @@
 """Tracks the photos of a submitted visit, until the visit is synced."""
 
+from hashlib import blake2b
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func
+from sqlalchemy import BigInteger, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -12,13 +13,15 @@ from aislemark.integrations.events import publish_visit_event
 from aislemark.integrations.models import WebhookEvent
 from aislemark.photos.models import PhotoFile
 from aislemark.rows import AnyRow
-from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
+from aislemark.scope import PREBUILT, OrganizationScope, run_optimistically
 from aislemark.visits.changes import HistoryStep, update_visit
 from aislemark.visits.entry_models import VisitPhotoRow
 from aislemark.visits.flags import add_flags
 from aislemark.visits.models import Visit, VisitFlag, VisitStatus
-from aislemark.visits.progress import lock_own_visit
+from aislemark.visits.progress import fetch_own_visit
 
+DELIVERY_LOCK = func.pg_advisory_xact_lock(bindparam("delivery_lock_key", type_=BigInteger))
+LOCK_DELIVERY = select(DELIVERY_LOCK)
 IS_FILE_OF_PHOTO = and_(
     PREBUILT.match_rows(PhotoFile), PhotoFile.id == VisitPhotoRow.id, PhotoFile.visit_id == Visit.id
 )
@@ -26,7 +29,9 @@ SELECT_DELIVERY = (
     PREBUILT.select(
         Visit,
         Visit.id,
+        Visit.version,
         Visit.rep_id,
+        Visit.status,
         Visit.submission_revision,
         Visit.flags,
         (func.count(VisitPhotoRow.id) == func.count(PhotoFile.id)).label("is_complete"),
@@ -34,16 +39,30 @@ SELECT_DELIVERY = (
     )
     .outerjoin(VisitPhotoRow)
     .outerjoin(PhotoFile, IS_FILE_OF_PHOTO)
-    .where(Visit.id == bindparam("visit_id"), Visit.status == VisitStatus.SUBMITTED)
+    .where(Visit.id == bindparam("visit_id"))
     .group_by(Visit.org_id, Visit.id)
 )
+
+
+def compute_delivery_lock_key(org_id: UUID, visit_id: UUID) -> int:
+    digest = blake2b(org_id.bytes + visit_id.bytes, digest_size=8).digest()
+    return int.from_bytes(digest, signed=True)
+
+
+async def lock_delivery(scope: OrganizationScope, visit_id: UUID) -> None:
+    """Serializes one visit's submits and uploads, so that the last one sees the others' rows.
+
+    Take it before the change lock.
+    """
+    lock_key = compute_delivery_lock_key(scope.org_id, visit_id)
+    await scope.execute(LOCK_DELIVERY, delivery_lock_key=lock_key)
 
 
 async def give_up_photo(
     scope: OrganizationScope, caller: Caller, visit_id: UUID, photo_id: UUID
 ) -> None:
     """Stops waiting for a photo whose file is gone, unless it has been uploaded already."""
-    await lock_own_visit(scope, caller, visit_id)
+    await fetch_own_visit(scope, caller, visit_id)
     await scope.connection.execute(
         insert(PhotoFile)
         .values(org_id=scope.org_id, id=photo_id, visit_id=visit_id, is_lost=True)
@@ -51,9 +70,9 @@ async def give_up_photo(
     )
 
 
-async def fetch_delivery(scope: OrganizationScope, visit_id: UUID) -> AnyRow | None:
-    """Returns the state of a submitted visit's photos, or None for any other status."""
-    return (await scope.execute(SELECT_DELIVERY, visit_id=visit_id)).one_or_none()
+async def fetch_delivery(scope: OrganizationScope, visit_id: UUID) -> AnyRow:
+    """Returns the state of the photos in a visit's newest submission."""
+    return (await scope.execute(SELECT_DELIVERY, visit_id=visit_id)).one()
 
 
 def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
@@ -67,23 +86,26 @@ def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
     return values
 
 
-async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: UUID) -> None:
+async def settle_delivery(scope: OrganizationScope, visit_id: UUID) -> None:
     """Sets a submitted visit to synced once each of its photos is uploaded or given up.
 
-    Call it after the commit of a submit, an upload or a lost photo. Inside their transactions,
-    two concurrent requests would each miss the other's write.
+    The transaction holds the visit's delivery lock.
     """
-    # Most calls have nothing to write, so the first read does not take the change lock.
-    async with open_autocommit_scope(engine, org_id) as scope:
-        delivery = await fetch_delivery(scope, visit_id)
-    if not (delivery and build_delivery_values(delivery)):
+    delivery = await fetch_delivery(scope, visit_id)
+    values = build_delivery_values(delivery)
+    if delivery.status is not VisitStatus.SUBMITTED or not values:
         return
-    async with open_scope(engine, org_id) as scope:
-        await scope.lock_changes_for_rep(delivery.rep_id)
-        delivery = await fetch_delivery(scope, visit_id)
-        if not (delivery and (values := build_delivery_values(delivery))):
-            return
-        step = HistoryStep(VisitStatus.SYNCED, delivery.submission_revision, user_id=None)
-        await update_visit(scope, delivery, values, step if delivery.is_complete else None)
-        if delivery.is_complete:
-            await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)
+    step = HistoryStep(VisitStatus.SYNCED, delivery.submission_revision, user_id=None)
+    await update_visit(scope, delivery, values, step if delivery.is_complete else None)
+    if delivery.is_complete:
+        await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)
+
+
+async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: UUID) -> None:
+    """Runs settle_delivery() after a transaction that did not hold the delivery lock."""
+
+    async def lock_and_settle(scope: OrganizationScope) -> None:
+        await lock_delivery(scope, visit_id)
+        await settle_delivery(scope, visit_id)
+
+    await run_optimistically(engine, org_id, lock_and_settle)

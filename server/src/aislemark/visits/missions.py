@@ -67,6 +67,7 @@ async def settle_missions(
 
     Done work wins over a dismissal or a reassignment, but not over earlier done work.
     """
+    await scope.lock_changes()
     notes = {answer.mission_id: answer.note or None for answer in answers}
     done_ids = {answer.mission_id for answer in answers if answer.done}
     missions = await scope.execute(

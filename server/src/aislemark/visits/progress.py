@@ -35,11 +35,6 @@ async def fetch_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UU
     return visit
 
 
-async def lock_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UUID) -> AnyRow:
-    await scope.lock_changes_for_rep(caller.user_id)
-    return await fetch_own_visit(scope, caller, visit_id)
-
-
 def check_revision_exists(visit: AnyRow, submission_revision: int) -> None:
     if submission_revision > visit.submission_revision:
         raise InvalidInputError(
@@ -102,7 +97,7 @@ async def apply_progress(
     sent_at: dt.datetime,
 ) -> int:
     """Returns the visit's version. Progress that a submit or rejection overtook is ignored."""
-    visit = await lock_own_visit(scope, caller, visit_id)
+    visit = await fetch_own_visit(scope, caller, visit_id)
     check_revision_exists(visit, progress.submission_revision)
     if not accepts_work(visit, progress.submission_revision):
         return int(visit.version)

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, Executable, bindparam, case, or_
+from sqlalchemy import Boolean, ColumnElement, Executable, Select, bindparam, case, or_
 
 from aislemark.auth.sessions import Caller
 from aislemark.catalog.models import Product
@@ -16,16 +16,26 @@ from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.users.models import Role
 from aislemark.visits.document import ListedMission
 from aislemark.visits.missions import ATTACHED_STATUSES
-from aislemark.visits.models import DONE_STATUSES, Visit
+from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.schemas import VisitRecord, VisitScores
 
 COLUMNS_WITHOUT_DOCUMENT = [column for column in Visit.__table__.c if column.name != "document"]
 
 IS_OWN_VISIT = Visit.rep_id == bindparam("user_id")
-SELECT_READABLE_VISITS = PREBUILT.select(
-    Visit, *COLUMNS_WITHOUT_DOCUMENT, case((IS_OWN_VISIT, Visit.document)).label("document")
-).where(or_(bindparam("is_supervisor", type_=Boolean), IS_OWN_VISIT))
-SELECT_VISITS_BY_ID = SELECT_READABLE_VISITS.where(match_bound_ids(Visit.id, "visit_ids"))
+IS_UNDERWAY = Visit.status.in_([VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED])
+IS_LISTED_VISIT = match_bound_ids(Visit.id, "visit_ids")
+
+
+def select_readable_visits(has_document: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    document = case((has_document, Visit.document)).label("document")
+    return PREBUILT.select(Visit, *COLUMNS_WITHOUT_DOCUMENT, document).where(
+        or_(bindparam("is_supervisor", type_=Boolean), IS_OWN_VISIT)
+    )
+
+
+SELECT_READABLE_VISITS = select_readable_visits(IS_OWN_VISIT)
+SELECT_VISITS_BY_ID = SELECT_READABLE_VISITS.where(IS_LISTED_VISIT)
+SELECT_PUSHED_VISITS = select_readable_visits(IS_OWN_VISIT & ~IS_UNDERWAY).where(IS_LISTED_VISIT)
 SELECT_LISTED_MISSIONS = (
     PREBUILT.select(Mission, Mission, Product.name.label("product_name"))
     .outerjoin(Product)
@@ -76,3 +86,10 @@ async def fetch_visits_by_id(
 ) -> list[VisitRecord]:
     """Omits a visit that does not exist or that caller may not read."""
     return await fetch_visit_records(scope, caller, SELECT_VISITS_BY_ID, visit_ids=list(visit_ids))
+
+
+async def fetch_pushed_visits(
+    scope: OrganizationScope, caller: Caller, visit_ids: Iterable[UUID]
+) -> list[VisitRecord]:
+    """Omits the document of a visit that is underway, for which the phone keeps its own draft."""
+    return await fetch_visit_records(scope, caller, SELECT_PUSHED_VISITS, visit_ids=list(visit_ids))

@@ -5,8 +5,7 @@ from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SignedInCaller, SupervisorCaller
 from aislemark.dependencies import Engine
-from aislemark.scope import open_autocommit_scope, open_scope
-from aislemark.visits.delivery import mark_synced_if_complete
+from aislemark.scope import open_autocommit_scope, open_scope, run_optimistically
 from aislemark.visits.records import fetch_visits_by_id
 from aislemark.visits.rejection import store_rejection
 from aislemark.visits.review import store_review
@@ -24,9 +23,9 @@ async def submit_visit(
 
     A repeat, an older revision and a second phone's document also succeed, but change no answer.
     """
-    async with open_scope(engine, caller.org_id) as scope:
-        await store_submission(scope, caller, visit_id, submission)
-    await mark_synced_if_complete(engine, caller.org_id, visit_id)
+    await run_optimistically(
+        engine, caller.org_id, lambda scope: store_submission(scope, caller, visit_id, submission)
+    )
     async with open_autocommit_scope(engine, caller.org_id) as scope:
         [record] = await fetch_visits_by_id(scope, caller, [visit_id])
     return record

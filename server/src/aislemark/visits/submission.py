@@ -1,11 +1,18 @@
 """Validates, scores and stores a submitted visit."""
 
+import datetime as dt
 from uuid import UUID
 
 from aislemark.auth.sessions import Caller
 from aislemark.rows import AnyRow
 from aislemark.scope import OrganizationScope
 from aislemark.visits.changes import HistoryStep, record_event, update_visit
+from aislemark.visits.delivery import (
+    build_delivery_values,
+    fetch_delivery,
+    lock_delivery,
+    settle_delivery,
+)
 from aislemark.visits.document import VisitDocument
 from aislemark.visits.entries import build_entries, delete_entries, insert_entries
 from aislemark.visits.missions import settle_missions
@@ -16,7 +23,6 @@ from aislemark.visits.progress import (
     check_revision_exists,
     fetch_own_visit,
     keep_original_attendance,
-    lock_own_visit,
     was_rejected,
 )
 from aislemark.visits.references import check_references
@@ -50,32 +56,29 @@ async def keep_if_different(
         await record_event(scope, visit.id, step)
 
 
-async def store_if_first(
-    scope: OrganizationScope, caller: Caller, visit: AnyRow, submission: VisitSubmission
-) -> bool:
-    """Returns False if a concurrent submit came first. visit was read without the change lock."""
+async def store_first_submission(
+    scope: OrganizationScope, visit: AnyRow, submission: VisitSubmission
+) -> None:
+    """The change lock begins at update_visit(), after the costly steps."""
     document = keep_original_attendance(visit, submission.document)
     check_document(document)
     await check_references(scope, document.config_snapshot, visit.store_id)
-    entries, scores = build_entries(document), score_document(document).model_dump()
-
-    visit = await lock_own_visit(scope, caller, visit.id)
-    if not accepts_work(visit, submission.submission_revision):
-        return False
     if was_rejected(visit):
         await delete_entries(scope, visit.id)
-    await insert_entries(scope, visit.id, entries)
-    await settle_missions(scope, visit, document.mission_answers)
+    await insert_entries(scope, visit.id, build_entries(document))
+    delivery = await fetch_delivery(scope, visit.id)
     values = {
         **build_work_values(visit, submission.date, document, submission.sent_at),
-        **scores,
+        **score_document(document).model_dump(),
         "status": VisitStatus.SUBMITTED,
-        "submitted_at": await scope.lock_changes(),
+        "submitted_at": dt.datetime.now(dt.UTC),
         "rejection_note": None,
     }
-    step = HistoryStep(VisitStatus.SUBMITTED, visit.submission_revision, caller.user_id)
+    step = HistoryStep(VisitStatus.SUBMITTED, visit.submission_revision, visit.rep_id)
     await update_visit(scope, visit, values, step)
-    return True
+    await settle_missions(scope, visit, document.mission_answers)
+    if build_delivery_values(delivery):
+        await settle_delivery(scope, visit.id)
 
 
 async def store_submission(
@@ -83,10 +86,11 @@ async def store_submission(
 ) -> None:
     """The first submit of the current revision wins. An older revision changes nothing."""
     revision = submission.submission_revision
+    await lock_delivery(scope, visit_id)
     visit = await fetch_own_visit(scope, caller, visit_id)
     check_revision_exists(visit, revision)
-    if accepts_work(visit, revision) and await store_if_first(scope, caller, visit, submission):
-        return
-    visit = await lock_own_visit(scope, caller, visit_id)
-    if revision == visit.submission_revision:
+    if accepts_work(visit, revision):
+        await store_first_submission(scope, visit, submission)
+    elif revision == visit.submission_revision:
         await keep_if_different(scope, visit, keep_original_attendance(visit, submission.document))
+        await settle_delivery(scope, visit_id)
