@@ -1,23 +1,69 @@
 """Writes many rows inside a scope's transaction."""
 
-from collections.abc import Iterable, Sequence
+import asyncio
+from collections.abc import AsyncIterator, Iterable, Iterator, Sequence
 from itertools import islice
-from typing import Any
+from typing import Any, TypeVar
 
-from sqlalchemy import Executable
+from sqlalchemy import Executable, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
-from aislemark.database import JsonObject, OrganizationOwned
+from aislemark.database import JsonObject, OrganizationOwned, SyncedEntity
 from aislemark.scope import OrganizationScope
 
 # Encoding a batch occupies the event loop, so batches are small.
-BATCH_SIZE = 5_000
+BATCH_SIZE = 2_000
+
+Item = TypeVar("Item")
+
+
+def iterate_batches(items: Iterable[Item], batch_size: int = BATCH_SIZE) -> Iterator[list[Item]]:
+    iterator = iter(items)
+    while batch := list(islice(iterator, batch_size)):
+        yield batch
+
+
+async def iterate_cooperatively(items: Iterable[Item]) -> AsyncIterator[Item]:
+    """Yields items, and lets other tasks run after each batch."""
+    for index, item in enumerate(items, 1):
+        yield item
+        if index % BATCH_SIZE == 0:
+            await asyncio.sleep(0)
 
 
 async def execute_in_batches(
     scope: OrganizationScope, statement: Executable, parameters: Sequence[JsonObject]
 ) -> None:
-    for start in range(0, len(parameters), BATCH_SIZE):
-        await scope.connection.execute(statement, parameters[start : start + BATCH_SIZE])
+    for batch in iterate_batches(parameters):
+        await scope.connection.execute(statement, batch)
+
+
+async def upsert_synced_rows(
+    scope: OrganizationScope,
+    model: type[SyncedEntity],
+    column_names: Sequence[str],
+    rows: Iterable[Sequence[Any]],
+) -> None:
+    """Inserts, updates or restores rows. column_names has "id" and each required column.
+
+    Unlike an UPDATE with a join, it uses the primary key even while statistics are stale.
+    """
+    constants = literal(scope.org_id), literal(await scope.lock_changes(), model.updated_at.type)
+    for batch in iterate_batches(rows):
+        columns = (
+            func.unnest(literal(values, ARRAY(getattr(model, name).type)))
+            for name, values in zip(column_names, zip(*batch, strict=True), strict=True)
+        )
+        statement = insert(model).from_select(
+            ["org_id", "updated_at", *column_names], select(*constants, *columns)
+        )
+        values = {name: statement.excluded[name] for name in ("updated_at", *column_names)}
+        await scope.connection.execute(
+            statement.on_conflict_do_update(
+                index_elements=[model.org_id, model.id],
+                set_={**values, "deleted_at": None, "version": model.version + 1},
+            )
+        )
 
 
 async def copy_into_table(
@@ -30,9 +76,9 @@ async def copy_into_table(
     connection = (await scope.connection.get_raw_connection()).driver_connection
     assert connection is not None
     assert connection.is_in_transaction()
-    iterator = iter(rows)
-    while batch := list(islice(iterator, BATCH_SIZE)):
-        await connection.copy_records_to_table(table_name, columns=column_names, records=batch)
+    # In one COPY, PostgreSQL stores the first rows while the later ones are encoded.
+    records = iterate_cooperatively(rows)
+    await connection.copy_records_to_table(table_name, columns=column_names, records=records)
 
 
 async def copy_owned_rows(

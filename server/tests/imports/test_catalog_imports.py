@@ -6,6 +6,7 @@ import pytest
 from aislemark.catalog.models import AssortmentItem, Product, Store, StoreGroup
 from aislemark.visits.models import Visit, VisitEvent
 from tests.support.imports import get_counts, import_file, list_reasons, preview_file
+from tests.support.statements import record_statements
 from tests.support.sync import pull_table
 
 DELETED_AT = dt.datetime(2026, 1, 1, tzinfo=dt.UTC)
@@ -190,3 +191,21 @@ async def test_only_an_active_rep_gets_visits(tenant, supervisor):
     result = await import_file(supervisor, "visits", f"Email,Store,Date\n{lines}")
 
     assert get_counts(result) == (0, 0, 2)
+
+
+async def test_updating_more_stores_takes_no_more_statements(app, supervisor):
+    async def count_statements(store_count):
+        lines = "".join(f"S{store_count}-{index},Harbor\n" for index in range(store_count))
+        await import_file(supervisor, "stores", f"Code,Name\n{lines}")
+        with record_statements(app) as statements:
+            await import_file(supervisor, "stores", f"Code,Name\n{lines.replace('Harbor', 'Hill')}")
+        return sum(statement.startswith("INSERT INTO store ") for statement in statements)
+
+    assert [await count_statements(2), await count_statements(300)] == [1, 1]
+
+
+async def test_a_file_with_names_reads_the_stored_stores_once(app, supervisor):
+    with record_statements(app) as statements:
+        await preview_file(supervisor, "stores", STORES)
+
+    assert sum(statement.startswith("SELECT store.") for statement in statements) == 1

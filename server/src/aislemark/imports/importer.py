@@ -13,7 +13,12 @@ from aislemark.imports.kinds import KINDS
 from aislemark.imports.mapping import ColumnMapping, list_known_headers
 from aislemark.imports.models import ImportKind
 from aislemark.imports.parsing import ParsedFile, parse_table
-from aislemark.imports.references import References, check_references_remain, fetch_references
+from aislemark.imports.references import (
+    References,
+    check_references_remain,
+    fetch_references,
+    list_reference_fields,
+)
 from aislemark.imports.runs import (
     RunContext,
     complete_run,
@@ -93,8 +98,8 @@ async def read_file(engine: AsyncEngine, request: ImportRequest) -> ImportReport
     async with open_scope(engine, request.org_id) as scope:
         digest = table.compute_header_digest()
         remembered_headers = await fetch_remembered_headers(scope, request.kind, digest)
-        references = await fetch_references(scope, kind)
-    mapping = ColumnMapping(kind, table.headers, options, remembered_headers)
+        mapping = ColumnMapping(kind, table.headers, options, remembered_headers)
+        references = await fetch_references(scope, list_reference_fields(mapping))
     parsed = await asyncio.to_thread(parse_table, table, mapping, options, references)
     return ImportReport(table, mapping, bool(remembered_headers), references, parsed)
 

@@ -2,89 +2,95 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Callable, Hashable, Iterable, Mapping, Sequence
+from collections.abc import Callable, Hashable, Iterable, Sequence
 from dataclasses import dataclass, field
+from itertools import compress, repeat
+from operator import is_not
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement
 
-from aislemark.bulk_writes import copy_owned_rows, execute_in_batches
-from aislemark.database import JsonObject, SyncedEntity
+from aislemark.bulk_writes import copy_owned_rows, upsert_synced_rows
+from aislemark.database import SyncedEntity
+from aislemark.imports.parsing import RowValues
 from aislemark.scope import OrganizationScope
-
-KeyFunction = Callable[[Mapping[Any, Any]], Hashable]
 
 
 @dataclass
 class MergePlan:
     model: type[SyncedEntity]
-    # Grouped by the columns that have a value, so that the others get the table's defaults.
-    new_records: defaultdict[tuple[str, ...], dict[Hashable, JsonObject]] = field(
-        default_factory=lambda: defaultdict(dict)
-    )
-    changed_records: list[JsonObject] = field(default_factory=list)
+    column_names: Sequence[str]
+    new_rows: dict[Hashable, RowValues] = field(default_factory=dict)
+    changed_rows: dict[Hashable, RowValues] = field(default_factory=dict)
     unchanged_count: int = 0
-    # A new record's id is created on first use, which a preview does not reach.
+    # A new row's id is created on first use, which a preview does not reach.
     ids: defaultdict[Hashable, UUID] = field(default_factory=lambda: defaultdict(uuid4))
-
-    def list_new_records(self) -> list[JsonObject]:
-        return [
-            {"id": self.ids[key], **record}
-            for records in self.new_records.values()
-            for key, record in records.items()
-        ]
 
 
 async def plan_merge(
     scope: OrganizationScope,
     model: type[SyncedEntity],
-    record_source: Iterable[JsonObject],
-    get_key: KeyFunction,
+    column_names: Sequence[str],
+    rows: Iterable[RowValues],
+    get_key: Callable[[Sequence[Any]], Hashable],
     kept_columns: Sequence[str] = (),
     conditions: Sequence[ColumnElement[bool]] = (),
 ) -> MergePlan:
-    """Compares record_source with the stored rows that match conditions. It writes nothing.
+    """Compares rows with the stored rows that match conditions. It writes nothing.
 
-    A None in a record, and any value in kept_columns, leaves a stored value as it is.
+    A None in a row, and any value in kept_columns, leaves a stored value as it is.
     """
-    records = await asyncio.to_thread(list, record_source)
-    if not records:
-        return MergePlan(model)
-    columns = [getattr(model, name) for name in ("id", "deleted_at", *records[0])]
+    columns = [getattr(model, name) for name in (*column_names, "id", "deleted_at")]
     # Where several stored rows share a key, the last wins: the live or most recently deleted one.
     result = await scope.connection.execute(
         scope.select(model, *columns).where(*conditions).order_by(model.deleted_at.nulls_last())
     )
+    kept_flags = [name in kept_columns for name in column_names]
 
-    def compare_records() -> MergePlan:
-        stored_rows = {get_key(row): row for row in result.mappings()}
-        plan = MergePlan(model)
-        for record in records:
-            key = get_key(record)
-            values = {name: value for name, value in record.items() if value is not None}
-            stored = stored_rows.get(key)
-            if stored is None:
-                plan.new_records[tuple(values)][key] = values
+    def compare_rows() -> MergePlan:
+        stored_rows = {get_key(row): row for row in result}
+        plan = MergePlan(model, column_names)
+        for row in rows:
+            key = get_key(row)
+            if key not in stored_rows:
+                plan.new_rows[key] = row
                 continue
-            plan.ids[key] = stored["id"]
-            values |= {name: stored[name] for name in kept_columns}
-            if stored["deleted_at"] or any(stored[name] != values[name] for name in values):
-                merged = {name: values.get(name, stored[name]) for name in record}
-                plan.changed_records.append({"record_id": stored["id"], **merged})
+            *stored_values, plan.ids[key], deleted_at = stored_rows[key]
+            merged_values = [
+                stored if is_kept or value is None else value
+                for value, stored, is_kept in zip(row, stored_values, kept_flags, strict=True)
+            ]
+            if deleted_at or merged_values != stored_values:
+                plan.changed_rows[key] = tuple(merged_values)
             else:
                 plan.unchanged_count += 1
         return plan
 
-    return await asyncio.to_thread(compare_records)
+    return await asyncio.to_thread(compare_rows)
+
+
+def group_new_keys(plan: MergePlan) -> dict[tuple[bool, ...], list[Hashable]]:
+    """Groups the keys of the new rows by which of their columns have a value."""
+    keys_by_mask = defaultdict(list)
+    for key, row in plan.new_rows.items():
+        keys_by_mask[tuple(map(is_not, row, repeat(None)))].append(key)
+    return keys_by_mask
 
 
 async def apply_merge(scope: OrganizationScope, plan: MergePlan) -> None:
-    model = plan.model
     changed_at = await scope.lock_changes()
-    for column_names, records in plan.new_records.items():
-        rows = ((plan.ids[key], changed_at, *record.values()) for key, record in records.items())
-        await copy_owned_rows(scope, model, ["id", "updated_at", *column_names], rows)
-    statement = await scope.build_synced_update(model)
-    statement = statement.where(model.id == bindparam("record_id")).values(deleted_at=None)
-    await execute_in_batches(scope, statement, plan.changed_records)
+    # COPY leaves out the columns without a value, so that they get the table's defaults.
+    for mask, keys in (await asyncio.to_thread(group_new_keys, plan)).items():
+        await copy_owned_rows(
+            scope,
+            plan.model,
+            ["id", "updated_at", *compress(plan.column_names, mask)],
+            ((plan.ids[key], changed_at, *compress(plan.new_rows[key], mask)) for key in keys),
+        )
+    await upsert_synced_rows(
+        scope,
+        plan.model,
+        ["id", *plan.column_names],
+        ((plan.ids[key], *row) for key, row in plan.changed_rows.items()),
+    )

@@ -32,6 +32,9 @@ NUMBER = re.compile(
     r"(?P<suffix>\D*)"
 )
 PLAIN_COORDINATE = re.compile(r"-?[0-9]{1,3}\.[0-9]{1,20}")
+PLAIN_DIGITS = re.compile(r"[0-9]{1,15}(?:[.,][0-9]{1,15})?")
+# Its separator cannot group thousands.
+SHORT_FRACTION = re.compile(r"[0-9]+[.,][0-9]{1,2}")
 SPACED_GROUPS = re.compile(r"[0-9]{1,3}([' ][0-9]{3})+([.,][0-9]+)?")
 MAXIMUM_NUMBER_LENGTH = 60
 SIGN_CHARACTERS = "+-()"
@@ -42,6 +45,8 @@ NOT_A_NUMBER = "is not a number"
 
 def split_number(text: str, unit: re.Pattern[str]) -> tuple[int, str]:
     """Returns the sign factor and the digits with their separators. Only unit may be beside."""
+    if PLAIN_DIGITS.fullmatch(text):
+        return 1, text
     text = unicodedata.normalize("NFKC", text).translate(TYPOGRAPHIC_CHARACTERS)
     match = NUMBER.fullmatch(text) if len(text) <= MAXIMUM_NUMBER_LENGTH else None
     if match is None:
@@ -56,19 +61,25 @@ def split_number(text: str, unit: re.Pattern[str]) -> tuple[int, str]:
     return SIGN_FACTORS[sign], digits
 
 
+def parse_digits(digits: str, decimal_separator: str) -> Decimal | None:
+    """Returns None for invalid digits. Only the rarer forms reach Babel, which is slow."""
+    if digits.replace(decimal_separator, "", 1).isdigit():
+        return Decimal(digits.replace(decimal_separator, "."))
+    if SHORT_FRACTION.fullmatch(digits):
+        return None
+    try:
+        return parse_decimal(digits, SEPARATOR_LOCALES[decimal_separator], strict=True)
+    except (NumberFormatError, decimal.InvalidOperation):
+        return None
+
+
 def parse_number(cell: Cell, decimal_separator: str, unit: re.Pattern[str]) -> Decimal:
     if isinstance(cell, float):
         return Decimal(format_cell(cell))
     factor, digits = split_number(format_cell(cell), unit)
-    if digits.replace(decimal_separator, "", 1).isdigit():
-        number = Decimal(digits.replace(decimal_separator, "."))
-    else:
-        try:
-            number = parse_decimal(digits, SEPARATOR_LOCALES[decimal_separator], strict=True)
-        except (NumberFormatError, decimal.InvalidOperation):
-            raise CellError(
-                f'{NOT_A_NUMBER} with "{decimal_separator}" as the decimal separator'
-            ) from None
+    number = parse_digits(digits, decimal_separator)
+    if number is None:
+        raise CellError(f'{NOT_A_NUMBER} with "{decimal_separator}" as the decimal separator')
     return ROUNDING_CONTEXT.multiply(number, factor)
 
 

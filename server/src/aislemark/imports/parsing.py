@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from dataclasses import field as dataclass_field
+from itertools import repeat
 from operator import attrgetter
 from typing import Any
 
@@ -84,8 +85,9 @@ def is_update_without_names(
 
 def reject_report_text(reading: Reading, header: str) -> None:
     """Keeps a repeated header, a subtotal or a ruler from becoming a record with that code."""
+    header = header.lower()
     for cell, code in reading.values.items():
-        if code.lower() == header.lower():
+        if code.lower() == header:
             reading.errors[cell] = "repeats the header"
         elif SUMMARY_CODE.fullmatch(code):
             reading.errors[cell] = "marks a total or a ruler, and is not a code"
@@ -122,7 +124,7 @@ class RowParser:
             self.resolve_references(field, reading)
         elif field is self.kind.code_field:
             reject_report_text(reading, header)
-        values = self.values[field] = [reading.values.get(cell, default) for cell in cells]
+        values = self.values[field] = list(map(reading.values.get, cells, repeat(default)))
         if reasons := {
             cell: f'{field.label} "{quote_cell(cell)}" {error}.'
             for cell, error in reading.errors.items()
@@ -130,7 +132,7 @@ class RowParser:
             for index, cell in enumerate(cells):
                 if cell in reasons:
                     self.skip_row(index, field, reasons[cell])
-        if self.kind.is_required(field):
+        if self.kind.is_required(field) and None in values:
             for index in [index for index, value in enumerate(values) if value is None]:
                 self.skip_row(index, field, f"{field.label} is missing.")
 

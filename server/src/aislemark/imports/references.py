@@ -1,20 +1,19 @@
 """The stored records that a file's codes, names and email addresses refer to."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
-from typing import Any
+from collections.abc import Iterable, Sequence
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from aislemark.catalog.models import Product, Store, StoreGroup
 from aislemark.errors import ConflictError
 from aislemark.imports import kinds
 from aislemark.imports.kinds import ImportField, KindDefinition
+from aislemark.imports.mapping import ColumnMapping
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import Role, User
 
 
-@dataclass(frozen=True)
-class Reference:
+class Reference(NamedTuple):
     id: UUID
     key: str
 
@@ -30,7 +29,12 @@ UNKNOWN_REFERENCE_MESSAGES = {
 }
 
 
-async def fetch_references(scope: OrganizationScope, kind: KindDefinition) -> References:
+def list_reference_fields(mapping: ColumnMapping) -> Sequence[ImportField]:
+    """A file that defines its codes needs the stored ones only when it has no names."""
+    return () if mapping.kind.name_field in mapping.headers else mapping.kind.key_fields
+
+
+async def fetch_references(scope: OrganizationScope, fields: Iterable[ImportField]) -> References:
     stores = scope.select(Store, Store.id, Store.code)
     products = scope.select(Product, Product.id, Product.sku)
     groups = scope.select(StoreGroup, StoreGroup.id, StoreGroup.name)
@@ -48,7 +52,7 @@ async def fetch_references(scope: OrganizationScope, kind: KindDefinition) -> Re
             key.lower(): Reference(record_id, key)
             for record_id, key in await scope.connection.execute(statements[field])
         }
-        for field in kind.key_fields
+        for field in fields
         if field in statements
     }
 
@@ -62,7 +66,7 @@ async def check_references_remain(
     """Refuses rows that refer to a record that was removed since references were fetched."""
     if references.keys().isdisjoint(UNKNOWN_REFERENCE_MESSAGES):
         return
-    for field, current in (await fetch_references(scope, kind)).items():
+    for field, current in (await fetch_references(scope, references)).items():
         current_ids = {record.id for record in current.values()}
         removed_keys = {r.key for r in references[field].values() if r.id not in current_ids}
         index = kind.fields.index(field)

@@ -122,6 +122,8 @@ def format_code(number: int, texts: tuple[str, ...]) -> str:
 
 def convert_value(value: object, number_format: NumberFormat | None) -> Cell:
     """Returns the cell that the user sees: 4551 in the format 000000 is the text 004551."""
+    if isinstance(value, str):
+        return value
     if isinstance(value, CellError):
         return value.value
     if isinstance(value, dt.date):

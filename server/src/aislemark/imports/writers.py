@@ -1,14 +1,14 @@
 """Applies the parsed rows of each kind to the database, or only counts their effect."""
 
 import datetime as dt
-from collections.abc import Awaitable, Callable, Iterator
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass, field
 from operator import itemgetter
+from typing import Any
 from uuid import UUID, uuid4
 
 from aislemark.bulk_writes import copy_owned_rows
 from aislemark.catalog.models import AssortmentItem, Product, Store, StoreGroup
-from aislemark.database import JsonObject
 from aislemark.imports import kinds
 from aislemark.imports.merging import MergePlan, apply_merge, plan_merge
 from aislemark.imports.models import ImportKind
@@ -38,10 +38,6 @@ class WriteRequest:
     def map_ids(self, reference_field: kinds.ImportField) -> dict[str, UUID]:
         return {record.key: record.id for record in self.references[reference_field].values()}
 
-    def iterate_records(self, kind: ImportKind) -> Iterator[JsonObject]:
-        names = [kind_field.attribute for kind_field in kinds.KINDS[kind].fields]
-        return (dict(zip(names, row, strict=True)) for row in self.rows)
-
     async def lock_changes(self) -> None:
         """Keeps the stored records from changing between planning and applying a merge."""
         if self.run:
@@ -56,8 +52,8 @@ class WriteOutcome:
 
 def count_merge(plan: MergePlan, first_visit_date: dt.date | None = None) -> WriteOutcome:
     counts = ImportCounts(
-        created_count=sum(map(len, plan.new_records.values())),
-        updated_count=len(plan.changed_records) + plan.unchanged_count,
+        created_count=len(plan.new_rows),
+        updated_count=len(plan.changed_rows) + plan.unchanged_count,
         unchanged_count=plan.unchanged_count,
         mission_counts=None,
         first_visit_date=first_visit_date,
@@ -66,48 +62,51 @@ def count_merge(plan: MergePlan, first_visit_date: dt.date | None = None) -> Wri
 
 
 async def apply_catalog_merge(request: WriteRequest, plan: MergePlan) -> WriteOutcome:
-    if request.run and (plan.new_records or plan.changed_records):
+    if request.run and (plan.new_rows or plan.changed_rows):
         await apply_merge(request.scope, plan)
         request.scope.notify_all_reps()
     return count_merge(plan)
 
 
+def list_attributes(kind: ImportKind) -> list[str]:
+    return [kind_field.attribute for kind_field in kinds.KINDS[kind].fields]
+
+
+def get_text_key(row: Sequence[Any]) -> str:
+    """Returns the code, SKU or name that row starts with, in lower case."""
+    text: str = row[0]
+    return text.lower()
+
+
 async def write_stores(request: WriteRequest) -> WriteOutcome:
-    await request.lock_changes()
-    group_index = kinds.KINDS[ImportKind.STORES].fields.index(kinds.GROUP)
+    scope = request.scope
+    column_names = list_attributes(ImportKind.STORES)
+    group_index = column_names.index(kinds.GROUP.attribute)
+    column_names[group_index] = "group_id"
     names = filter(None, map(itemgetter(group_index), reversed(request.rows)))
+    group_rows = {name.lower(): (name,) for name in names}.values()
+    await request.lock_changes()
     groups = await plan_merge(
-        request.scope,
-        StoreGroup,
-        {name.lower(): {"name": name} for name in names}.values(),
-        lambda group: group["name"].lower(),
-        kept_columns=["name"],
+        scope, StoreGroup, ["name"], group_rows, get_text_key, kept_columns=["name"]
     )
     await apply_catalog_merge(request, groups)
 
-    def link_group(store: JsonObject) -> JsonObject:
-        name = store.pop("group")
-        store["group_id"] = name and groups.ids[name.lower()]
-        return store
+    def link_group(row: RowValues) -> RowValues:
+        values = list(row)
+        if name := row[group_index]:
+            values[group_index] = groups.ids[name.lower()]
+        return tuple(values)
 
-    stores = await plan_merge(
-        request.scope,
-        Store,
-        map(link_group, request.iterate_records(ImportKind.STORES)),
-        lambda store: store["code"].lower(),
-        kept_columns=["code"],
-    )
+    rows = map(link_group, request.rows)
+    stores = await plan_merge(scope, Store, column_names, rows, get_text_key, kept_columns=["code"])
     return await apply_catalog_merge(request, stores)
 
 
 async def write_products(request: WriteRequest) -> WriteOutcome:
+    column_names = list_attributes(ImportKind.PRODUCTS)
     await request.lock_changes()
     products = await plan_merge(
-        request.scope,
-        Product,
-        request.iterate_records(ImportKind.PRODUCTS),
-        lambda product: product["sku"].lower(),
-        kept_columns=["sku"],
+        request.scope, Product, column_names, request.rows, get_text_key, kept_columns=["sku"]
     )
     return await apply_catalog_merge(request, products)
 
@@ -115,18 +114,14 @@ async def write_products(request: WriteRequest) -> WriteOutcome:
 async def write_assortments(request: WriteRequest) -> WriteOutcome:
     group_ids = request.map_ids(kinds.GROUP_REFERENCE)
     product_ids = request.map_ids(kinds.PRODUCT_REFERENCE)
-    records = (
-        {
-            "group_id": group_ids[group],
-            "product_id": product_ids[sku],
-            "suggested_price": price,
-            "min_stock": min_stock,
-        }
-        for group, sku, price, min_stock in request.rows
-    )
     await request.lock_changes()
-    get_key = itemgetter("group_id", "product_id")
-    items = await plan_merge(request.scope, AssortmentItem, records, get_key)
+    items = await plan_merge(
+        request.scope,
+        AssortmentItem,
+        ["group_id", "product_id", "suggested_price", "min_stock"],
+        ((group_ids[group], product_ids[sku], *terms) for group, sku, *terms in request.rows),
+        itemgetter(0, 1),
+    )
     return await apply_catalog_merge(request, items)
 
 
@@ -134,38 +129,34 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
     scope = request.scope
     rep_ids = request.map_ids(kinds.REP_REFERENCE)
     store_ids = request.map_ids(kinds.STORE_REFERENCE)
-    records = (
-        {
-            "rep_id": rep_ids[email],
-            "store_id": store_ids[code],
-            "date": date,
-            "status": VisitStatus.PLANNED,
-        }
-        for email, code, date in request.rows
-    )
     dates = {date for _email, _code, date in request.rows}
     await request.lock_changes()
     visits = await plan_merge(
         scope,
         Visit,
-        records,
-        itemgetter("rep_id", "store_id", "date"),
+        ["rep_id", "store_id", "date", "status"],
+        (
+            (rep_ids[email], store_ids[code], date, VisitStatus.PLANNED)
+            for email, code, date in request.rows
+        ),
+        itemgetter(0, 1, 2),
         kept_columns=["status"],
         conditions=[Visit.date.in_(dates)],
     )
     if request.run:
         await apply_merge(scope, visits)
-        new_visits = visits.list_new_records()
         await copy_owned_rows(
             scope,
             VisitEvent,
             ["id", "visit_id", "status", "submission_revision", "user_id"],
             (
-                (uuid4(), visit["id"], visit["status"], 0, request.run.principal.user_id)
-                for visit in new_visits
+                (uuid4(), visits.ids[key], VisitStatus.PLANNED, 0, request.run.principal.user_id)
+                for key in visits.new_rows
             ),
         )
-        scope.notify_reps(visit["rep_id"] for visit in new_visits + visits.changed_records)
+        scope.notify_reps(
+            rep_id for rep_id, *_ in (*visits.new_rows.values(), *visits.changed_rows.values())
+        )
     return count_merge(visits, min(dates, default=None))
 
 
