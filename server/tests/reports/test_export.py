@@ -1,8 +1,9 @@
+import secrets
 from uuid import uuid4
 
 import pytest
 
-from aislemark.reports.export import BATCH_SIZE
+from aislemark.reports.export import BATCH_DOCUMENT_BYTES, BATCH_SIZE
 from tests.support.csv_files import download_rows
 from tests.support.documents import (
     VISIT_DATE,
@@ -75,6 +76,26 @@ async def test_a_batch_costs_one_statement(app, create_visit, export_rows):
 
     # The session, the organization and its COMMIT, two batches, and the empty one at the end.
     assert len(statements) == 6
+
+
+async def test_a_batch_of_large_documents_has_fewer_visits(app, create_visit, export_rows):
+    # Random text, which PostgreSQL cannot compress to half of its length.
+    document = build_document() | {"padding": secrets.token_urlsafe(BATCH_DOCUMENT_BYTES * 2)}
+    visit_ids = [str(await create_visit(document=document)) for _ in range(3)]
+
+    with record_statements(app) as statements:
+        rows = await export_rows("Visit")
+
+    assert [row["Visit ID"] for row in rows] == sorted(visit_ids)
+    # One batch for each visit, and the empty one at the end.
+    assert sum("document_json" in statement for statement in statements) == 4
+
+
+async def test_a_percent_sign_in_a_store_name_is_exported(tenant, create_visit, export_rows):
+    store_id = await tenant.create_store(name="100% Fresh %s")
+    await create_visit(document=build_document(), store_id=store_id)
+
+    assert pick_cells(await export_rows("Visit"), "Store") == [("100% Fresh %s",)]
 
 
 async def test_a_visit_row_has_scores_flags_and_position(create_visit, export_rows):

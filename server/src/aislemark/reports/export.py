@@ -2,9 +2,9 @@
 
 import asyncio
 import csv
-from collections.abc import AsyncIterator, Callable, Sequence
+from collections.abc import AsyncIterator, Sequence
 from functools import cache
-from operator import itemgetter
+from itertools import chain
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -14,8 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from aislemark.catalog.models import Store
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
-from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS, Cells
-from aislemark.reports.export_rows import build_rows, build_shared_cells
+from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS, RowType
+from aislemark.reports.export_rows import build_row_groups, build_shared_cells
 from aislemark.reports.filters import (
     IS_DONE,
     ExportFilter,
@@ -30,11 +30,14 @@ from aislemark.visits.entry_models import PriceEntryRow
 from aislemark.visits.models import Visit
 
 BATCH_SIZE = 50
+# A batch ends early at this compressed size of its documents, which bounds the memory use.
+BATCH_DOCUMENT_BYTES = 400_000
 SORT_KEY = (Visit.date, Visit.id)
 LINE_END = csv.excel.lineterminator
 
 # As text, so that only one parsed document is in memory at a time.
 DOCUMENT_JSON = Visit.document.cast(Text).label("document_json")
+DOCUMENT_BYTES = func.pg_column_size(Visit.document).label("document_bytes")
 OUT_OF_RANGE_PRODUCT_IDS = (
     select(func.array_agg(PriceEntryRow.product_id.cast(Text)))
     .where(PriceEntryRow.org_id == Visit.org_id, PriceEntryRow.visit_id == Visit.id)
@@ -49,13 +52,20 @@ IS_AFTER_LAST_VISIT = tuple_(*SORT_KEY) > tuple_(
 def select_batch(
     scope: OrganizationScope, report_filter: ExportFilter, *conditions: ColumnElement[bool]
 ) -> Executable:
-    """Selects the first BATCH_SIZE done visits, in SORT_KEY order, that meet conditions."""
-    visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE, *conditions)
+    """Selects the first batch of done visits, in SORT_KEY order, that meet conditions."""
+    visits = select_visits(scope, report_filter, *SORT_KEY, DOCUMENT_BYTES).where(
+        IS_DONE, *conditions
+    )
     if report_filter.search:
-        visit_ids = visit_ids.join(Store).where(*match_store_search(report_filter.search))
+        visits = visits.join(Store).where(*match_store_search(report_filter.search))
+    candidates = visits.order_by(*SORT_KEY).limit(BATCH_SIZE).subquery().c
+    preceding_bytes = func.sum(candidates.document_bytes).over(
+        order_by=(candidates.date, candidates.id), rows=(None, -1)
+    )
+    offsets = select(candidates.id, func.coalesce(preceding_bytes, 0).label("bytes")).subquery().c
     return (
         select_named_visits(scope, ReportFilter(), DOCUMENT_JSON, OUT_OF_RANGE_PRODUCT_IDS)
-        .where(Visit.id.in_(visit_ids.order_by(*SORT_KEY).limit(BATCH_SIZE).correlate(None)))
+        .where(Visit.id.in_(select(offsets.id).where(offsets.bytes < BATCH_DOCUMENT_BYTES)))
         .order_by(*SORT_KEY)
     )
 
@@ -71,6 +81,8 @@ async def fetch_batch(
 def format_cell(value: object) -> str:
     if value is None or value == "":
         return ""
+    if isinstance(value, bool):
+        return str(int(value))
     if isinstance(value, int | float):
         return str(value).removesuffix(".0")
     return format_csv_rows([[escape_cell(value)]]).removesuffix(LINE_END)
@@ -85,24 +97,25 @@ class CellCache(dict[object, str]):
 
 
 @cache
-def compile_line_format(
-    columns: tuple[str, ...],
-) -> tuple[str, Callable[[Cells], Sequence[object]]]:
-    """Returns a format with a %s for each of columns, and a getter of the values in its order."""
-    line_format = ",".join("%s" if column in columns else "" for column in DETAIL_COLUMNS)
-    return line_format + LINE_END, itemgetter(*sorted(columns, key=DETAIL_COLUMNS.index))
+def compile_line_format(row_type: RowType) -> str:
+    """Returns the cells of DETAIL_COLUMNS as a format with a %s for each of row_type.columns."""
+    assert sorted(row_type.columns, key=DETAIL_COLUMNS.index) == list(row_type.columns)
+    cells = {"Row type": row_type.label, **dict.fromkeys(row_type.columns, "%s")}
+    return ",".join(cells.get(column, "") for column in DETAIL_COLUMNS) + LINE_END
 
 
 def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
-    """Formats each distinct value once. Most cells are empty or repeat those of other rows."""
+    """Formats each distinct value once, and all of a visit's rows of one type in one call."""
     format_cached_cell = CellCache().__getitem__
     lines = []
     for visit in visits:
         shared_cells = build_shared_cells(visit)
         prefix = "".join(f"{format_cached_cell(shared_cells[name])}," for name in SHARED_COLUMNS)
-        for cells in build_rows(visit, time_zone):
-            line_format, get_values = compile_line_format(tuple(cells))
-            lines.append(prefix + line_format % tuple(map(format_cached_cell, get_values(cells))))
+        prefix_format = prefix.replace("%", "%%")
+        for row_type, rows in build_row_groups(visit, time_zone):
+            cells = tuple(map(format_cached_cell, chain.from_iterable(rows)))
+            row_count = len(cells) // len(row_type.columns)
+            lines.append((prefix_format + compile_line_format(row_type)) * row_count % cells)
     return "".join(lines)
 
 
@@ -115,13 +128,21 @@ async def stream_export(
         first_batch = select_batch(scope, report_filter, is_listed)
         next_batch = select_batch(scope, report_filter, is_listed, IS_AFTER_LAST_VISIT)
     yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
-    visits = await fetch_batch(engine, org_id, first_batch)
-    while visits:
+
+    def start_step(visits: Sequence[AnyRow]) -> asyncio.Future[tuple[Sequence[AnyRow], str]]:
+        """Starts to fetch the batch after visits, and to format visits."""
         # The query goes out before the thread takes the GIL, so PostgreSQL works meanwhile.
-        visits, lines = await asyncio.gather(
+        return asyncio.gather(
             fetch_batch(
                 engine, org_id, next_batch, last_date=visits[-1].date, last_id=visits[-1].id
             ),
             asyncio.to_thread(format_visits, visits, time_zone),
         )
+
+    visits = await fetch_batch(engine, org_id, first_batch)
+    step = start_step(visits) if visits else None
+    while step:
+        visits, lines = await step
+        # The next step runs while lines are compressed and sent.
+        step = start_step(visits) if visits else None
         yield lines

@@ -4,6 +4,8 @@ The export is one table. "Row type" says which columns a row fills, and each fig
 one row only, so a pivot table's sums and means need no weighting. Yes and no are 1 and 0.
 """
 
+from typing import NamedTuple
+
 from aislemark.visits.entry_models import PhotoOwnerType, PlacementType
 from aislemark.visits.models import VisitFlag
 
@@ -42,6 +44,42 @@ DETAIL_COLUMNS = [
     *("Check-in", "Check-out", "Distance from store (m)", "Position accuracy (m)"),
     *SCORE_HEADERS.values(),
 ]
+
+
+class RowType(NamedTuple):
+    label: str
+    # The columns that a row of this type fills, in the order of DETAIL_COLUMNS.
+    columns: tuple[str, ...]
+
+
+VISIT_ROW = RowType(
+    "Visit",
+    (
+        *("Latitude", "Longitude", "Check-in", "Check-out"),
+        *("Distance from store (m)", "Position accuracy (m)", *SCORE_HEADERS.values()),
+    ),
+)
+PRODUCT_ROW = RowType(
+    "Product",
+    (
+        *("Item", "Category", "SKU", "Brand", "Own brand"),
+        *("Facings", "Available", "Units", "Minimum stock", "Meets minimum stock"),
+        *("Price", "Suggested price", "Price tolerance %", "Price in range"),
+    ),
+)
+SHELF_TOTAL_ROW = RowType("Shelf total", ("Category", "Own facings", "Total facings"))
+PLANOGRAM_ROW = RowType("Planogram", ("Item", "Compliant"))
+POP_ROW = RowType("POP", ("Item", "Present", "Correctly placed"))
+PLACEMENT_ROW = RowType("Placement", ("Item", "Placement products", "Placement facings"))
+MISSION_ROW = RowType("Mission", ("Item", "Done", "Note"))
+FORM_ROW = RowType("Form", ("Item", "Form", "Form version", "Answer"))
+PHOTO_ROW = RowType(
+    "Photo",
+    (
+        *("Item", "Category", "Form", "Form version"),
+        *("Photo of", "Photo ID", "Taken at", "Latitude", "Longitude"),
+    ),
+)
 
 FLAG_LABELS = {
     VisitFlag.OUTSIDE_GEOFENCE: "Outside store area",

@@ -5,24 +5,31 @@ validated at submit, and validating it again would dominate the export's time.
 """
 
 import datetime as dt
-from collections import Counter
-from collections.abc import Iterator
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
 from zoneinfo import ZoneInfo
 
 from pydantic_core import from_json
 
 from aislemark.database import JsonObject
+from aislemark.reports import export_columns as columns
 from aislemark.reports.export_columns import (
     FLAG_LABELS,
     PHOTO_OWNER_LABELS,
     PLACEMENT_LABELS,
     SCORE_HEADERS,
     Cells,
+    RowType,
 )
 from aislemark.rows import AnyRow
 from aislemark.visits.entry_models import PhotoOwnerType
 
 EMPTY_ENTRY: JsonObject = {}
+
+# One value for each of RowType.columns.
+Row = tuple[object, ...]
+RowGroups = Iterator[tuple[RowType, Iterable[Row]]]
+ItemNames = dict[str | None, str]
 
 
 def index_by(records: list[JsonObject], key: str) -> dict[str, JsonObject]:
@@ -32,7 +39,8 @@ def index_by(records: list[JsonObject], key: str) -> dict[str, JsonObject]:
 def format_time(timestamp: str | None, time_zone: ZoneInfo) -> str | None:
     if timestamp is None:
         return None
-    return f"{dt.datetime.fromisoformat(timestamp).astimezone(time_zone):%Y-%m-%d %H:%M:%S}"
+    local_time = dt.datetime.fromisoformat(timestamp).astimezone(time_zone)
+    return f"{local_time.date()} {local_time.time().isoformat('seconds')}"
 
 
 def format_answer(answer: object) -> object:
@@ -53,66 +61,59 @@ def build_shared_cells(visit: AnyRow) -> Cells:
     }
 
 
-def build_visit_row(visit: AnyRow, document: JsonObject, time_zone: ZoneInfo) -> Cells:
+def build_visit_row(visit: AnyRow, document: JsonObject, time_zone: ZoneInfo) -> Row:
     check_in = document["checkIn"]
-    return {
-        "Row type": "Visit",
-        "Check-in": format_time(check_in["at"], time_zone),
-        "Check-out": format_time(document["checkOutAt"], time_zone),
-        "Latitude": check_in["lat"],
-        "Longitude": check_in["lng"],
-        "Distance from store (m)": check_in["distanceM"],
-        "Position accuracy (m)": check_in["accuracyM"],
-        **{header: getattr(visit, name) for name, header in SCORE_HEADERS.items()},
-    }
+    return (
+        check_in["lat"],
+        check_in["lng"],
+        format_time(check_in["at"], time_zone),
+        format_time(document["checkOutAt"], time_zone),
+        check_in["distanceM"],
+        check_in["accuracyM"],
+        *(getattr(visit, name) for name in SCORE_HEADERS),
+    )
 
 
-def build_product_rows(document: JsonObject, out_of_range_ids: set[str]) -> Iterator[Cells]:
+def build_product_rows(document: JsonObject, out_of_range_ids: set[str]) -> Iterator[Row]:
     shelf_entries = index_by(document["shelfEntries"], "productId")
-    stock_entries = index_by(document["stockEntries"], "productId")
-    price_entries = index_by(document["priceEntries"], "productId")
+    units_by_id = {entry["productId"]: entry["units"] for entry in document["stockEntries"]}
+    prices_by_id = {entry["productId"]: entry["price"] for entry in document["priceEntries"]}
     for product in document["configSnapshot"]["products"]:
-        product_id = product["id"]
+        product_id, min_stock = product["id"], product["minStock"]
         shelf_entry = shelf_entries.get(product_id, EMPTY_ENTRY)
-        units = stock_entries.get(product_id, EMPTY_ENTRY).get("units")
-        price = price_entries.get(product_id, EMPTY_ENTRY).get("price")
-        min_stock = product["minStock"]
-        yield {
-            "Row type": "Product",
-            "Item": product["name"],
-            "Category": product["category"],
-            "SKU": product["sku"],
-            "Brand": product["brand"],
-            "Own brand": int(product["isOwnBrand"]),
-            "Facings": shelf_entry.get("facings"),
-            "Available": int(shelf_entry.get("available", False)),
-            "Units": units,
-            "Minimum stock": min_stock,
-            "Meets minimum stock": int((units or 0) >= min_stock) if min_stock else None,
-            "Price": price,
-            "Suggested price": product["suggestedPrice"],
-            "Price tolerance %": product["priceTolerancePct"],
-            "Price in range": int(product_id not in out_of_range_ids) if price else None,
-        }
+        units, price = units_by_id.get(product_id), prices_by_id.get(product_id)
+        meets_min_stock = (units or 0) >= min_stock if min_stock else None
+        is_price_in_range = product_id not in out_of_range_ids if price else None
+        yield (
+            product["name"],
+            product["category"],
+            product["sku"],
+            product["brand"],
+            product["isOwnBrand"],
+            shelf_entry.get("facings"),
+            shelf_entry.get("available", False),
+            units,
+            min_stock,
+            meets_min_stock,
+            price,
+            product["suggestedPrice"],
+            product["priceTolerancePct"],
+            is_price_in_range,
+        )
 
 
-def build_shelf_total_rows(document: JsonObject) -> Iterator[Cells]:
+def build_shelf_total_rows(document: JsonObject) -> Iterator[Row]:
     products = index_by(document["configSnapshot"]["products"], "id")
-    own_facings: Counter[str] = Counter()
+    own_facings: defaultdict[str, int] = defaultdict(int)
     for entry in document["shelfEntries"]:
         product = products[entry["productId"]]
         if product["isOwnBrand"]:
             own_facings[product["category"]] += entry["facings"] or 0
     for total in document["shelfTotals"]:
-        yield {
-            "Row type": "Shelf total",
-            "Category": total["category"],
-            "Own facings": own_facings[total["category"]],
-            "Total facings": total["totalFacings"],
-        }
+        yield total["category"], own_facings[total["category"]], total["totalFacings"]
 
 
-def collect_item_names(document: JsonObject) -> dict[str | None, str]:
+def collect_item_names(document: JsonObject) -> ItemNames:
     """Returns the name of everything that an answer or a photo can refer to, by id."""
     snapshot = document["configSnapshot"]
     return {
@@ -124,80 +125,66 @@ def collect_item_names(document: JsonObject) -> dict[str | None, str]:
     }
 
 
-def build_task_rows(document: JsonObject, names: dict[str | None, str]) -> Iterator[Cells]:
-    for answer in document["planogramAnswers"]:
-        yield {
-            "Row type": "Planogram",
-            "Item": names[answer["itemId"]],
-            "Compliant": int(answer["compliant"]),
-        }
-    for answer in document["popAnswers"]:
-        yield {
-            "Row type": "POP",
-            "Item": names[answer["materialId"]],
-            "Present": int(answer["present"]),
-            "Correctly placed": int(bool(answer["present"] and answer["correct"])),
-        }
-    for placement in document["placements"]:
-        yield {
-            "Row type": "Placement",
-            "Item": names[placement["id"]],
-            "Placement products": ", ".join(names[key] for key in placement["productIds"]),
-            "Placement facings": placement["facings"],
-        }
-    for answer in document["missionAnswers"]:
-        yield {
-            "Row type": "Mission",
-            "Item": names[answer["missionId"]],
-            "Done": int(answer["done"]),
-            "Note": answer["note"],
-        }
+def build_task_rows(document: JsonObject, names: ItemNames) -> RowGroups:
+    answers = document["planogramAnswers"]
+    yield columns.PLANOGRAM_ROW, [(names[item["itemId"]], item["compliant"]) for item in answers]
+    pop_rows = [
+        (names[item["materialId"]], item["present"], bool(item["present"] and item["correct"]))
+        for item in document["popAnswers"]
+    ]
+    yield columns.POP_ROW, pop_rows
+    placement_rows = [
+        (names[item["id"]], ", ".join(names[key] for key in item["productIds"]), item["facings"])
+        for item in document["placements"]
+    ]
+    yield columns.PLACEMENT_ROW, placement_rows
+    mission_rows = [
+        (names[item["missionId"]], item["done"], item["note"])
+        for item in document["missionAnswers"]
+    ]
+    yield columns.MISSION_ROW, mission_rows
 
 
-def describe_form_field(form: JsonObject, field: JsonObject) -> Cells:
-    return {"Form": form["title"], "Form version": form["formVersion"], "Item": field["label"]}
-
-
-def build_form_rows(document: JsonObject) -> Iterator[Cells]:
+def build_form_rows(document: JsonObject) -> Iterator[Row]:
     forms = index_by(document["configSnapshot"]["forms"], "id")
     for response in document["formResponses"]:
         form = forms[response["formId"]]
         for field in form["fields"]:
             if field["id"] in response["answers"]:
-                yield {
-                    "Row type": "Form",
-                    **describe_form_field(form, field),
-                    "Answer": format_answer(response["answers"][field["id"]]),
-                }
+                answer = format_answer(response["answers"][field["id"]])
+                yield field["label"], form["title"], form["formVersion"], answer
 
 
-def describe_photo_owner(
-    document: JsonObject, names: dict[str | None, str], photo: JsonObject
-) -> Cells:
+def describe_photo_owner(document: JsonObject, names: ItemNames, photo: JsonObject) -> Row:
+    """Returns the item, the category, the form and the form's version."""
     if photo["ownerType"] == PhotoOwnerType.SHELF:
-        return {"Category": photo["ownerKey"]}
+        return None, photo["ownerKey"], None, None
     for form in document["configSnapshot"]["forms"]:
         for field in form["fields"]:
             if (form["id"], field["id"]) == (photo["ownerId"], photo["ownerKey"]):
-                return describe_form_field(form, field)
-    return {"Item": names.get(photo["ownerId"])}
+                return field["label"], None, form["title"], form["formVersion"]
+    return names.get(photo["ownerId"]), None, None, None
 
 
-def build_rows(visit: AnyRow, time_zone: ZoneInfo) -> Iterator[Cells]:
-    document = from_json(visit.document_json)
-    names = collect_item_names(document)
-    yield build_visit_row(visit, document, time_zone)
-    yield from build_product_rows(document, set(visit.out_of_range_product_ids or []))
-    yield from build_shelf_total_rows(document)
-    yield from build_task_rows(document, names)
-    yield from build_form_rows(document)
+def build_photo_rows(document: JsonObject, names: ItemNames, time_zone: ZoneInfo) -> Iterator[Row]:
     for photo in document["photos"]:
-        yield {
-            "Row type": "Photo",
-            **describe_photo_owner(document, names, photo),
-            "Photo of": PHOTO_OWNER_LABELS[photo["ownerType"]],
-            "Photo ID": photo["id"],
-            "Taken at": format_time(photo["takenAt"], time_zone),
-            "Latitude": photo["lat"],
-            "Longitude": photo["lng"],
-        }
+        yield (
+            *describe_photo_owner(document, names, photo),
+            PHOTO_OWNER_LABELS[photo["ownerType"]],
+            photo["id"],
+            format_time(photo["takenAt"], time_zone),
+            photo["lat"],
+            photo["lng"],
+        )
+
+
+def build_row_groups(visit: AnyRow, time_zone: ZoneInfo) -> RowGroups:
+    document = from_json(visit.document_json, cache_strings="keys")
+    names = collect_item_names(document)
+    out_of_range_ids = set(visit.out_of_range_product_ids or [])
+    yield columns.VISIT_ROW, [build_visit_row(visit, document, time_zone)]
+    yield columns.PRODUCT_ROW, build_product_rows(document, out_of_range_ids)
+    yield columns.SHELF_TOTAL_ROW, build_shelf_total_rows(document)
+    yield from build_task_rows(document, names)
+    yield columns.FORM_ROW, build_form_rows(document)
+    yield columns.PHOTO_ROW, build_photo_rows(document, names, time_zone)

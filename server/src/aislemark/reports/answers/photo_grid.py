@@ -35,8 +35,8 @@ def select_photos(
 
 
 def get_owner_name(document: JsonObject, photo: JsonObject) -> object:
-    cells = describe_photo_owner(document, collect_item_names(document), photo)
-    return cells.get("Category", cells.get("Item"))
+    item, category, *_form = describe_photo_owner(document, collect_item_names(document), photo)
+    return item if category is None else category
 
 
 def list_reference_image_keys(snapshot: JsonObject, photo: JsonObject) -> list[str]:
