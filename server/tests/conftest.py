@@ -2,6 +2,7 @@ import asyncio
 import secrets
 import ssl
 import subprocess
+from functools import partial
 
 import httpx
 import pytest
@@ -11,6 +12,7 @@ from aislemark.cli import app as cli
 from aislemark.main import create_app
 from aislemark.settings import Settings
 from tests.support.databases import create_temporary_database
+from tests.support.live import open_subscription, run_live_server
 from tests.support.mail import run_mail_server
 from tests.support.tenant import Tenant
 
@@ -48,6 +50,17 @@ async def app(settings):
 @pytest.fixture
 def anonymous(app):
     return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+
+
+@pytest.fixture(scope="module")
+async def live_url(app):
+    async with run_live_server(app) as url:
+        yield url
+
+
+@pytest.fixture
+def subscribe(live_url):
+    return partial(open_subscription, live_url)
 
 
 @pytest.fixture

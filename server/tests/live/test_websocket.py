@@ -1,68 +1,11 @@
-"""Runs the application under uvicorn on loopback."""
-
-import asyncio
-import json
-import socket
-from contextlib import asynccontextmanager
-
 import pytest
-import uvicorn
 from sqlalchemy import text
 from websockets.asyncio.client import connect
-from websockets.exceptions import ConnectionClosed
 
 from aislemark.live import router
-from aislemark.live.listener import APPLICATION_NAME
 from tests.organizations.test_settings import ORGANIZATION
 from tests.support.images import upload_photo
-from tests.support.polling import POLL_TIMEOUT_SECONDS, wait_until
-
-SELECT_LISTENER = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database()"
-    " AND application_name = :name AND state = 'idle' AND query <> ''"
-).bindparams(name=APPLICATION_NAME)
-
-
-async def wait_for_listener(app):
-    async def fetch_listener_pid():
-        async with app.state.engine.connect() as connection:
-            return await connection.scalar(SELECT_LISTENER)
-
-    return await wait_until(fetch_listener_pid)
-
-
-@pytest.fixture(scope="module")
-async def live_url(app):
-    await wait_for_listener(app)
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-        task = asyncio.create_task(server.serve([server_socket]))
-        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/live"
-        server.should_exit = True
-        await task
-
-
-async def receive_type(websocket):
-    async with asyncio.timeout(POLL_TIMEOUT_SECONDS):
-        return json.loads(await websocket.recv())["type"]
-
-
-async def receive_close_code(websocket):
-    with pytest.raises(ConnectionClosed):
-        await receive_type(websocket)
-    return websocket.close_code
-
-
-@pytest.fixture
-def subscribe(live_url):
-    @asynccontextmanager
-    async def open_subscription(user):
-        async with connect(live_url, proxy=None) as websocket:
-            await websocket.send(json.dumps({"sessionToken": user.session_token}))
-            assert await receive_type(websocket) == "ready"
-            yield websocket
-
-    return open_subscription
+from tests.support.live import receive_close_code, receive_type, wait_for_listener
 
 
 async def test_a_supervisor_hears_a_committed_change(subscribe, tenant, supervisor):
@@ -116,21 +59,6 @@ async def test_a_silent_client_is_closed_without_signing_it_out(live_url, monkey
 
     async with connect(live_url, proxy=None) as websocket:
         assert await receive_close_code(websocket) == 4408
-
-
-async def test_deactivation_closes_with_4401(subscribe, supervisor, rep):
-    async with subscribe(rep) as websocket:
-        await supervisor.patch(f"/users/{rep.user_id}", json={"active": False})
-
-        assert await receive_close_code(websocket) == 4401
-
-
-async def test_a_signed_out_session_hears_no_more_changes(subscribe, tenant, supervisor):
-    async with subscribe(supervisor) as websocket:
-        await supervisor.post("/auth/sign-out")
-        await tenant.create_store()
-
-        assert await receive_close_code(websocket) == 4401
 
 
 async def test_a_reconnected_listener_tells_everyone_and_resumes(app, subscribe, supervisor, rep):

@@ -33,7 +33,8 @@ async def open_websocket(server, user):
         yield websocket
 
 
-async def receive_close_code(websocket):
+async def wait_for_close_code(websocket):
+    """Ignores the messages before the close."""
     await asyncio.wait_for(websocket.wait_closed(), POLL_TIMEOUT_SECONDS)
     return websocket.close_code
 

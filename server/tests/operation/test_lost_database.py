@@ -9,7 +9,7 @@ from tests.operation.support import (
     hold_push,
     open_websocket,
     push_group,
-    receive_close_code,
+    wait_for_close_code,
 )
 from tests.support.database_proxy import run_database_proxy
 from tests.support.polling import wait_until
@@ -82,4 +82,4 @@ async def test_a_websocket_is_told_to_try_again_later(server, database_proxy, re
     database_proxy.stop()
 
     async with open_websocket(server, rep) as websocket:
-        assert await receive_close_code(websocket) == 1013
+        assert await wait_for_close_code(websocket) == 1013

@@ -11,7 +11,7 @@ from tests.operation.support import (
     hold_push,
     open_websocket,
     read_remaining_output,
-    receive_close_code,
+    wait_for_close_code,
 )
 from tests.support.polling import wait_until
 from tests.support.servers import read_until, run_server_process
@@ -31,7 +31,7 @@ async def test_sigterm_closes_websockets_and_finishes_requests(
             assert json.loads(await websocket.recv()) == {"type": "ready"}
             async with hold_push(tenant, client, uuid4()) as push:
                 server.process.terminate()
-                close_code = await receive_close_code(websocket)
+                close_code = await wait_for_close_code(websocket)
                 await read_until(server.output, "Waiting for connections to close")
             response = await push
         output = await read_remaining_output(server)
