@@ -75,6 +75,14 @@ async def test_every_batch_of_rows_is_stored(tenant, import_sales, monkeypatch):
     assert len(await tenant.fetch_rows(SalesRow)) == 5
 
 
+async def test_a_file_can_mix_new_and_stored_rows(tenant, import_sales):
+    await import_sales("S1,COLA,2026-03-01,10,9")
+
+    await import_sales("S2,COLA,2026-03-01,30,9", "S1,COLA,2026-03-01,20,9")
+
+    assert sorted(row.units_sold for row in await tenant.fetch_rows(SalesRow)) == [20, 30]
+
+
 async def test_separate_stock_and_sales_files_complete_each_other(tenant, import_sales):
     await import_sales("S1,COLA,2026-03-01,,0")
 

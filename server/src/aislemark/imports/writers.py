@@ -167,8 +167,8 @@ async def write_sales(request: WriteRequest) -> WriteOutcome:
     await stage_rows(
         scope,
         (
-            (store_ids[code], product_ids[sku], period_end, units_sold, stock)
-            for code, sku, period_end, units_sold, stock in request.rows
+            (index, store_ids[code], product_ids[sku], period_end, units_sold, stock)
+            for index, (code, sku, period_end, units_sold, stock) in enumerate(request.rows)
         ),
     )
     stored_count, unchanged_count = await count_stored_rows(scope)
@@ -177,7 +177,9 @@ async def write_sales(request: WriteRequest) -> WriteOutcome:
         progress_span = STORED_PROGRESS_PCT - EVALUATED_PROGRESS_PCT
         for start in range(0, row_count, SALES_BATCH_SIZE):
             run.progress_pct = EVALUATED_PROGRESS_PCT + progress_span * start // row_count
-            await store_staged_rows(scope, run.id, range(start, start + SALES_BATCH_SIZE))
+            indexes = range(start, start + SALES_BATCH_SIZE)
+            # run_import's lock keeps other imports from adding rows since they were counted.
+            await store_staged_rows(scope, run.id, indexes, are_all_new=stored_count == 0)
         run.progress_pct = STORED_PROGRESS_PCT
         await publish_new_missions(scope, changes.new_missions)
         await apply_mission_changes(scope, changes)

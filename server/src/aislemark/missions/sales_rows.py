@@ -10,7 +10,6 @@ from sqlalchemy import (
     ColumnCollection,
     ColumnElement,
     Date,
-    Identity,
     Integer,
     MetaData,
     Table,
@@ -31,12 +30,13 @@ from aislemark.scope import OrganizationScope
 
 FIGURE_NAMES = ("units_sold", "stock_on_hand")
 COLUMN_NAMES = ("store_id", "product_id", "period_end", *FIGURE_NAMES)
-StagedRow = tuple[UUID, UUID, dt.date, int | None, int | None]
+# The row's index in the file's valid rows, and its COLUMN_NAMES.
+StagedRow = tuple[int, UUID, UUID, dt.date, int | None, int | None]
 
 staged_rows = Table(
     "staged_sales_row",
     MetaData(),
-    Column("position", Integer, Identity()),
+    Column("position", Integer),
     Column("store_id", Uuid),
     Column("product_id", Uuid),
     Column("period_end", Date),
@@ -53,7 +53,7 @@ async def stage_rows(scope: OrganizationScope, rows: Iterable[StagedRow]) -> Non
     await scope.connection.execute(text("SET LOCAL jit = off"))
     await scope.connection.execute(text("SET LOCAL work_mem = '64MB'"))
     await scope.connection.execute(CreateTable(staged_rows))
-    await copy_into_table(scope, staged_rows.name, COLUMN_NAMES, rows)
+    await copy_into_table(scope, staged_rows.name, staged_rows.c.keys(), rows)
     await scope.connection.execute(text(f"ANALYZE {staged_rows.name}"))
 
 
@@ -90,12 +90,18 @@ async def count_stored_rows(scope: OrganizationScope) -> tuple[int, int]:
     return row_counts.get(True, 0) + unchanged_count, unchanged_count
 
 
-async def store_staged_rows(scope: OrganizationScope, import_id: UUID, indexes: range) -> None:
-    """Upserts the staged rows at indexes, which count from 0."""
+async def store_staged_rows(
+    scope: OrganizationScope, import_id: UUID, indexes: range, *, are_all_new: bool
+) -> None:
+    """Upserts the staged rows at indexes. With are_all_new, none may be stored already."""
     batch = select(
         literal(scope.org_id), literal(import_id), *(staged_rows.c[name] for name in COLUMN_NAMES)
-    ).where(staged_rows.c.position.between(indexes.start + 1, indexes.stop))
+    ).where(staged_rows.c.position.between(indexes.start, indexes.stop - 1))
     statement = insert(SalesRow).from_select(["org_id", "import_id", *COLUMN_NAMES], batch)
+    if are_all_new:
+        # The usual case, a new period. A plain insert is a quarter faster than an upsert.
+        await scope.connection.execute(statement)
+        return
     figures = {
         name: func.coalesce(statement.excluded[name], getattr(SalesRow, name))
         for name in FIGURE_NAMES
