@@ -1,8 +1,10 @@
 """Reads the synced tables as API records."""
 
 from collections.abc import Iterator, Mapping
+from itertools import repeat
 from typing import Any
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Result
 
 from aislemark.catalog import models
@@ -29,12 +31,12 @@ TABLE_NAMES: dict[type[SyncedEntity], str] = {
 
 
 def iterate_dicts(result: Result[*tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
-    """Pydantic reads a dict several times faster than a row's attributes.
+    """Pydantic reads a dict several times faster than a row's attributes, and aliases first.
 
     One dict exists at a time, which spares the garbage collector a scan of thousands.
     """
-    column_names = list(result.keys())
-    return (dict(zip(column_names, row, strict=True)) for row in result)
+    aliases = list(map(to_camel, result.keys()))
+    return map(dict, map(zip, repeat(aliases), result.all()))
 
 
 async def fetch_records(
