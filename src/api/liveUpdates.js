@@ -3,6 +3,9 @@ import { getRetryDelayMs, SOCKET_BACKOFF } from './backoff';
 // The server sends a heartbeat every 25 s.
 const SILENCE_TIMEOUT_MS = 60_000;
 const SESSION_INVALID_CLOSE_CODE = 4401;
+const SERVER_RESTART_CLOSE_CODE = 1012;
+// A restart disconnects every phone, and each pulls on its return, so they return over 4 to 8 s.
+const RESTART_FAILURE_COUNT = 2;
 
 /**
  * Keeps a WebSocket open while the device is online, until `signal` aborts. Calls `onConnect` after
@@ -53,6 +56,17 @@ export function createLiveUpdates({
     }
   }
 
+  function handleClose({ code }) {
+    if (code === SESSION_INVALID_CLOSE_CODE) {
+      onUnauthorized();
+      return;
+    }
+    if (code === SERVER_RESTART_CLOSE_CODE) {
+      failureCount += RESTART_FAILURE_COUNT;
+    }
+    scheduleReconnect();
+  }
+
   function connect() {
     if (socket || signal.aborted || !isOnline()) {
       return;
@@ -60,10 +74,7 @@ export function createLiveUpdates({
     socket = createWebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => socket.send(JSON.stringify({ sessionToken }));
     socket.onmessage = handleMessage;
-    socket.onclose = ({ code }) =>
-      code === SESSION_INVALID_CLOSE_CODE
-        ? onUnauthorized()
-        : scheduleReconnect();
+    socket.onclose = handleClose;
     restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
   }
 

@@ -51,6 +51,19 @@ test('a closed socket reconnects', () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('phones return gradually after a restart of the server', () => {
+  const phones = Array.from({ length: 500 }, connectLiveUpdates);
+  const countReconnected = () =>
+    phones.filter(({ sockets }) => sockets.length === 2).length;
+
+  phones.forEach(({ sockets }) => sockets[0].onclose({ code: 1012 }));
+
+  jest.advanceTimersByTime(5000);
+  expect(countReconnected()).toBeLessThan(250);
+  jest.advanceTimersByTime(3000);
+  expect(countReconnected()).toBe(500);
+});
+
 test('a silent socket is replaced', () => {
   const { sockets } = connectLiveUpdates();
 

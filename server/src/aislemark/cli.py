@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import sys
 import tempfile
 from pathlib import Path
 from typing import Annotated
@@ -46,6 +47,15 @@ def prepare_media_directory(media_directory: Path) -> None:
         )
 
 
+def raise_open_file_limit() -> None:
+    """A phone holds two sockets, and Linux's usual soft limit is 1,024 descriptors."""
+    if sys.platform == "linux":
+        import resource
+
+        _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+        resource.setrlimit(resource.RLIMIT_NOFILE, (hard_limit, hard_limit))
+
+
 @app.command()
 def serve(
     port: Annotated[int, typer.Option(min=0, max=65535)] = 8000,
@@ -56,6 +66,7 @@ def serve(
     settings = load_settings(Settings)
     asyncio.run(check_database(settings.database_url))
     prepare_media_directory(settings.media_directory)
+    raise_open_file_limit()
     uvicorn.run(
         "aislemark.main:create_app",
         factory=True,
@@ -64,6 +75,8 @@ def serve(
         workers=workers,
         log_config=build_logging_config(),
         ws_max_size=MAXIMUM_WEBSOCKET_MESSAGE_BYTES,
+        # Messages have about 20 bytes, and a compressor holds tens of KB for each connection.
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_worker_healthcheck=WORKER_TIMEOUT_SECONDS,
         server_header=False,

@@ -48,10 +48,13 @@ class ChangeNotification(BaseModel):
     rep_ids: set[UUID] = Field(default_factory=set)
     is_for_all_reps: bool = False
 
-    def build_payload(self) -> str:
-        if len(self.rep_ids) > MAXIMUM_NOTIFIED_REP_COUNT:
-            return ChangeNotification(org_id=self.org_id, is_for_all_reps=True).model_dump_json()
-        return self.model_dump_json()
+    def build_payloads(self) -> list[str]:
+        """Returns one payload for each MAXIMUM_NOTIFIED_REP_COUNT reps, and at least one."""
+        rep_ids, size = sorted(self.rep_ids), MAXIMUM_NOTIFIED_REP_COUNT
+        return [
+            self.model_copy(update={"rep_ids": {*rep_ids[start : start + size]}}).model_dump_json()
+            for start in range(0, len(rep_ids) or 1, size)
+        ]
 
 
 class OrganizationStatements:
@@ -142,7 +145,7 @@ class OrganizationScope(OrganizationStatements):
         statement sets updated_at to LOCKING_TIMESTAMP, and returns it. If it matches no row,
         the result is None and the transaction must roll back.
         """
-        self._sent_payload = self._notification.build_payload()
+        self._sent_payload = self._notification.build_payloads()[0]
         result = await self.execute(statement, payload=self._sent_payload, **parameters)
         if row := result.one_or_none():
             self._changed_at = row.updated_at
@@ -163,9 +166,9 @@ class OrganizationScope(OrganizationStatements):
         """Queues the live update of a transaction that took the change lock."""
         if self._changed_at is None:
             return
-        payload = self._notification.build_payload()
-        if payload != self._sent_payload:
-            await self.connection.execute(NOTIFY_CHANGE, {"payload": payload})
+        for payload in self._notification.build_payloads():
+            if payload != self._sent_payload:
+                await self.connection.execute(NOTIFY_CHANGE, {"payload": payload})
 
 
 @asynccontextmanager

@@ -8,8 +8,16 @@ import pytest
 
 from aislemark.scope import CHANGE_CHANNEL, ChangeNotification
 from tests.support.documents import build_document, build_photo
+from tests.support.images import upload_photo
 from tests.support.inputs import build_plan_input, build_store_input
-from tests.support.sync import build_deletion, build_item, push_item, reject_visit, submit_visit
+from tests.support.sync import (
+    build_deletion,
+    build_item,
+    build_progress_item,
+    push_item,
+    reject_visit,
+    submit_visit,
+)
 
 NOTIFICATION_TIMEOUT_SECONDS = 30
 
@@ -52,3 +60,19 @@ async def test_a_submit_and_a_rejection_notify_the_rep(supervisor, rep, visit_id
     await reject_visit(supervisor, visit_id)
 
     assert [await receive_audience() for _ in range(2)] == [{rep.user_id}] * 2
+
+
+async def test_a_whole_visit_notifies_only_its_rep_once_for_each_status(
+    tenant, rep, visit_id, receive_audience
+):
+    document = build_document(photos=[build_photo(), build_photo()])
+
+    for status in ("in_progress", "completed"):
+        await push_item(rep, build_progress_item(visit_id, status, document))
+    await submit_visit(rep, visit_id, document)
+    for photo in document["photos"]:
+        await upload_photo(rep, visit_id, photo["id"])
+    # A write that concerns no rep ends the sequence.
+    await tenant.create_store()
+
+    assert [await receive_audience() for _ in range(5)] == [{rep.user_id}] * 4 + [set()]
