@@ -41,11 +41,11 @@ def is_database_unavailable(error: BaseException) -> bool:
         return all(map(is_database_unavailable, error.exceptions))
     if isinstance(error, DBAPIError):
         return error.connection_invalidated or isinstance(error, OperationalError)
-    # asyncpg raises TimeoutError for a command timeout, and COPY bypasses SQLAlchemy's errors.
-    return isinstance(
-        error,
-        DatabaseConnectError | PoolTimeoutError | TimeoutError | asyncpg.PostgresConnectionError,
-    )
+    # COPY bypasses SQLAlchemy's errors.
+    if isinstance(error, asyncpg.PostgresConnectionError | asyncpg.OperatorInterventionError):
+        return True
+    # asyncpg raises TimeoutError for a command timeout.
+    return isinstance(error, DatabaseConnectError | PoolTimeoutError | TimeoutError)
 
 
 def discard_closed_connection(

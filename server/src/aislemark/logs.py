@@ -19,7 +19,13 @@ TIME_FORMAT = "%Y-%m-%dT%H:%M:%S%z"
 # Sign-in tokens and photo signatures travel in query strings. Some mail clients encode the "?".
 QUERY_STRING_PATTERN = re.compile(r"(\?|%3F)\S+")
 # The messages of these errors, and of their causes, quote SQL parameters, rows or input values.
-VALUE_QUOTING_ERRORS = (StatementError, asyncpg.PostgresError, ValidationError, ValidationException)
+VALUE_QUOTING_ERRORS = (
+    StatementError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    ValidationError,
+    ValidationException,
+)
 
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
 
@@ -29,8 +35,8 @@ def describe_error(error: BaseException) -> str:
     detail = str(error)
     if isinstance(error, StatementError):
         detail = f"SQLSTATE {getattr(error.orig, 'sqlstate', None)} in {error.statement}"
-    elif isinstance(error, asyncpg.PostgresError):
-        detail = f"SQLSTATE {error.sqlstate}"
+    elif isinstance(error, asyncpg.PostgresError | asyncpg.InterfaceError):
+        detail = f"SQLSTATE {getattr(error, 'sqlstate', None)}"
     elif isinstance(error, ValidationError | ValidationException):
         detail = ", ".join(f"{item['type']} at {item['loc']}" for item in error.errors())
     return f"{type(error).__name__}: {detail}"

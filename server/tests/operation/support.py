@@ -46,12 +46,11 @@ async def push_group(client, group_id):
 
 @asynccontextmanager
 async def hold_push(tenant, client, group_id):
-    """Yields the task of a push that waits for the change lock until the block ends."""
+    """Yields the task and backend pid of a push that waits for the change lock meanwhile."""
     async with tenant.open_scope() as scope:
         await scope.lock_changes()
         task = asyncio.create_task(push_group(client, group_id))
-        await wait_until(lambda: scope.connection.scalar(SELECT_BLOCKED_BACKEND))
-        yield task
+        yield task, await wait_until(lambda: scope.connection.scalar(SELECT_BLOCKED_BACKEND))
 
 
 async def read_remaining_output(server):

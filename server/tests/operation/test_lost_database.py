@@ -12,6 +12,7 @@ from tests.operation.support import (
     wait_for_close_code,
 )
 from tests.support.database_proxy import run_database_proxy
+from tests.support.databases import execute_admin_statement
 from tests.support.polling import wait_until
 from tests.support.servers import run_server_process
 
@@ -69,12 +70,19 @@ async def test_a_request_gets_a_retryable_error(client, database_proxy, route):
 
 async def test_a_push_that_loses_its_connection_can_be_repeated(client, database_proxy, tenant):
     group_id = uuid4()
-    async with hold_push(tenant, client, group_id) as push:
+    async with hold_push(tenant, client, group_id) as (push, _):
         database_proxy.stop()
         assert get_error(await push) == UNAVAILABLE
     await database_proxy.start()
 
     assert (await push_group(client, group_id)).json()["results"][0]["outcome"] == "applied"
+
+
+async def test_a_push_whose_backend_shuts_down_gets_a_retryable_error(client, tenant):
+    async with hold_push(tenant, client, uuid4()) as (push, backend_pid):
+        await execute_admin_statement(f"SELECT pg_terminate_backend({backend_pid})")
+
+        assert get_error(await push) == UNAVAILABLE
 
 
 @pytest.mark.usefixtures("client")

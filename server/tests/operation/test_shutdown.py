@@ -29,7 +29,7 @@ async def test_sigterm_closes_websockets_and_finishes_requests(
             open_websocket(server, supervisor) as websocket,
         ):
             assert json.loads(await websocket.recv()) == {"type": "ready"}
-            async with hold_push(tenant, client, uuid4()) as push:
+            async with hold_push(tenant, client, uuid4()) as (push, _):
                 server.process.terminate()
                 close_code = await wait_for_close_code(websocket)
                 await read_until(server.output, "Waiting for connections to close")
