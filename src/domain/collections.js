@@ -1,7 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 /** Returns a Map from each item's `keyName` value to the item. */
 export function indexBy(items, keyName) {
-  return new Map(items.map(item => [item[keyName], item]));
+  const itemsByKey = new Map();
+  items.forEach(item => itemsByKey.set(item[keyName], item));
+  return itemsByKey;
 }
+
+/** Like `indexBy`, but builds one Map for each array. Neither may be mutated afterwards. */
+export const getIndex = weakMapMemoize(indexBy);
 
 /** Returns a Map from each `keyName` value to its items, in their order. */
 export function groupBy(items, keyName) {

@@ -1,4 +1,4 @@
-import { indexBy, sortByText } from './collections';
+import { getIndex, indexBy, sortByText } from './collections';
 
 function listProducts(groupId, { products, assortmentItems }) {
   const productsById = indexBy(products, 'id');
@@ -78,8 +78,10 @@ export function buildConfigSnapshot({
 
 /** Returns the categories of the listed products. Products without one have the category ''. */
 export function listCategories({ products }) {
-  const sortedProducts = sortByText(products, 'category');
-  return [...new Set(sortedProducts.map(product => product.category))];
+  const representatives = [...getIndex(products, 'category').values()];
+  return sortByText(representatives, 'category').map(
+    product => product.category,
+  );
 }
 
 export function listMustStockProducts({ products }) {

@@ -1,5 +1,6 @@
 /** The live totals of Shelf, Stock and Price Check. */
-import { indexBy } from './collections';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { getIndex } from './collections';
 import { listCategories, listMustStockProducts } from './configSnapshot';
 import { formatCategory } from './labels';
 import { scorePrices, scoreStock } from './scoring';
@@ -7,19 +8,21 @@ import { describeRemainder, listProductsWithoutPrice } from './tasks';
 import { findEntry, hasPhoto } from './visitDocument';
 
 /** Returns a Map from each category to its `{ countedCount, listedCount }` of products. */
-export function countCategoryProducts({ configSnapshot, shelfEntries }) {
-  const entries = indexBy(shelfEntries, 'productId');
-  const counts = new Map();
-  for (const { id, category } of configSnapshot.products) {
-    const count = counts.get(category) ?? { countedCount: 0, listedCount: 0 };
-    count.listedCount += 1;
-    if ((entries.get(id)?.facings ?? null) !== null) {
-      count.countedCount += 1;
+export const countCategoryProducts = weakMapMemoize(
+  ({ configSnapshot, shelfEntries }) => {
+    const entries = getIndex(shelfEntries, 'productId');
+    const counts = new Map();
+    for (const { id, category } of configSnapshot.products) {
+      const count = counts.get(category) ?? { countedCount: 0, listedCount: 0 };
+      count.listedCount += 1;
+      if ((entries.get(id)?.facings ?? null) !== null) {
+        count.countedCount += 1;
+      }
+      counts.set(category, count);
     }
-    counts.set(category, count);
-  }
-  return counts;
-}
+    return counts;
+  },
+);
 
 function describeBlankFields(visitDocument, category) {
   const { countedCount, listedCount } =

@@ -61,6 +61,11 @@ export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** Orders two calendar dates, earlier first. `localeCompare` is a native call on Hermes. */
+export function compareDates(a, b) {
+  return Number(a > b) - Number(a < b);
+}
+
 /** Returns the seven calendar dates, Monday first, of the week that contains `calendarDate`. */
 export function listWeekDates(calendarDate) {
   const monday = toCalendarDate(startOfISOWeek(parseISO(calendarDate)));

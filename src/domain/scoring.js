@@ -1,4 +1,5 @@
-import { countWhere, indexBy, sumValues } from './collections';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { countWhere, getIndex, sumValues } from './collections';
 import { comparePrice } from './prices';
 
 /** The six module scores, in display order. */
@@ -16,7 +17,7 @@ export function calculatePercentage(numerator, denominator) {
 }
 
 export function sumOwnFacings(products, shelfEntries, category) {
-  const entries = indexBy(shelfEntries, 'productId');
+  const entries = getIndex(shelfEntries, 'productId');
   return sumValues(
     products
       .filter(product => product.isOwnBrand && product.category === category)
@@ -41,7 +42,7 @@ function scoreAvailability({ products, shelfEntries }) {
 }
 
 export function scoreStock({ products, stockEntries }) {
-  const entries = indexBy(stockEntries, 'productId');
+  const entries = getIndex(stockEntries, 'productId');
   const mustStockProducts = products.filter(product => product.minStock > 0);
   const compliantCount = countWhere(
     mustStockProducts,
@@ -55,12 +56,15 @@ function scorePlanogram({ planogramAnswers }) {
   return calculatePercentage(compliantCount, planogramAnswers.length);
 }
 
+// A keystroke replaces one entry, so the others are not compared again.
+const isEntryInRange = weakMapMemoize(
+  (entry, product) => comparePrice(entry.price, product).isInRange,
+);
+
 export function scorePrices({ products, priceEntries }) {
-  const productsById = indexBy(products, 'id');
-  const inRangeCount = countWhere(
-    priceEntries,
-    entry =>
-      comparePrice(entry.price, productsById.get(entry.productId)).isInRange,
+  const productsById = getIndex(products, 'id');
+  const inRangeCount = countWhere(priceEntries, entry =>
+    isEntryInRange(entry, productsById.get(entry.productId)),
   );
   return calculatePercentage(inRangeCount, priceEntries.length);
 }

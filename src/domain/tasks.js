@@ -1,4 +1,4 @@
-import { countWhere, indexBy } from './collections';
+import { countWhere, getIndex } from './collections';
 import {
   listCategories,
   listMustStockProducts,
@@ -57,8 +57,8 @@ export function getPlanogramProblem(visitDocument) {
 
 /** Returns the priced products that still need a price. An unavailable product needs none. */
 export function listProductsWithoutPrice(visitDocument) {
-  const shelfEntries = indexBy(visitDocument.shelfEntries, 'productId');
-  const priceEntries = indexBy(visitDocument.priceEntries, 'productId');
+  const shelfEntries = getIndex(visitDocument.shelfEntries, 'productId');
+  const priceEntries = getIndex(visitDocument.priceEntries, 'productId');
   return listPricedProducts(visitDocument.configSnapshot).filter(
     ({ id }) =>
       !priceEntries.has(id) && shelfEntries.get(id)?.available !== false,

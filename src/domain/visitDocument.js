@@ -1,4 +1,5 @@
 /** Pure edits of a visit document. Each returns a new document and keeps unchanged entries. */
+import { getIndex } from './collections';
 
 export function createVisitDocument(configSnapshot, checkIn) {
   return {
@@ -33,8 +34,7 @@ const KEY_NAMES = {
 
 /** Returns the entry of `listName` whose product, item or other key is `key`, or undefined. */
 export function findEntry(visitDocument, listName, key) {
-  const keyName = KEY_NAMES[listName];
-  return visitDocument[listName].find(entry => entry[keyName] === key);
+  return getIndex(visitDocument[listName], KEY_NAMES[listName]).get(key);
 }
 
 /** Sets the entry with `key` to `values`, or removes it when `values` is null. */

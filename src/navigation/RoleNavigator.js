@@ -19,17 +19,17 @@ function RoleTabs({ tabs }) {
   useRefusedEditToast();
   return (
     <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
-      {tabs.map(({ name, icon, component }) => (
+      {tabs.map(({ name, icon, getComponent }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ tabBarIconName: icon }}
         />
       ))}
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={{
           tabBarIconName: 'cog-outline',
           tabBarBadge: failedItemCount || undefined,
@@ -39,15 +39,18 @@ function RoleTabs({ tabs }) {
   );
 }
 
-/** A role's `routes.tabs` and Settings, under a stack of its `routes.screens` by name. */
+/**
+ * A role's `routes.tabs` and Settings, under a stack of its `routes.screens` by name. A screen is
+ * given as a getter, so that Metro's inline requires evaluate its modules only when it opens.
+ */
 export function RoleNavigator({ routes }) {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs">
         {() => <RoleTabs tabs={routes.tabs} />}
       </Stack.Screen>
-      {Object.entries(routes.screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(routes.screens).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

@@ -1,7 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { indexBy } from '../domain/collections';
+import {
+  countWhere,
+  getIndex,
+  groupBy,
+  indexBy,
+  sortByText,
+} from '../domain/collections';
 import { listChecklistItems } from '../domain/configSnapshot';
 import { selectRecords, selectSortedRecords } from './recordSelectors';
+
+const NO_RECORDS = [];
 
 export const selectStores = state =>
   selectSortedRecords(state, 'stores', 'name');
@@ -18,23 +26,27 @@ export const selectGroupOptions = createSelector([selectGroups], groups => [
   { value: null, label: 'No group' },
 ]);
 
+const selectRecordsByGroupId = createSelector([selectRecords], records =>
+  groupBy(records, 'groupId'),
+);
+
+/** Returns a group's records of `table`, in no particular order. */
+const selectGroupRecords = (state, groupId, table) =>
+  selectRecordsByGroupId(state, table).get(groupId) ?? NO_RECORDS;
+
 export const selectGroupStores = createSelector(
-  [selectStores, selectGroupId],
-  (stores, groupId) => stores.filter(store => store.groupId === groupId),
+  [(state, groupId) => selectGroupRecords(state, groupId, 'stores')],
+  stores => sortByText(stores, 'name'),
 );
 
 /** Returns a group's assortment items, each with its `product`, by product name. */
 export const selectAssortment = createSelector(
   [
-    state => selectRecords(state, 'assortmentItems'),
+    (state, groupId) => selectGroupRecords(state, groupId, 'assortmentItems'),
     selectProducts,
-    selectGroupId,
   ],
-  (items, products, groupId) => {
-    const itemsByProductId = indexBy(
-      items.filter(item => item.groupId === groupId),
-      'productId',
-    );
+  (items, products) => {
+    const itemsByProductId = indexBy(items, 'productId');
     return products
       .filter(product => itemsByProductId.has(product.id))
       .map(product => ({ ...itemsByProductId.get(product.id), product }));
@@ -47,13 +59,25 @@ export const selectChecklist = createSelector(
   listChecklistItems,
 );
 
+const selectListedProductCount = createSelector(
+  [
+    (state, groupId) => selectGroupRecords(state, groupId, 'assortmentItems'),
+    state => selectRecords(state, 'products'),
+  ],
+  (items, products) =>
+    countWhere([...indexBy(items, 'productId').keys()], productId =>
+      getIndex(products, 'id').has(productId),
+    ),
+);
+
 /** Returns how many stores, listed products and checklist items a group has. */
 export function selectGroupCounts(state, groupId) {
+  const countRecords = table =>
+    selectGroupRecords(state, groupId, table).length;
   return {
-    storeCount: selectGroupStores(state, groupId).length,
-    productCount: selectAssortment(state, groupId).length,
-    planogramItemCount: selectChecklist(state, groupId, 'planogramItems')
-      .length,
-    popMaterialCount: selectChecklist(state, groupId, 'popMaterials').length,
+    storeCount: countRecords('stores'),
+    productCount: selectListedProductCount(state, groupId),
+    planogramItemCount: countRecords('planogramItems'),
+    popMaterialCount: countRecords('popMaterials'),
   };
 }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy } from '../domain/collections';
-import { isActiveRep, isVisitPlanned } from '../domain/planning';
+import { compareDates, listWeekDates } from '../domain/dates';
+import { countRepLoads, isActiveRep, isVisitPlanned } from '../domain/planning';
 import { selectToday } from './deviceSlice';
 import { selectRecords, selectSortedRecords } from './recordSelectors';
 
@@ -17,6 +18,19 @@ export const selectVisitsByDate = createSelector([selectVisits], visits =>
   groupBy(visits, 'date'),
 );
 
+/** Returns the `weekDates` from the Monday `firstDate`, the reps' `loads` on them, and `visitsByDate`. */
+export const selectWeek = createSelector(
+  [selectVisitsByDate, (_state, firstDate) => firstDate],
+  (visitsByDate, firstDate) => {
+    const weekDates = listWeekDates(firstDate);
+    return {
+      visitsByDate,
+      weekDates,
+      loads: countRepLoads(visitsByDate, weekDates),
+    };
+  },
+);
+
 /** Returns a store's planned visits of active reps from today on, earliest first. */
 export const selectUpcomingVisits = createSelector(
   [selectVisits, selectActiveReps, selectToday, (_state, storeId) => storeId],
@@ -29,5 +43,5 @@ export const selectUpcomingVisits = createSelector(
           visit.date >= today &&
           reps.some(rep => rep.id === visit.repId),
       )
-      .sort((a, b) => a.date.localeCompare(b.date)),
+      .sort((a, b) => compareDates(a.date, b.date)),
 );

@@ -1,8 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 
-/** Like `useSelector`, but keeps its last value, and so does not render, under another screen. */
-export function useFocusedSelector(selector) {
+/** Like `useSelector`, but under another screen it keeps its last value and does not run `selector`. */
+export function useFocusedSelector(selector, isEqual) {
   const isFocused = useIsFocused();
-  return useSelector(selector, (a, b) => !isFocused || a === b);
+  const selectionRef = useRef(null);
+  return useSelector(state => {
+    if (isFocused || selectionRef.current === null) {
+      selectionRef.current = { value: selector(state) };
+    }
+    return selectionRef.current.value;
+  }, isEqual);
 }

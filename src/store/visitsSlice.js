@@ -1,13 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { indexBy } from '../domain/collections';
+import { getIndex } from '../domain/collections';
 import { isVisitEditable } from '../domain/visitStatus';
 import { localDataChanged } from './actions';
 
 function cacheDocuments(state, { documents = {}, records }) {
-  const visits = indexBy(records?.visits ?? [], 'id');
+  const visits = records?.visits ?? [];
   for (const [visitId, visitDocument] of Object.entries(documents)) {
     const isInUse = visitId in state.documents || visitId in state.drafts;
-    if (isInUse || isVisitEditable(visits.get(visitId))) {
+    if (isInUse || isVisitEditable(getIndex(visits, 'id').get(visitId))) {
       state.documents[visitId] = visitDocument;
     }
   }

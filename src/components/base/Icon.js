@@ -1,8 +1,8 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../../theme';
 
-/** A Material Design icon in a `color` token; decorative unless it has a `label`. */
-export function Icon({ name, size = 24, color = 'textSecondary', label }) {
+function IconContent({ name, size = 24, color = 'textSecondary', label }) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -15,3 +15,6 @@ export function Icon({ name, size = 24, color = 'textSecondary', label }) {
     />
   );
 }
+
+/** A Material Design icon in a `color` token; decorative unless it has a `label`. */
+export const Icon = memo(IconContent);

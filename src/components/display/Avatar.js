@@ -1,10 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatInitials } from '../../domain/formatting';
 import { createThemedStyles, radius } from '../../theme';
 import { Text } from '../base/Text';
 
-/** A decorative circle with the initials of `name`. */
-export function Avatar({ name, size = 44 }) {
+function AvatarContent({ name, size = 44 }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
@@ -19,6 +19,9 @@ export function Avatar({ name, size = 44 }) {
     </View>
   );
 }
+
+/** A decorative circle with the initials of `name`. */
+export const Avatar = memo(AvatarContent);
 
 const useStyles = createThemedStyles(colors => ({
   circle: {

@@ -1,10 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones, useTheme } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
-/** A status label in a `tone`: 'neutral', 'info', 'success', 'warning' or 'danger'. */
-export function Chip({ label, tone = 'neutral', icon }) {
+function ChipContent({ label, tone = 'neutral', icon }) {
   const { colors } = useTheme();
   const { color, background } = tones[tone];
   return (
@@ -16,6 +16,9 @@ export function Chip({ label, tone = 'neutral', icon }) {
     </View>
   );
 }
+
+/** A status label in a `tone`: 'neutral', 'info', 'success', 'warning' or 'danger'. */
+export const Chip = memo(ChipContent);
 
 const styles = StyleSheet.create({
   chip: {

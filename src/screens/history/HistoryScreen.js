@@ -18,6 +18,7 @@ import {
 import { formatCount, formatRelativeDate } from '../../domain/formatting';
 import { selectToday } from '../../store/deviceSlice';
 import { selectEndedVisits } from '../../store/repVisitSelectors';
+import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { spacing } from '../../theme';
 import { HistoryRow } from './components/HistoryRow';
 
@@ -35,7 +36,7 @@ function listRows(visits) {
 
 export function HistoryScreen({ navigation }) {
   const today = useSelector(selectToday);
-  const visits = useSelector(selectEndedVisits);
+  const visits = useFocusedSelector(selectEndedVisits);
   const refreshProps = useSyncRefresh();
   const [query, setQuery] = useState('');
   const matches = useSearch(visits, getSearchTexts, query);

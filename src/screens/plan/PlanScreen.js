@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -41,6 +41,10 @@ export function PlanScreen({ navigation, route }) {
     }
   }, [params]);
 
+  const chooseDate = useCallback(
+    newDate => setChosenDate(newDate === today ? null : newDate),
+    [today],
+  );
   const planVisits = repId =>
     navigation.navigate('PlanVisits', { date, repId, isFromPlan: true });
 
@@ -72,13 +76,7 @@ export function PlanScreen({ navigation, route }) {
             </View>
           }
         >
-          <WeekStrip
-            date={date}
-            repId={filterRepId}
-            onChange={newDate =>
-              setChosenDate(newDate === today ? null : newDate)
-            }
-          />
+          <WeekStrip date={date} repId={filterRepId} onChange={chooseDate} />
         </PageHeader>
       }
     >

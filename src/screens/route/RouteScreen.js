@@ -15,6 +15,7 @@ import {
 import { countRouteProgress, listRouteSections } from '../../domain/route';
 import { selectToday } from '../../store/deviceSlice';
 import { selectVisitsWithStores } from '../../store/repVisitSelectors';
+import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { RouteHeader } from './components/RouteHeader';
 import { VisitCard } from './components/VisitCard';
 
@@ -37,7 +38,7 @@ function listRows(visits, today) {
 
 export function RouteScreen() {
   const today = useSelector(selectToday);
-  const visits = useSelector(selectVisitsWithStores);
+  const visits = useFocusedSelector(selectVisitsWithStores);
   const { position, refreshPosition } = useGrantedPosition();
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const rows = useMemo(() => listRows(visits, today), [visits, today]);

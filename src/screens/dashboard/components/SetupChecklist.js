@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual } from 'react-redux';
 import {
   EmptyState,
   Icon,
@@ -13,6 +13,7 @@ import { countWhere } from '../../../domain/collections';
 import { formatCount } from '../../../domain/formatting';
 import { isActiveRep } from '../../../domain/planning';
 import { selectRecords } from '../../../store/recordSelectors';
+import { useFocusedSelector } from '../../../store/useFocusedSelector';
 
 const STEPS = [
   {
@@ -51,7 +52,7 @@ const selectCountsByNoun = state => ({
 /** The Dashboard of an organization without a submitted visit, with the steps that lead to one. */
 export function SetupChecklist() {
   const navigation = useNavigation();
-  const counts = useSelector(selectCountsByNoun, shallowEqual);
+  const counts = useFocusedSelector(selectCountsByNoun, shallowEqual);
   const doneCount = countWhere(STEPS, step => counts[step.noun] > 0);
 
   function renderStep({ noun, title, hint, screenName }) {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, IconButton, Text, Touchable } from '../../../components';
@@ -27,7 +27,7 @@ function formatWeek(weekDates, today) {
   return `${formatShortDate(weekDates[0])} – ${isThisYear ? formatShortDate(lastDate) : formatDate(lastDate)}`;
 }
 
-function DayButton({ date, summary, isToday, isSelected, onPress }) {
+function DayButtonContent({ date, summary, isToday, isSelected, onChange }) {
   const styles = useStyles();
   const { visitCount, missedCount, skippedCount } = summary;
   const hasProblem = missedCount + skippedCount > 0;
@@ -37,7 +37,7 @@ function DayButton({ date, summary, isToday, isSelected, onPress }) {
       role="radio"
       aria-label={`${formatLongDate(date)}, ${describeSummary(summary)}`}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onChange(date)}
       style={[
         styles.day,
         isToday && styles.today,
@@ -76,6 +76,8 @@ function DayButton({ date, summary, isToday, isSelected, onPress }) {
     </Touchable>
   );
 }
+
+const DayButton = memo(DayButtonContent);
 
 /** The week of `date` with each day's visit count, for all reps or the one with `repId`. */
 export function WeekStrip({ date, repId, onChange }) {
@@ -139,7 +141,7 @@ export function WeekStrip({ date, repId, onChange }) {
             summary={summaries[index]}
             isToday={weekDate === today}
             isSelected={weekDate === date}
-            onPress={() => onChange(weekDate)}
+            onChange={onChange}
           />
         ))}
       </View>
