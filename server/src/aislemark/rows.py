@@ -31,6 +31,13 @@ async def fetch_row(scope: OrganizationScope, model: type[Entity], row_id: UUID)
     return result.one_or_none()
 
 
+async def fetch_rows_by_id(
+    scope: OrganizationScope, model: type[Entity], row_ids: Iterable[UUID]
+) -> dict[UUID, AnyRow]:
+    result = await scope.connection.execute(scope.select(model).where(match_ids(model.id, row_ids)))
+    return {row.id: row for row in result}
+
+
 async def upsert_synced_row(
     scope: OrganizationScope, model: type[SyncedEntity], row_id: UUID, values: Mapping[str, Any]
 ) -> int:

@@ -19,7 +19,10 @@ async def check_record_exists(
     noun: str,
 ) -> AnyRow:
     """Returns the record, and refuses one that is unknown or deleted."""
-    record = await fetch_row(scope, model, record_id)
+    return check_reference(await fetch_row(scope, model, record_id), noun)
+
+
+def check_reference(record: AnyRow | None, noun: str) -> AnyRow:
     if record is None:
         raise create_unknown_reference_error(noun)
     if record.deleted_at is not None:

@@ -5,13 +5,15 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from pydantic import ValidationError
+
 from aislemark.catalog import models, schemas, service
 from aislemark.database import SyncedEntity
-from aislemark.errors import ConflictError, NotFoundError
+from aislemark.errors import ConflictError, InvalidInputError, NotFoundError
 from aislemark.forms.models import FormDefinition
 from aislemark.forms.schemas import FormInput
 from aislemark.forms.service import save_form
-from aislemark.rows import AnyRow, fetch_row, soft_delete_rows
+from aislemark.rows import AnyRow, fetch_row, fetch_rows_by_id, soft_delete_rows
 from aislemark.schemas import ApiModel
 from aislemark.scope import OrganizationScope
 from aislemark.sync.schemas import PushItem, PushOperation, PushTable
@@ -132,10 +134,42 @@ async def apply_plan_edit(
     if item.op is PushOperation.UPSERT:
         plan = VisitPlan.model_validate(item.data)
         if visit is None:
-            return await planning.create_visit(scope, supervisor_id, item.record_id, plan)
+            await planning.create_visits(scope, supervisor_id, {item.record_id: plan})
+            return planning.FIRST_VERSION
         return await planning.move_visit(scope, visit, plan)
     if visit is None or visit.deleted_at is not None:
         return visit.version if visit else None
     await planning.check_still_planned(scope, visit)
     await planning.delete_planned_visits(scope, Visit.id == visit.id)
     return int(visit.version) + 1
+
+
+def is_plan_creation(item: PushItem) -> bool:
+    return (item.table, item.op, item.base_version) == (
+        PushTable.VISITS,
+        PushOperation.UPSERT,
+        None,
+    )
+
+
+async def apply_new_plans(
+    scope: OrganizationScope, supervisor_id: UUID, items: list[PushItem]
+) -> dict[UUID, int | None]:
+    """Applies items at once if each one creates a visit, and returns the versions by mutation id.
+
+    Otherwise, or if one is refused, it writes nothing, so that each item gets its own answer.
+    """
+    visit_ids = {item.record_id for item in items}
+    if (
+        len({item.mutation_id for item in items}) < len(items)
+        or len(visit_ids) < len(items)
+        or not all(map(is_plan_creation, items))
+        or await fetch_rows_by_id(scope, Visit, visit_ids)
+    ):
+        return {}
+    try:
+        plans = {item.record_id: VisitPlan.model_validate(item.data) for item in items}
+        await planning.create_visits(scope, supervisor_id, plans)
+    except (InvalidInputError, ValidationError):
+        return {}
+    return {item.mutation_id: planning.FIRST_VERSION for item in items}

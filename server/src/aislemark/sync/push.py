@@ -22,7 +22,12 @@ from aislemark.scope import (
     open_autocommit_scope,
     run_optimistically,
 )
-from aislemark.sync.edits import VERSIONED_TABLES, apply_plan_edit, apply_versioned_edit
+from aislemark.sync.edits import (
+    VERSIONED_TABLES,
+    apply_new_plans,
+    apply_plan_edit,
+    apply_versioned_edit,
+)
 from aislemark.sync.models import AppliedMutation
 from aislemark.sync.records import fetch_records
 from aislemark.sync.schemas import (
@@ -115,10 +120,15 @@ async def apply_items(
     if caller.role is Role.SUPERVISOR:
         await scope.lock_changes()
     applied_versions = await fetch_applied_versions(scope, request.items)
+    new_items = [item for item in request.items if item.mutation_id not in applied_versions]
+    new_versions = {}
+    if caller.role is Role.SUPERVISOR and len(new_items) > 1:
+        new_versions = await apply_new_plans(scope, caller.user_id, new_items)
+        applied_versions |= new_versions
     # Edits that were queued behind each other name the same baseVersion. Each one builds on the
     # version that the previous one produced.
     successor_versions: dict[tuple[PushTable, UUID, int | None], int | None] = {}
-    new_versions, results = {}, []
+    results = []
     for item in request.items:
         edit_key = (item.table, item.record_id, item.base_version)
         if item.mutation_id not in applied_versions:

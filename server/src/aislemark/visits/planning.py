@@ -1,19 +1,22 @@
 """A supervisor's plans. Status decides conflicts, because assigning a mission changes a version."""
 
-from uuid import UUID
+from collections.abc import Mapping
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement
 
 from aislemark.catalog.models import Store
-from aislemark.catalog.references import check_record_exists, create_unknown_reference_error
+from aislemark.catalog.references import check_reference, create_unknown_reference_error
 from aislemark.errors import ConflictError, InvalidInputError
-from aislemark.rows import AnyRow, fetch_row, soft_delete_rows, upsert_synced_row
+from aislemark.rows import AnyRow, fetch_row, fetch_rows_by_id, soft_delete_rows
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import Role, User
-from aislemark.visits.changes import HistoryStep, record_event, update_visit
+from aislemark.visits.changes import update_visit
 from aislemark.visits.missions import release_missions
-from aislemark.visits.models import Visit, VisitStatus
+from aislemark.visits.models import Visit, VisitEvent, VisitStatus
 from aislemark.visits.schemas import VisitPlan
+
+FIRST_VERSION = 1
 
 
 async def describe_visit(scope: OrganizationScope, visit: AnyRow) -> str:
@@ -44,17 +47,30 @@ async def check_active_rep(scope: OrganizationScope, rep_id: UUID) -> None:
         )
 
 
-async def create_visit(
-    scope: OrganizationScope, supervisor_id: UUID, visit_id: UUID, plan: VisitPlan
-) -> int:
-    await check_record_exists(scope, Store, plan.store_id, "store")
-    await check_active_rep(scope, plan.rep_id)
-    version = await upsert_synced_row(
-        scope, Visit, visit_id, {**plan.model_dump(), "status": VisitStatus.PLANNED}
+async def create_visits(
+    scope: OrganizationScope, supervisor_id: UUID, plans: Mapping[UUID, VisitPlan]
+) -> None:
+    """Creates a visit at FIRST_VERSION under each new id in plans. A refusal precedes any write."""
+    stores = await fetch_rows_by_id(scope, Store, (plan.store_id for plan in plans.values()))
+    for plan in plans.values():
+        check_reference(stores.get(plan.store_id), "store")
+    rep_ids = {plan.rep_id for plan in plans.values()}
+    for rep_id in rep_ids:
+        await check_active_rep(scope, rep_id)
+
+    values = {
+        "status": VisitStatus.PLANNED,
+        "version": FIRST_VERSION,
+        "updated_at": await scope.lock_changes(),
+    }
+    await scope.insert_rows(
+        Visit, [{"id": visit_id, **plan.model_dump(), **values} for visit_id, plan in plans.items()]
     )
-    await record_event(scope, visit_id, HistoryStep(VisitStatus.PLANNED, 0, supervisor_id))
-    scope.notify_reps([plan.rep_id])
-    return version
+    event = {"status": VisitStatus.PLANNED, "submission_revision": 0, "user_id": supervisor_id}
+    await scope.insert_rows(
+        VisitEvent, [{"id": uuid4(), "visit_id": visit_id, **event} for visit_id in plans]
+    )
+    scope.notify_reps(rep_ids)
 
 
 async def move_visit(scope: OrganizationScope, visit: AnyRow, plan: VisitPlan) -> int:
