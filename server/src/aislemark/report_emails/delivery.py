@@ -16,6 +16,7 @@ from aislemark.report_emails.subscriptions import (
     fetch_due_reports,
     record_report_sent,
 )
+from aislemark.reports.snapshot import open_report_scope
 from aislemark.scope import open_scope
 from aislemark.settings import Settings
 
@@ -34,7 +35,7 @@ async def send_report(
     async with open_scope(engine, report.org_id) as scope:
         if not await claim_report(scope, report, now):
             return
-    async with open_scope(engine, report.org_id) as scope:
+    async with open_report_scope(engine, report.org_id) as scope:
         message = await build_report_message(scope, settings, report)
     await send_message(settings, message)
     async with open_scope(engine, report.org_id) as scope:

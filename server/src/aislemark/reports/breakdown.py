@@ -4,7 +4,7 @@ from collections import defaultdict
 from typing import Any
 
 from pydantic.alias_generators import to_snake
-from sqlalchemy import Label
+from sqlalchemy import Select, select
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
@@ -34,18 +34,26 @@ def sort_rows(rows: list[BreakdownRow], query: BreakdownQuery) -> list[Breakdown
     return sorted(rows, key=get_sort_key)
 
 
-async def fetch_breakdown_page(scope: OrganizationScope, query: BreakdownQuery) -> BreakdownPage:
+def select_status_rows(scope: OrganizationScope, query: BreakdownQuery) -> Select[*tuple[Any, ...]]:
+    """Selects `id`, `name` and STATUS_AGGREGATES. Grouping by name too would be slower."""
     visits = select_visits(scope, query, *STATUS_AGGREGATES)
-    key_columns: list[Label[Any]]
+    key_column: Any
     if query.by is BreakdownKey.GROUP:
-        visits = visits.join(Store).outerjoin(StoreGroup)
-        key_columns = [StoreGroup.name.label("name"), StoreGroup.id.label("id")]
+        visits, key_column = visits.join(Store), Store.group_id
+        names = scope.select(StoreGroup, StoreGroup.id, StoreGroup.name).subquery()
     else:
-        visits = visits.join(User)
-        key_columns = [User.display_name.label("name"), User.id.label("id")]
-    result = await scope.connection.execute(
-        visits.add_columns(*key_columns).group_by(*key_columns, Visit.status).order_by(*key_columns)
+        key_column = Visit.rep_id
+        names = scope.select(User, User.id, User.display_name.label("name")).subquery()
+    sums = visits.add_columns(key_column.label("id")).group_by(key_column, Visit.status).subquery()
+    return (
+        select(sums, names.c.name)
+        .outerjoin_from(sums, names, names.c.id == sums.c.id)
+        .order_by(names.c.name, sums.c.id)
     )
+
+
+async def fetch_breakdown_page(scope: OrganizationScope, query: BreakdownQuery) -> BreakdownPage:
+    result = await scope.connection.execute(select_status_rows(scope, query))
     status_rows = defaultdict(list)
     for row in result.mappings():
         status_rows[row["id"], row["name"]].append(row)

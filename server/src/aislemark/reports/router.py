@@ -27,10 +27,10 @@ from aislemark.reports.schemas import (
     VisitPage,
     VisitQueue,
 )
+from aislemark.reports.snapshot import open_report_scope
 from aislemark.reports.stores import fetch_store_page, fetch_store_report
 from aislemark.reports.visit_detail import fetch_visit_detail
 from aislemark.reports.visit_list import fetch_visit_page, fetch_visit_queue
-from aislemark.scope import open_scope
 
 router = APIRouter(tags=["reports"])
 
@@ -39,7 +39,7 @@ router = APIRouter(tags=["reports"])
 async def get_dashboard(
     engine: Engine, caller: ReportCaller, period: Annotated[PeriodFilter, Query()]
 ) -> Dashboard:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_dashboard(scope, period)
 
 
@@ -47,7 +47,7 @@ async def get_dashboard(
 async def get_filter_options(
     engine: Engine, caller: ReportCaller, query: Annotated[FilterOptionsQuery, Query()]
 ) -> FilterOptions:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_filter_options(scope, query)
 
 
@@ -56,7 +56,7 @@ async def list_report_visits(
     engine: Engine, caller: ReportCaller, query: Annotated[VisitListQuery, Query()]
 ) -> VisitPage:
     """Lists visits, by default those that were started or skipped, newest first."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_visit_page(scope, query)
 
 
@@ -65,7 +65,7 @@ async def get_visit_queue(
     engine: Engine, caller: ReportCaller, query: Annotated[VisitQueueQuery, Query()]
 ) -> VisitQueue:
     """Returns the ids around one visit in the order of `/reports/visits`, to step through them."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_visit_queue(scope, query)
 
 
@@ -74,7 +74,7 @@ async def list_report_breakdown(
     engine: Engine, caller: ReportCaller, query: Annotated[BreakdownQuery, Query()]
 ) -> BreakdownPage:
     """Lists the store groups or the reps that have a matching visit."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_breakdown_page(scope, query)
 
 
@@ -83,7 +83,7 @@ async def list_report_stores(
     engine: Engine, caller: ReportCaller, query: Annotated[StoreListQuery, Query()]
 ) -> StoreSummaryPage:
     """Lists the stores that have a matching visit, by default lowest overall score first."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_store_page(scope, query)
 
 
@@ -95,7 +95,7 @@ async def get_store_report(
     period: Annotated[PeriodFilter, Query()],
 ) -> StoreReport:
     """The path's store replaces the filter's `storeId`."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_store_report(scope, store_id, period)
 
 
@@ -111,5 +111,5 @@ async def export_visits(
 async def get_visit(
     engine: Engine, settings: AppSettings, caller: ReportCaller, visit_id: UUID
 ) -> VisitDetail:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_visit_detail(scope, settings, visit_id)

@@ -4,7 +4,7 @@ import datetime as dt
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_
+from sqlalchemy import ColumnElement, Integer, Select, and_, func, or_, select
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.organizations.service import fetch_organization
@@ -23,7 +23,7 @@ from aislemark.reports.filters import (
 )
 from aislemark.reports.schemas import VisitListItem, VisitPage, VisitQueue
 from aislemark.reports.stores import GROUP_NAME
-from aislemark.rows import AnyRow
+from aislemark.rows import UUID_ARRAY, AnyRow
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import User
 from aislemark.visits.models import Visit, VisitStatus
@@ -154,14 +154,20 @@ async def fetch_visit_page(scope: OrganizationScope, query: VisitListQuery) -> V
 async def fetch_visit_queue(scope: OrganizationScope, query: VisitQueueQuery) -> VisitQueue:
     """Includes query.visit_id whatever its status, so that a reviewed visit keeps its neighbors."""
     is_queued = or_(await build_list_condition(scope, query), Visit.id == query.visit_id)
-    result = await scope.connection.scalars(select_sorted_ids(scope, query).where(is_queued))
-    visit_ids = result.all()
-    if query.visit_id not in visit_ids:
-        return VisitQueue(visit_ids=[], offset=0, total_count=0)
-    index = visit_ids.index(query.visit_id)
-    offset = max(0, index - QUEUE_NEIGHBOR_COUNT)
-    return VisitQueue(
-        visit_ids=list(visit_ids[offset : index + QUEUE_NEIGHBOR_COUNT + 1]),
-        offset=offset,
-        total_count=len(visit_ids),
+    sorted_ids = select_sorted_ids(scope, query).where(is_queued).scalar_subquery()
+    # Only the neighbors leave the database, because a year can have a million ids.
+    queue = select(func.array(sorted_ids, type_=UUID_ARRAY).label("ids")).cte()
+    ids = queue.prefix_with("MATERIALIZED").c.ids
+    position = func.array_position(ids, query.visit_id, type_=Integer)
+    first_position = func.greatest(position - QUEUE_NEIGHBOR_COUNT, 1, type_=Integer)
+    result = await scope.connection.execute(
+        select(
+            ids[first_position : position + QUEUE_NEIGHBOR_COUNT].label("visit_ids"),
+            (first_position - 1).label("offset"),
+            func.cardinality(ids).label("total_count"),
+        ).where(position.is_not(None))
     )
+    row = result.one_or_none()
+    if row is None:
+        return VisitQueue(visit_ids=[], offset=0, total_count=0)
+    return VisitQueue.model_validate(row)

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, any_, func
+from sqlalchemy import Select
 
 from aislemark.reports.filters import IS_DONE, ReportFilter, select_visits
 from aislemark.reports.visit_list import select_named_visits
@@ -19,18 +19,6 @@ def select_entries(
 ) -> Select[*tuple[Any, ...]]:
     """Selects columns from the rows of model that belong to a matching done visit."""
     return select_visits(scope, report_filter, *columns).where(IS_DONE).join_from(Visit, model)
-
-
-def select_entries_by_index(
-    scope: OrganizationScope, report_filter: ReportFilter, model: type[VisitEntry], *columns: Any
-) -> Select[*tuple[Any, ...]]:
-    """Selects the same rows as select_entries, without access to the visit's columns.
-
-    An array of visit ids makes PostgreSQL use the primary key. With a join, it scans all of a
-    large table for any period longer than a few days.
-    """
-    visit_ids = select_visits(scope, report_filter, Visit.id).where(IS_DONE).scalar_subquery()
-    return scope.select(model, *columns).where(model.visit_id == any_(func.array(visit_ids)))
 
 
 async def fetch_visits_by_id(

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import Double, Select, func
 
 from aislemark.catalog.models import Product
-from aislemark.reports.answers.entries import select_entries_by_index
+from aislemark.reports.answers.entries import select_entries
 from aislemark.reports.answers.product_schemas import (
     ProductFilter,
     ProductListQuery,
@@ -34,7 +34,7 @@ def select_product_summaries(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> Select[*tuple[Any, ...]]:
     shelf = (
-        select_entries_by_index(scope, report_filter, ShelfEntryRow, *PRODUCT_AGGREGATES)
+        select_entries(scope, report_filter, ShelfEntryRow, *PRODUCT_AGGREGATES)
         .group_by(ShelfEntryRow.product_id)
         .subquery()
     )
@@ -61,19 +61,23 @@ def select_product_summaries(
     ).join(shelf, shelf.c.product_id == Product.id)
 
 
-async def fetch_product_summaries(
+def select_sorted_products(
     scope: OrganizationScope, product_filter: ProductFilter
-) -> list[ProductSummary]:
-    """Returns every product that a matching done visit listed, in the filter's order."""
+) -> Select[*tuple[Any, ...]]:
     searched_columns = (Product.name, Product.sku, Product.brand, Product.category)
     statement = select_product_summaries(scope, product_filter).where(
         *(match_word(word, *searched_columns) for word in product_filter.search.split())
     )
     sort_column = statement.selected_columns[product_filter.sort.name.lower()]
     order = sort_column.desc() if product_filter.descending else sort_column.asc()
-    result = await scope.connection.execute(
-        statement.order_by(order.nulls_last(), Product.name, Product.id)
-    )
+    return statement.order_by(order.nulls_last(), Product.name, Product.id)
+
+
+async def fetch_product_summaries(
+    scope: OrganizationScope, product_filter: ProductFilter
+) -> list[ProductSummary]:
+    """Returns every product that a matching done visit listed, in the filter's order."""
+    result = await scope.connection.execute(select_sorted_products(scope, product_filter))
     return [ProductSummary(**row) for row in result.mappings()]
 
 
@@ -81,9 +85,10 @@ async def fetch_product_page(
     scope: OrganizationScope, query: ProductListQuery
 ) -> ProductSummaryPage:
     # Sorting aggregates every product anyway, so one pass yields both the page and the count.
-    summaries = await fetch_product_summaries(scope, query)
+    rows = (await scope.connection.execute(select_sorted_products(scope, query))).all()
+    page_rows = rows[query.offset : query.offset + query.limit]
     return ProductSummaryPage(
-        items=summaries[query.offset : query.offset + query.limit],
-        total_count=len(summaries),
-        next_offset=query.get_next_offset(len(summaries)),
+        items=[ProductSummary(**row._mapping) for row in page_rows],
+        total_count=len(rows),
+        next_offset=query.get_next_offset(len(rows)),
     )

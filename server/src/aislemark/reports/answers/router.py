@@ -35,7 +35,7 @@ from aislemark.reports.answers.schemas import (
 )
 from aislemark.reports.answers.shelf_share import fetch_shelf_share
 from aislemark.reports.filters import ReportFilter
-from aislemark.scope import open_scope
+from aislemark.reports.snapshot import open_report_scope
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -45,7 +45,7 @@ async def list_report_products(
     engine: Engine, caller: ReportCaller, query: Annotated[ProductListQuery, Query()]
 ) -> ProductSummaryPage:
     """Lists the products that a matching visit listed, by default most often unavailable first."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_product_page(scope, query)
 
 
@@ -53,7 +53,7 @@ async def list_report_products(
 async def get_shelf_share(
     engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> ShelfShareReport:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_shelf_share(scope, report_filter)
 
 
@@ -61,7 +61,7 @@ async def get_shelf_share(
 async def export_products(
     engine: Engine, caller: ReportCaller, product_filter: Annotated[ProductFilter, Query()]
 ) -> CsvResponse:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         products = await fetch_product_summaries(scope, product_filter)
     return create_csv_response("products", [format_products(products)])
 
@@ -74,7 +74,7 @@ async def list_report_photos(
     query: Annotated[PhotoListQuery, Query()],
 ) -> PhotoPage:
     """Lists the photos of the matching visits, newest first."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_photo_page(scope, settings, query)
 
 
@@ -92,7 +92,7 @@ async def list_report_forms(
     engine: Engine, caller: ReportCaller, report_filter: Annotated[ReportFilter, Query()]
 ) -> list[ReportForm]:
     """Lists the forms by title. A deleted form is listed when it has a matching response."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_report_forms(scope, report_filter)
 
 
@@ -103,7 +103,7 @@ async def get_form_summary(
     caller: ReportCaller,
     form_filter: Annotated[FormVersionFilter, Query()],
 ) -> FormSummary:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_form_summary(scope, settings, form_filter)
 
 
@@ -114,7 +114,7 @@ async def list_form_responses(
     caller: ReportCaller,
     query: Annotated[FormResponseQuery, Query()],
 ) -> FormResponsePage:
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_response_page(scope, settings, query)
 
 

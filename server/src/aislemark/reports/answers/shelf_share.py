@@ -7,7 +7,7 @@ from typing import Any
 
 from sqlalchemy import Select, func, select
 
-from aislemark.reports.answers.entries import select_entries_by_index
+from aislemark.reports.answers.entries import select_entries
 from aislemark.reports.answers.product_schemas import (
     BrandShare,
     CategoryShare,
@@ -26,7 +26,7 @@ def select_share_sums(
     """Sums each brand's shares in each category, and counts the visits that measured them."""
     brand_columns = (ShelfEntryRow.category, ShelfEntryRow.brand, ShelfEntryRow.is_own_brand)
     sums = (
-        select_entries_by_index(
+        select_entries(
             scope,
             report_filter,
             ShelfEntryRow,
@@ -39,7 +39,9 @@ def select_share_sums(
         .subquery()
     )
     totals = (
-        select_entries_by_index(scope, report_filter, ShelfTotalRow)
+        select_entries(
+            scope, report_filter, ShelfTotalRow, ShelfTotalRow.visit_id, ShelfTotalRow.category
+        )
         .where(ShelfTotalRow.total_facings > 0)
         .cte()
     )
