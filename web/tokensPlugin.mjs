@@ -1,11 +1,11 @@
-import {
-  darkColors,
-  lightColors,
-  radius,
-  shadows,
-  spacing,
-  typography,
-} from '../src/theme/tokens.js';
+import { fileURLToPath } from 'node:url';
+import { runnerImport } from 'vite';
+
+// Node would read this ES module as CommonJS, because of its .js extension.
+const { module: theme } = await runnerImport(
+  fileURLToPath(new URL('../src/theme/tokens.js', import.meta.url)),
+);
+const { darkColors, lightColors, radius, shadows, spacing, typography } = theme;
 
 const MODULE_ID = 'virtual:tokens.css';
 const SYSTEM_FONTS =

@@ -4,7 +4,6 @@ const VITE_PROGRAM = getNodeProgram('vite');
 const BUILD_ARGS = [
   'build',
   '--config=web/vite.config.mjs',
-  '--configLoader=runner',
   '--logLevel=error',
 ];
 

@@ -1,15 +1,27 @@
+import { useEffect } from 'react';
 import { formatCount, formatNumber } from '../../src/domain/formatting';
 import { Card, EmptyState, Skeleton, useUrlParams } from '../components';
 import { KpiTiles, TILE_KEYS } from './KpiTiles';
 import styles from './reports.module.css';
-import { TrendCard } from './TrendCard';
-import { UnavailableProducts } from './UnavailableProducts';
+import { loadTrendChart, TrendCard } from './TrendCard';
+import {
+  UnavailableProducts,
+  useUnavailableProducts,
+} from './UnavailableProducts';
 
 export function describeVisitCounts({ doneCount, plannedCount, skippedCount }) {
   const done = `${formatNumber(doneCount)} of ${formatCount(plannedCount, 'planned visit')} done`;
   return skippedCount > 0
     ? `${done} · ${formatNumber(skippedCount)} skipped`
     : done;
+}
+
+/** Loads what KpiOverview needs for `filter` alongside the report, instead of after it. */
+export function usePreloadKpiOverview(filter) {
+  useUnavailableProducts(filter);
+  useEffect(() => {
+    loadTrendChart();
+  }, []);
 }
 
 /** The tiles of a KPI `report` for `filter`, the selected tile's trend, and the missing products. */

@@ -1,100 +1,33 @@
-import {
-  Area,
-  AreaChart,
-  CartesianGrid,
-  ReferenceLine,
-  Tooltip,
-  XAxis,
-  YAxis,
-} from 'recharts';
-import { formatPercent, formatShortDate } from '../../src/domain/formatting';
+import { lazy, Suspense } from 'react';
 import { SCORE_LABELS } from '../../src/domain/labels';
 import {
   describeTrend,
-  listPercentTicks,
   listTrendPoints,
   TREND_INTERVAL_LABELS,
 } from '../../src/domain/reports';
-import { Card, EmptyState } from '../components';
-import styles from './reports.module.css';
+import { Button, Card, EmptyState } from '../components';
 
-const PRIMARY = 'var(--color-primary)';
-const TARGET_COLOR = 'var(--color-success)';
-const AXIS_PROPS = {
-  axisLine: false,
-  tickLine: false,
-  tick: { fill: 'var(--color-text-secondary)', fontSize: 12 },
-};
-const MAXIMUM_DOT_COUNT = 14;
+const CHART_HEIGHT = 236;
 
-function PointTooltip({ payload: [entry] }) {
+function ChartLoadError() {
   return (
-    <div role="status" className={entry && styles.tooltip}>
-      {entry &&
-        `${formatShortDate(entry.payload.date)}: ${formatPercent(entry.value)}`}
-    </div>
+    <EmptyState
+      icon="chart-line"
+      title="Couldn’t load the chart."
+      action={<Button onClick={() => window.location.reload()}>Reload</Button>}
+    />
   );
 }
 
-function TrendChart({ title, points, target }) {
-  const values = points.map(point => point.value);
-  const ticks = listPercentTicks(
-    target === null ? values : [...values, target],
-  );
-  return (
-    <AreaChart
-      responsive
-      aria-label={title}
-      data={points}
-      width="100%"
-      height={236}
-      margin={{ top: 14, right: 20 }}
-    >
-      <CartesianGrid vertical={false} stroke="var(--color-divider)" />
-      <XAxis
-        {...AXIS_PROPS}
-        dataKey="date"
-        tickFormatter={formatShortDate}
-        minTickGap={48}
-        tickMargin={6}
-      />
-      <YAxis
-        {...AXIS_PROPS}
-        width={44}
-        ticks={ticks}
-        domain={[ticks[0], ticks.at(-1)]}
-        tickFormatter={value => formatPercent(value)}
-      />
-      <Tooltip
-        content={PointTooltip}
-        cursor={{ stroke: 'var(--color-border)' }}
-        isAnimationActive={false}
-      />
-      <Area
-        dataKey="value"
-        stroke={PRIMARY}
-        strokeWidth={2.5}
-        fill={PRIMARY}
-        fillOpacity={0.1}
-        dot={points.length <= MAXIMUM_DOT_COUNT && { fillOpacity: 1, r: 2.5 }}
-        isAnimationActive={false}
-      />
-      {target !== null && (
-        <ReferenceLine
-          y={target}
-          stroke={TARGET_COLOR}
-          strokeDasharray="4 4"
-          label={{
-            value: `Target ${formatPercent(target)}`,
-            position: 'insideBottomLeft',
-            fill: TARGET_COLOR,
-            fontSize: 12,
-          }}
-        />
-      )}
-    </AreaChart>
+/** The chart library has its own script, which is missing offline or after a deployment. */
+export function loadTrendChart() {
+  return import('./TrendChart').then(
+    module => ({ default: module.TrendChart }),
+    () => ({ default: ChartLoadError }),
   );
 }
+
+const TrendChart = lazy(loadTrendChart);
 
 /** The trend of the score `scoreKey` in a KPI `report`, with its target. */
 export function TrendCard({ report, scoreKey }) {
@@ -110,11 +43,14 @@ export function TrendCard({ report, scoreKey }) {
       }
     >
       {points.length > 0 ? (
-        <TrendChart
-          title={title}
-          points={points}
-          target={report.targets[scoreKey] ?? null}
-        />
+        <Suspense fallback={<div aria-busy style={{ height: CHART_HEIGHT }} />}>
+          <TrendChart
+            title={title}
+            points={points}
+            target={report.targets[scoreKey] ?? null}
+            height={CHART_HEIGHT}
+          />
+        </Suspense>
       ) : (
         <EmptyState
           icon="chart-line"

@@ -46,9 +46,13 @@ function ProductBars({ products }) {
   );
 }
 
+export function useUnavailableProducts(filter) {
+  return useListReportProductsQuery({ ...filter, limit: PRODUCT_COUNT });
+}
+
 export function UnavailableProducts({ filter }) {
   const { getFilteredPath } = useReportFilter();
-  const query = useListReportProductsQuery({ ...filter, limit: PRODUCT_COUNT });
+  const query = useUnavailableProducts(filter);
   return (
     <Card
       title="Most often unavailable"

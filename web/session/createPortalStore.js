@@ -26,7 +26,18 @@ export function createPortalStore(apiClient) {
 export function startLiveUpdates(store, sessionToken) {
   const controller = new AbortController();
   const { signal } = controller;
-  const refetchQueries = () => store.dispatch(serverChanged());
+  // A hidden tab refetches once, when it is shown again.
+  let isRefetchDue = false;
+  function refetchIfVisible() {
+    if (isRefetchDue && !document.hidden) {
+      isRefetchDue = false;
+      store.dispatch(serverChanged());
+    }
+  }
+  function refetchQueries() {
+    isRefetchDue = true;
+    refetchIfVisible();
+  }
   const { connect, disconnect } = createLiveUpdates({
     apiUrl: window.location.origin,
     createWebSocket: url => new WebSocket(url),
@@ -39,6 +50,7 @@ export function startLiveUpdates(store, sessionToken) {
   });
   window.addEventListener('online', connect, { signal });
   window.addEventListener('offline', disconnect, { signal });
+  document.addEventListener('visibilitychange', refetchIfVisible, { signal });
   connect();
   return () => controller.abort();
 }

@@ -23,8 +23,11 @@ const BREAKDOWNS = [
   { value: 'store', label: 'By store' },
 ];
 
-function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
-  const { filter, getFilteredPath } = useReportFilter();
+const findBreakdown = by =>
+  BREAKDOWNS.find(({ value }) => value === by) ?? BREAKDOWNS[0];
+
+function useBreakdownPage(by) {
+  const { filter } = useReportFilter();
   const tableState = useTableState({
     sortSchema: zSummarySort,
     sort: 'overallScorePct',
@@ -37,6 +40,18 @@ function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
     { ...params, by },
     { skip: isByStore },
   );
+  return { tableState, query: isByStore ? storeQuery : breakdownQuery };
+}
+
+/** Loads BreakdownCard's rows alongside the dashboard, instead of after it. */
+export function usePreloadBreakdown() {
+  const [{ by }] = useUrlParams();
+  useBreakdownPage(findBreakdown(by).value);
+}
+
+function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
+  const { getFilteredPath } = useReportFilter();
+  const { tableState, query } = useBreakdownPage(by);
 
   const renderName = ({ id, name }) =>
     id ? (
@@ -45,21 +60,22 @@ function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
       'No group'
     );
   const renderFlaggedCount = ({ flaggedCount }) => formatNumber(flaggedCount);
-  const columns = isByStore
-    ? STORE_COLUMNS
-    : [
-        { id: 'name', header, isSortable: true, renderCell: renderName },
-        ...SUMMARY_COLUMNS,
-        {
-          id: 'flagged',
-          header: 'Flagged',
-          isNumeric: true,
-          renderCell: renderFlaggedCount,
-        },
-      ];
+  const columns =
+    by === 'store'
+      ? STORE_COLUMNS
+      : [
+          { id: 'name', header, isSortable: true, renderCell: renderName },
+          ...SUMMARY_COLUMNS,
+          {
+            id: 'flagged',
+            header: 'Flagged',
+            isNumeric: true,
+            renderCell: renderFlaggedCount,
+          },
+        ];
 
   return (
-    <QueryState query={isByStore ? storeQuery : breakdownQuery}>
+    <QueryState query={query}>
       {({ items, totalCount }) => (
         <DataTable
           label={label}
@@ -76,8 +92,7 @@ function BreakdownTable({ breakdown: { value: by, label, header, idName } }) {
 
 export function BreakdownCard() {
   const [{ by }, updateParams] = useUrlParams();
-  const breakdown =
-    BREAKDOWNS.find(({ value }) => value === by) ?? BREAKDOWNS[0];
+  const breakdown = findBreakdown(by);
   return (
     <Card
       isFlush

@@ -13,9 +13,10 @@ import {
   describeVisitCounts,
   KpiOverview,
   KpiSkeleton,
+  usePreloadKpiOverview,
 } from '../../reports/KpiOverview';
 import { STORE_COLUMNS } from '../../reports/summaryColumns';
-import { BreakdownCard } from './BreakdownCard';
+import { BreakdownCard, usePreloadBreakdown } from './BreakdownCard';
 
 function AttentionCard({ report: { attentionStores, targets } }) {
   const stores = attentionStores.filter(store =>
@@ -37,6 +38,8 @@ function AttentionCard({ report: { attentionStores, targets } }) {
 export function DashboardPage() {
   const { filter } = useReportFilter();
   const query = useGetDashboardQuery(filter);
+  usePreloadKpiOverview(filter);
+  usePreloadBreakdown();
 
   return (
     <>

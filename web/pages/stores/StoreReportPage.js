@@ -1,5 +1,6 @@
 import { useParams } from 'react-router';
 import { useGetStoreReportQuery } from '../../../src/api/reports';
+import { useGetVisitPageQuery } from '../../../src/api/review';
 import { Button, Notice, PageHeader, QueryState } from '../../components';
 import { FilterBar } from '../../filter/FilterBar';
 import { useReportFilter } from '../../filter/useReportFilter';
@@ -7,6 +8,7 @@ import {
   describeVisitCounts,
   KpiOverview,
   KpiSkeleton,
+  usePreloadKpiOverview,
 } from '../../reports/KpiOverview';
 import { useVisitList } from '../visits/useVisitList';
 import { VisitListCard } from '../visits/VisitListCard';
@@ -31,7 +33,10 @@ export function StoreReportPage() {
   const storeSelection = { storeId, groupId: undefined };
   const storeFilter = { ...filter, ...storeSelection };
   const query = useGetStoreReportQuery(storeFilter);
-  const { csvExport } = useVisitList(storeId);
+  usePreloadKpiOverview(storeFilter);
+  const { csvExport, selection, tableState } = useVisitList(storeId);
+  // VisitListCard renders only after the report, but its request need not wait.
+  useGetVisitPageQuery({ ...selection, ...tableState.params });
   const storeName = query.data?.store.name;
 
   return (
