@@ -55,7 +55,7 @@ async def simulate_visit(
     start: dt.datetime,
     today: dt.date,
 ) -> None:
-    rep = Caller(scope.org_id, visit.rep_id, uuid4(), Role.REP)
+    rep = Caller(scope.org_id, visit.rep_id, uuid4(), Role.REP, sync_epoch="")
     now = dt.datetime.now(dt.UTC)
     random = Random(f"skipped/{visit.id}")
     if random.random() < SKIP_RATE:

@@ -116,6 +116,7 @@ export const buildVisit = createBuilder({
   scores: null,
   missions: [],
   document: null,
+  receipt: 'receipt',
 });
 
 export const buildPhoto = createBuilder({

@@ -38,6 +38,10 @@ const MIGRATIONS = [
       pulled_at TEXT NOT NULL
     )`,
   ],
+  // No server has the epoch 'unknown', so the phone checks what the server holds of its work.
+  [
+    "ALTER TABLE sync_state ADD COLUMN sync_epoch TEXT NOT NULL DEFAULT 'unknown'",
+  ],
 ];
 
 export function migrateDatabase(database) {

@@ -12,6 +12,25 @@ export async function listRecords(tx) {
   );
 }
 
+/** Returns the record, or null. */
+export async function findRecord(tx, table, id) {
+  const [row] = await tx.execute(
+    'SELECT json FROM record WHERE table_name = ? AND id = ?',
+    [table, id],
+  );
+  return row ? JSON.parse(row.json) : null;
+}
+
+/** Returns the visits of `repId` that were started or skipped, on any phone. */
+export async function listWorkedVisits(tx, repId) {
+  const rows = await tx.execute(
+    `SELECT json FROM record WHERE table_name = 'visits' AND json ->> 'repId' = ?
+       AND (json ->> 'status' <> 'planned' OR id IN (SELECT visit_id FROM visit_draft))`,
+    [repId],
+  );
+  return rows.map(row => JSON.parse(row.json));
+}
+
 /** Returns a Map from the id of each stored record among `keys`, `[table, id]` pairs, to its version. */
 export async function findRecordVersions(tx, keys) {
   const rows = await tx.execute(

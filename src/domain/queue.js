@@ -6,6 +6,21 @@ export const LOST_PHOTO_TABLE = 'lostPhotos';
 
 const FAILING_PHOTO_ATTEMPT_COUNT = 3;
 
+/** Returns the edit that carries a visit's draft in PROGRESS_TABLE or SUBMISSION_TABLE. */
+export function buildDraftEdit(table, { progress, document: visitDocument }) {
+  const { id, status, submissionRevision, date, skipReason, skipNote } =
+    progress;
+  const data = {
+    status,
+    submissionRevision,
+    date,
+    skipReason,
+    skipNote,
+    document: visitDocument,
+  };
+  return { table, recordId: id, data };
+}
+
 /** Returns whether the item carries a visit document. */
 export function isVisitItem({ table }) {
   return table === PROGRESS_TABLE || table === SUBMISSION_TABLE;

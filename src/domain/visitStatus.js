@@ -7,6 +7,21 @@ export function isVisitDone({ status }) {
   return status === 'submitted' || status === 'synced';
 }
 
+/** Returns the progress of a draft that continues from the server's record of `visit`. */
+export function createProgress(visit) {
+  const { id, storeId, repId, date, status, submissionRevision } = visit;
+  return {
+    id,
+    storeId,
+    repId,
+    date,
+    status,
+    submissionRevision,
+    skipReason: null,
+    skipNote: null,
+  };
+}
+
 /** Returns the status to show: a visit's own, or 'rejected' or 'missed'. */
 export function getDisplayStatus(visit, today) {
   if (isVisitEditable(visit) && visit.rejectionNote !== null) {

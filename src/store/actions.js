@@ -2,7 +2,8 @@ import { createAction } from '@reduxjs/toolkit';
 
 /**
  * Mirrors a read from or a commit to the user's database. Each field of the payload is optional:
- * `records`, `isReset`, `documents`, `drafts`, `draftProgress`, `queueItems`, `pulledAt`, `profile`.
+ * `records`, `isReset`, `removedVisitIds`, `documents`, `drafts`, `draftProgress`, `queueItems`,
+ * `pulledAt`, `profile`.
  */
 export const localDataChanged = createAction('localDataChanged');
 

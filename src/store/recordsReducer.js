@@ -8,6 +8,12 @@ function mergeRecords(recordsById, records) {
   return mergedRecords;
 }
 
+function removeVisits(tables, visitIds) {
+  const visits = { ...tables.visits };
+  visitIds.forEach(visitId => delete visits[visitId]);
+  return { ...tables, visits };
+}
+
 /**
  * The server's records as `{ [table]: { [id]: record } }`, deleted ones included. It does not use
  * Immer, which would proxy and freeze tens of thousands of records.
@@ -16,7 +22,10 @@ export function reduceRecords(state = {}, action) {
   if (!localDataChanged.match(action)) {
     return state;
   }
-  const { records = {}, isReset } = action.payload;
+  const { records = {}, isReset, removedVisitIds = [] } = action.payload;
+  if (removedVisitIds.length > 0) {
+    return removeVisits(state, removedVisitIds);
+  }
   const tables = isReset ? {} : state;
   const changedTables = Object.entries(records).map(
     ([table, changedRecords]) => [

@@ -3,7 +3,11 @@ import { shallowEqual } from 'react-redux';
 import { getDocumentFlags } from '../domain/flags';
 import { isPhotoItem, SUBMISSION_TABLE } from '../domain/queue';
 import { calculateVisitScores } from '../domain/scoring';
-import { isVisitDone, isVisitEditable } from '../domain/visitStatus';
+import {
+  createProgress,
+  isVisitDone,
+  isVisitEditable,
+} from '../domain/visitStatus';
 import { selectRecord, selectRecordsById } from './recordSelectors';
 import { selectUser } from './sessionSlice';
 import { selectQueueItems } from './syncSlice';
@@ -112,21 +116,8 @@ export function selectDraft(state, visitId) {
   if (visitId in state.visits.drafts) {
     return state.visits.drafts[visitId];
   }
-  const { id, storeId, repId, date, status, submissionRevision } = selectVisit(
-    state,
-    visitId,
-  );
   return {
-    progress: {
-      id,
-      storeId,
-      repId,
-      date,
-      status,
-      submissionRevision,
-      skipReason: null,
-      skipNote: null,
-    },
+    progress: createProgress(selectVisit(state, visitId)),
     document: selectVisitDocument(state, visitId),
   };
 }

@@ -3,7 +3,11 @@ import { buildConfigSnapshot } from '../domain/configSnapshot';
 import { toCalendarDate } from '../domain/dates';
 import { removeHiddenAnswers } from '../domain/formAnswers';
 import { createCheckIn } from '../domain/geofence';
-import { PROGRESS_TABLE, SUBMISSION_TABLE } from '../domain/queue';
+import {
+  buildDraftEdit,
+  PROGRESS_TABLE,
+  SUBMISSION_TABLE,
+} from '../domain/queue';
 import { findBlockingTask } from '../domain/tasks';
 import { createVisitDocument } from '../domain/visitDocument';
 import { enqueueEdit } from '../sync/enqueue';
@@ -22,23 +26,12 @@ import { draftEdited, draftSaved } from './visitsSlice';
 /** Writes a draft and the queue item that carries it, in one transaction, and publishes `changes`. */
 const commitDraft =
   (table, draft, changes = { drafts: { [draft.progress.id]: draft } }) =>
-  (_dispatch, _getState, { getWorkspace }) => {
-    const { id, status, submissionRevision, date, skipReason, skipNote } =
-      draft.progress;
-    const data = {
-      status,
-      submissionRevision,
-      date,
-      skipReason,
-      skipNote,
-      document: draft.document,
-    };
-    return getWorkspace().commitEdit(async tx => {
-      await saveDraft(tx, id, draft);
-      await enqueueEdit(tx, { table, recordId: id, data });
+  (_dispatch, _getState, { getWorkspace }) =>
+    getWorkspace().commitEdit(async tx => {
+      await saveDraft(tx, draft.progress.id, draft);
+      await enqueueEdit(tx, buildDraftEdit(table, draft));
       return changes;
     });
-  };
 
 /** Returns the lists that checking in to the visit now would store. */
 export function selectCurrentSnapshot(state, visitId) {

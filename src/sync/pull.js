@@ -1,14 +1,16 @@
-import { fetchChanges } from '../api/sync';
-import { deleteAllRecords } from '../database/records';
+import { fetchChanges, isStaleSyncStateError } from '../api/sync';
 import { findSyncState, saveSyncState } from '../database/syncState';
 import { applyRecords } from './applyRecords';
+import { applyRecovery, hasNewDraft, prepareRecovery } from './recovery';
 
-/** Fetches every page after `since`, and returns the last one with the records of all. */
-async function fetchAllPages(apiClient, since) {
-  const records = {};
-  let page = { since, hasMore: true };
+const NO_PULL = { records: {} };
+
+/** Fetches every page after `previous`, and returns the last one with the records of all. */
+async function fetchAllPages(apiClient, previous) {
+  const records = { ...previous.records };
+  let page = { ...previous, hasMore: true };
   while (page.hasMore) {
-    page = await fetchChanges(apiClient, page.since);
+    page = await fetchChanges(apiClient, page.since, page.syncEpoch);
     for (const [table, pageRecords] of Object.entries(page.records)) {
       records[table] = [...(records[table] ?? []), ...pageRecords];
     }
@@ -16,29 +18,76 @@ async function fetchAllPages(apiClient, since) {
   return { ...page, records };
 }
 
-/** Pulls the server's changes, and applies them and the new cursor in one transaction. */
-export async function pullChanges({ apiClient, database, commit, clock }) {
-  const previousState = await findSyncState(database);
-  let reply = await fetchAllPages(apiClient, previousState?.cursor);
-  // Each role pulls different records, so a cursor holds for one role only.
-  const isReset =
-    previousState !== null && previousState.role !== reply.user.role;
-  if (isReset) {
-    reply = await fetchAllPages(apiClient, undefined);
-  }
-
-  const { user, organization } = reply;
-  const pulledAt = clock.now().toISOString();
-  await commit(async tx => {
-    if (isReset) {
-      await deleteAllRecords(tx);
+/** Returns the changes since the last pull, or null when its cursor no longer holds. */
+async function fetchNewChanges(apiClient, { cursor, syncEpoch, role }) {
+  try {
+    const previous = { since: cursor, syncEpoch, records: {} };
+    const reply = await fetchAllPages(apiClient, previous);
+    // Each role pulls different records, so a cursor holds for one role only.
+    return reply.user.role === role ? reply : null;
+  } catch (error) {
+    if (isStaleSyncStateError(error)) {
+      return null;
     }
-    await saveSyncState(tx, { cursor: reply.since, role: user.role, pulledAt });
-    return {
-      ...(await applyRecords(tx, reply.records)),
-      isReset,
-      pulledAt,
-      profile: { user, organization },
-    };
+    throw error;
+  }
+}
+
+/** Stores the records and the cursor of `reply`, and returns the local changes. */
+async function applyPull(tx, clock, reply) {
+  const { since: cursor, syncEpoch, user, organization } = reply;
+  const pulledAt = clock.now().toISOString();
+  await saveSyncState(tx, { cursor, syncEpoch, role: user.role, pulledAt });
+  return {
+    ...(await applyRecords(tx, reply.records)),
+    pulledAt,
+    profile: { user, organization },
+  };
+}
+
+/**
+ * Replaces the phone's records with the server's, and queues the work that the server lacks.
+ * Only its last step writes to the phone, so an interrupted run starts over.
+ */
+async function pullFromStart(context, syncState) {
+  const { apiClient, commit, clock } = context;
+  const firstReply = await fetchAllPages(apiClient, NO_PULL);
+  const recovery = await prepareRecovery(
+    context,
+    syncState,
+    firstReply.records,
+  );
+  // Adds the records that the preparation recreated.
+  const reply = await fetchAllPages(apiClient, firstReply);
+  let isOutdated;
+  await commit(async tx => {
+    isOutdated = await hasNewDraft(tx, recovery);
+    if (isOutdated) {
+      return {};
+    }
+    const { drafts, records } = await applyRecovery(
+      tx,
+      recovery,
+      reply.records,
+    );
+    const changes = await applyPull(tx, clock, { ...reply, records });
+    return { ...changes, drafts, isReset: true };
   });
+  if (isOutdated) {
+    await pullFromStart(context, syncState);
+  }
+}
+
+/** Pulls the server's changes, and applies them and the new cursor in one transaction. */
+export async function pullChanges(context) {
+  const { apiClient, database, commit, clock } = context;
+  const syncState = await findSyncState(database);
+  const reply = syncState
+    ? await fetchNewChanges(apiClient, syncState)
+    : await fetchAllPages(apiClient, NO_PULL);
+  if (reply) {
+    await commit(tx => applyPull(tx, clock, reply));
+  } else {
+    await pullFromStart(context, syncState);
+  }
 }

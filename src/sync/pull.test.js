@@ -16,6 +16,7 @@ function addFirstPage({ api, user }) {
     records: { products: [product] },
     since: '3',
     hasMore: true,
+    syncEpoch: api.getSyncEpoch(),
     user,
     organization: buildOrganization(),
   };
@@ -59,6 +60,7 @@ test('changed organization settings are there after an offline restart', async (
     records: {},
     since: '3',
     hasMore: false,
+    syncEpoch: app.api.getSyncEpoch(),
     user: app.user,
     organization,
   };

@@ -1,5 +1,9 @@
 import { RequestError } from '../api/RequestError';
-import { pushChanges, sendSubmission } from '../api/sync';
+import {
+  isStaleSyncStateError,
+  pushChanges,
+  sendSubmission,
+} from '../api/sync';
 import {
   deleteQueueItems,
   listQueueItems,
@@ -8,18 +12,21 @@ import {
   recordFailedAttempt,
   setBaseVersions,
 } from '../database/queueItems';
+import { findSyncState } from '../database/syncState';
 import { listDraftProgress, saveDraftProgress } from '../database/visitDrafts';
 import { SUBMISSION_TABLE } from '../domain/queue';
 import { applyRecords } from './applyRecords';
+import { pullChanges } from './pull';
 import { selectBatch } from './selectBatch';
 
 /** Sends `items`, and returns one result per item with the server's current records. */
-async function sendBatch({ apiClient, clock }, items) {
-  const sentAt = clock.now().toISOString();
+async function sendBatch({ apiClient, database, clock }, items) {
+  const syncEpoch = (await findSyncState(database))?.syncEpoch;
+  const origin = { sentAt: clock.now().toISOString(), syncEpoch };
   const [firstItem] = items;
   if (firstItem.table === SUBMISSION_TABLE) {
     const { recordId, data } = firstItem;
-    const visit = await sendSubmission(apiClient, recordId, data, sentAt);
+    const visit = await sendSubmission(apiClient, recordId, data, origin);
     return { results: [{ outcome: 'applied' }], records: { visits: [visit] } };
   }
   const pushItems = items.map(
@@ -32,7 +39,7 @@ async function sendBatch({ apiClient, clock }, items) {
       data,
     }),
   );
-  return pushChanges(apiClient, pushItems, sentAt);
+  return pushChanges(apiClient, pushItems, origin);
 }
 
 /** Returns the progress change that lets the rep correct a refused submission. */
@@ -113,7 +120,12 @@ export async function pushNextBatch(context, retryState) {
     const reply = await sendBatch(context, items);
     await context.commit(tx => applyReply(tx, items, reply));
   } catch (error) {
-    await handleFailure(context, retryState, items, error);
+    if (isStaleSyncStateError(error)) {
+      // The items stay queued, and go once the pull has prepared the server for them.
+      await pullChanges(context);
+    } else {
+      await handleFailure(context, retryState, items, error);
+    }
   }
   return true;
 }

@@ -1,10 +1,10 @@
 import { RequestError } from '../api/RequestError';
 import { getRetryDelayMs, QUEUE_BACKOFF } from '../api/backoff';
-import { removeNextExpiredPhotos } from './photoExpiry';
 import { uploadNextPhoto } from './photoUpload';
 import { pullChanges } from './pull';
 import { pushNextBatch } from './push';
 import { storeNextReferenceImage } from './referenceImages';
+import { removeNextExpiredData } from './visitExpiry';
 
 const LOCAL_FAILURE_MESSAGE =
   'Couldn’t sync. Check that this phone has free storage.';
@@ -22,6 +22,7 @@ export function createSyncRunner(context, onStatus) {
     isolatedIds: new Set(),
     storedImageKeys: new Set(),
     missingImageKeys: new Set(),
+    appliedExpiryDate: null,
   };
   const errorsByStep = new Map();
   const pullListeners = [];
@@ -65,7 +66,7 @@ export function createSyncRunner(context, onStatus) {
     pullIfRequested,
     uploadPhotosThenPull,
     () => storeNextReferenceImage(context, retryState),
-    () => removeNextExpiredPhotos(context),
+    () => removeNextExpiredData(context, retryState),
   ];
 
   function pauseStep(step, error) {

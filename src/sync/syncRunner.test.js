@@ -101,7 +101,8 @@ test('a role change pulls from the start', async () => {
   await app.run(syncNow());
 
   expect(app.select(selectUser).role).toBe('supervisor');
+  // The first is that of the app's start.
   expect(
-    app.api.listRequests(/GET \/sync/).at(-1).params.since,
-  ).toBeUndefined();
+    app.api.listRequests(/GET \/sync/).filter(({ params }) => !params.since),
+  ).toHaveLength(2);
 });

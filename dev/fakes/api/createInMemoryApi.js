@@ -9,7 +9,7 @@ const createRefusal = (status, code, message) => ({
   data: { code, message },
 });
 
-function createAccountRoutes(tables, getOrganization) {
+function createAccountRoutes(tables, getOrganization, getSyncEpoch) {
   const findUser = email =>
     tables.listRecords('users').find(user => user.email === email);
 
@@ -26,7 +26,10 @@ function createAccountRoutes(tables, getOrganization) {
   function pullChanges({ params, user }) {
     const changes = tables.listChanges(params.since);
     const organization = getOrganization();
-    return { data: { ...changes, hasMore: false, user, organization } };
+    const syncEpoch = getSyncEpoch();
+    return {
+      data: { ...changes, hasMore: false, syncEpoch, user, organization },
+    };
   }
 
   return [
@@ -55,8 +58,10 @@ export function createInMemoryApi(organization) {
   const tables = createTables();
   const faults = createFaults();
   const sync = createSyncRoutes(tables);
+  let restoreCount = 0;
+  const getSyncEpoch = () => `epoch-${restoreCount}`;
   const routes = [
-    ...createAccountRoutes(tables, () => organization),
+    ...createAccountRoutes(tables, () => organization, getSyncEpoch),
     ...sync.routes,
   ];
   const requests = [];
@@ -66,6 +71,9 @@ export function createInMemoryApi(organization) {
     const route = routes.find(([pattern]) => pattern.test(request.line));
     if (!route) {
       return createRefusal(404, 'not_found', `No route for ${request.line}.`);
+    }
+    if (![undefined, getSyncEpoch()].includes(request.params.syncEpoch)) {
+      return createRefusal(409, 'sync_epoch_changed', 'Sync again.');
     }
     const [pattern, handle] = route;
     const pathParameters = request.line.match(pattern).slice(1);
@@ -104,6 +112,17 @@ export function createInMemoryApi(organization) {
     /** Answers requests that match `pattern` with `handle(request)`: `{ status?, data }`. */
     addRoute: (pattern, handle) => routes.unshift([pattern, handle]),
     listRequests: pattern => requests.filter(({ line }) => pattern.test(line)),
+
+    getSyncEpoch,
+
+    /** Returns a function that restores the present records and photos, under a new epoch. */
+    createBackup() {
+      const restoreFunctions = [tables.backUpTables(), sync.backUp()];
+      return () => {
+        restoreFunctions.forEach(restore => restore());
+        restoreCount += 1;
+      };
+    },
 
     /** Sends a live update to each open WebSocket. */
     announceChange() {

@@ -12,8 +12,8 @@ const NEW_RECORD_FIELDS = { visits: buildVisit(), forms: { formVersion: 1 } };
 
 /** The routes for records and photos. They store what they receive and check no rule. */
 export function createSyncRoutes(tables) {
-  const resultsByMutationId = new Map();
-  const photoPaths = new Map();
+  let resultsByMutationId = new Map();
+  let photoPaths = new Map();
   const scriptedResults = new Map();
   let photoDirectory = null;
 
@@ -98,7 +98,44 @@ export function createSyncRoutes(tables) {
     return { data: { remoteKey: id } };
   }
 
+  function recoverVisit({ body, user, pathParameters: [id] }) {
+    const { storeId, date, submissionRevision } = body;
+    const visit =
+      tables.getRecord('visits', id) ??
+      tables.saveRecord(
+        'visits',
+        buildVisit({ id, storeId, date, repId: user.id }),
+      );
+    if (submissionRevision > visit.submissionRevision) {
+      const { rejectionNote, document } = body;
+      const status = 'in_progress';
+      tables.saveRecord('visits', {
+        id,
+        status,
+        submissionRevision,
+        rejectionNote,
+        document,
+        scores: null,
+      });
+    }
+    return { status: 204 };
+  }
+
+  function backUp() {
+    const copies = [new Map(resultsByMutationId), new Map(photoPaths)];
+    return () => {
+      [resultsByMutationId, photoPaths] = copies.map(copy => new Map(copy));
+    };
+  }
+
   const routes = [
+    [/^POST \/visits\/(.+)\/recover$/, recoverVisit],
+    [
+      /^POST \/sync\/missing-photos$/,
+      ({ body }) => ({
+        data: { photoIds: body.photoIds.filter(id => !photoPaths.has(id)) },
+      }),
+    ],
     [/^POST \/sync\/push$/, pushItems],
     [/^POST \/visits\/(.+)\/submit$/, submitVisit],
     [/^POST \/photos$/, uploadPhoto],
@@ -119,6 +156,7 @@ export function createSyncRoutes(tables) {
 
   const controls = {
     savePhoto,
+    deletePhoto: id => photoPaths.delete(id),
     listPhotoIds: () => [...photoPaths.keys()].filter(id => photoPaths.get(id)),
 
     /** Answers the next push of the record with `outcome`: 'refused' or 'conflict'. */
@@ -132,5 +170,5 @@ export function createSyncRoutes(tables) {
     },
   };
 
-  return { routes, controls };
+  return { routes, controls, backUp };
 }

@@ -1,6 +1,8 @@
 import { zSyncRecords } from '../../../src/api/generated/schemas';
+import { TODAY } from '../../testing/records';
 
 const TABLE_NAMES = Object.keys(zSyncRecords.shape);
+const START_TIME_MS = Date.parse(`${TODAY}T12:00:00Z`);
 
 /** The stand-in's synced tables. A counter takes the place of the change timestamp. */
 export function createTables() {
@@ -21,11 +23,18 @@ export function createTables() {
         ...previous,
         ...changes,
         version: (previous?.version ?? 0) + 1,
-        updatedAt: new Date().toISOString(),
+        updatedAt: new Date(START_TIME_MS + changeNumber).toISOString(),
       };
       changeNumber += 1;
       tables[table].set(record.id, { record, changeNumber });
       return record;
+    },
+
+    /** Returns a function that puts every table back to its present state. */
+    backUpTables() {
+      const copies = TABLE_NAMES.map(name => [name, new Map(tables[name])]);
+      return () =>
+        copies.forEach(([name, rows]) => (tables[name] = new Map(rows)));
     },
 
     listChanges(since = '0') {

@@ -24,6 +24,7 @@ from aislemark.live.router import router as live_router
 from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
 from aislemark.photos.router import router as photos_router
+from aislemark.recovery.router import router as recovery_router
 from aislemark.report_emails.router import router as report_emails_router
 from aislemark.reports.answers.router import router as answer_reports_router
 from aislemark.reports.router import router as reports_router
@@ -41,6 +42,7 @@ ROUTERS = [
     portal.router,
     sync_router,
     visits_router,
+    recovery_router,
     auth_router,
     forms_router,
     imports_router,

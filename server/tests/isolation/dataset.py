@@ -139,7 +139,8 @@ async def create_records(dataset):
 
 async def create_submission(dataset):
     values, rep = dataset.values, dataset.clients["rep"]
-    (await submit_visit(rep, values["visit_id"], dataset.fill(DOCUMENT))).raise_for_status()
+    response = await submit_visit(rep, values["visit_id"], dataset.fill(DOCUMENT))
+    values["receipt_text"] = response.raise_for_status().json()["receipt"]
     for name in ("photo_id", "mission_photo_id"):
         (await upload_photo(rep, values["visit_id"], values[name])).raise_for_status()
 

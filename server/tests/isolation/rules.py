@@ -9,6 +9,7 @@ from tests.isolation.records import RECORDS
 from tests.organizations.test_settings import ORGANIZATION
 from tests.support.documents import build_document
 from tests.support.images import create_jpeg
+from tests.support.inputs import build_store_input
 from tests.support.sync import build_item, build_submission, format_now
 
 # The first role is the one that requests the route in its own organization.
@@ -39,6 +40,13 @@ PUSH = {
     "sentAt": format_now(),
     "items": [build_item("lostPhotos", "{pending_photo_id}", {"visitId": "{visit_id}"})],
 }
+RECOVERY = build_submission(
+    build_document(),
+    receipt="{receipt_text}",
+    storeId="{store_id}",
+    store=build_store_input(),
+    rejectionNote=None,
+)
 
 ROUTE_RULES = {
     "GET /": Rule(PUBLIC),
@@ -57,6 +65,8 @@ ROUTE_RULES = {
         USERS, data={"id": "{pending_photo_id}", "visitId": "{visit_id}"}, files=PHOTO_FILE
     ),
     "GET /sync": Rule(USERS),
+    "POST /sync/missing-photos": Rule(USERS, {"photoIds": ["{photo_id}"]}),
+    "POST /visits/{visit_id}/recover": Rule(USERS, RECOVERY),
     "POST /sync/push": Rule(USERS, PUSH),
     "POST /visits/{visit_id}/submit": Rule(
         USERS, build_submission(build_document()), aliases=PLANNED_VISIT

@@ -23,7 +23,7 @@ def hub():
 @pytest.fixture
 def phones(hub):
     with ExitStack() as stack:
-        callers = [Caller(ORG_ID, uuid4(), uuid4(), Role.REP) for _ in range(PHONE_COUNT)]
+        callers = [Caller(ORG_ID, uuid4(), uuid4(), Role.REP, "epoch") for _ in range(PHONE_COUNT)]
         yield [stack.enter_context(hub.subscribe(caller)) for caller in callers]
 
 
@@ -50,14 +50,14 @@ def list_notified(phones):
     ],
 )
 async def test_a_change_reaches_only_the_concerned_users(hub, role, fields, is_expected):
-    with hub.subscribe(Caller(ORG_ID, USER_ID, uuid4(), role)) as subscription:
+    with hub.subscribe(Caller(ORG_ID, USER_ID, uuid4(), role, "epoch")) as subscription:
         hub.publish(ChangeNotification(**{"org_id": ORG_ID} | fields))
 
     assert subscription.has_changes.is_set() is is_expected
 
 
 async def test_an_ended_subscription_hears_nothing(hub):
-    with hub.subscribe(Caller(ORG_ID, USER_ID, uuid4(), Role.SUPERVISOR)) as subscription:
+    with hub.subscribe(Caller(ORG_ID, USER_ID, uuid4(), Role.SUPERVISOR, "epoch")) as subscription:
         hub.publish(ChangeNotification(org_id=uuid4()))
 
     hub.publish(CATALOG_CHANGE)

@@ -28,9 +28,9 @@ async def execute_admin_statement(statement):
         await connection.close()
 
 
-def migrate_database(database_url):
+def migrate_database(database_url, revision="head"):
     subprocess.run(
-        [sys.executable, "-m", "alembic", "upgrade", "head"],
+        [sys.executable, "-m", "alembic", "upgrade", revision],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "DATABASE_URL": database_url},
         check=True,
@@ -38,13 +38,26 @@ def migrate_database(database_url):
 
 
 @asynccontextmanager
-async def create_temporary_database():
-    """Yields the URL of a new, migrated database, and drops it afterwards."""
+async def create_database(template_name="DEFAULT"):
+    """Yields the URL of a new database, and drops it afterwards."""
     database_name = f"aislemark_test_{uuid4().hex}"
-    await execute_admin_statement(f"CREATE DATABASE {database_name}")
+    await execute_admin_statement(f"CREATE DATABASE {database_name} TEMPLATE {template_name}")
     try:
-        database_url = get_database_url(database_name)
-        await asyncio.to_thread(migrate_database, database_url)
-        yield database_url
+        yield get_database_url(database_name)
     finally:
         await execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_temporary_database(revision="head"):
+    """Yields the URL of a new database that is migrated to revision, and drops it afterwards."""
+    async with create_database() as database_url:
+        await asyncio.to_thread(migrate_database, database_url, revision)
+        yield database_url
+
+
+@asynccontextmanager
+async def copy_database(database_url):
+    """Yields the URL of a copy of a database that has no connection, and drops it afterwards."""
+    async with create_database(template_name=urlsplit(database_url).path[1:]) as copy_url:
+        yield copy_url

@@ -114,4 +114,7 @@ async def test_fault_23_the_retry_of_a_rejected_submit_returns_the_note_and_the_
 ):
     visit = (await submit_visit(rep, visit_id, document)).json()
 
-    assert visit == rejected_visit | {"document": submitted_visit["document"]}
+    assert visit == rejected_visit | {
+        "document": submitted_visit["document"],
+        "receipt": visit["receipt"],
+    }

@@ -16,6 +16,7 @@ from aislemark.errors import UnauthorizedError
 from aislemark.organizations.service import fetch_organization
 from aislemark.scope import PREBUILT, OrganizationScope, open_autocommit_scope, open_scope
 from aislemark.settings import Settings
+from aislemark.sync.epoch import SYNC_EPOCH
 from aislemark.users.models import Role, User
 from aislemark.users.schemas import UserRecord
 
@@ -25,7 +26,7 @@ SIGNING_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "session"
 
 SELECT_SESSION = (
-    PREBUILT.select(UserSession, UserSession.user_id, UserSession.expires_at, User.role)
+    PREBUILT.select(UserSession, UserSession.user_id, UserSession.expires_at, User.role, SYNC_EPOCH)
     .join(User)
     .where(
         UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now(), User.active
@@ -39,6 +40,7 @@ class Caller:
     user_id: UUID
     session_id: UUID
     role: Role
+    sync_epoch: str
 
 
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
@@ -86,7 +88,7 @@ async def authenticate_session(engine: AsyncEngine, settings: Settings, token: s
                 .where(UserSession.id == session_id)
                 .values(expires_at=renewed_expiry)
             )
-    return Caller(org_id, session.user_id, session_id, session.role)
+    return Caller(org_id, session.user_id, session_id, session.role, session.sync_epoch)
 
 
 async def fetch_profile(scope: OrganizationScope, user_id: UUID) -> Profile:

@@ -32,7 +32,13 @@ async def save_form(scope: OrganizationScope, form_id: UUID, form: FormInput) ->
     has_new_content = stored_form is None or FormContent.model_validate(stored_form) != content
     form_version = stored_form.form_version if stored_form else 0
     if has_new_content:
-        form_version += 1
+        # A version that a phone recovered after a restore can be above the form's own.
+        highest_version = await scope.connection.scalar(
+            scope.select(FormVersion, func.max(FormVersion.form_version)).where(
+                FormVersion.form_id == form_id
+            )
+        )
+        form_version = (highest_version or 0) + 1
 
     content_values = {
         **content.model_dump(mode="json", by_alias=True),

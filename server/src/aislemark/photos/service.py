@@ -92,6 +92,9 @@ async def store_photo(
                 scope.notify_all_reps()
         else:
             await check_repeated_upload(scope, parameters)
+            # MEDIA_DIRECTORY can be restored to an earlier moment than the database.
+            if not await asyncio.to_thread(path.exists):
+                await asyncio.to_thread(check_and_write_jpeg, path, content)
         if visit_id is not None:
             await settle_delivery(scope, visit_id)
 

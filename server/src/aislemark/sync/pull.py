@@ -134,6 +134,7 @@ async def pull_changes(engine: AsyncEngine, caller: Caller, cursor: Cursor | Non
         records=records,
         since=Cursor(upper_bound, cursor.first_pull_at if has_more else None).serialize(),
         has_more=has_more,
+        sync_epoch=caller.sync_epoch,
         user=UserRecord.model_validate(account),
         organization=OrganizationRecord.model_validate({**account._mapping, "id": caller.org_id}),
     )

@@ -1,8 +1,10 @@
 from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SignedInCaller
-from aislemark.dependencies import Engine
+from aislemark.dependencies import AppSettings, Engine
+from aislemark.recovery.receipts import add_receipts
 from aislemark.sync.cursor import Cursor
+from aislemark.sync.epoch import ExpectedEpoch, check_epoch
 from aislemark.sync.pull import pull_changes
 from aislemark.sync.push import push_changes
 from aislemark.sync.schemas import PullReply, PushReply, PushRequest
@@ -12,16 +14,32 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.get("")
 async def pull_records(
-    caller: SignedInCaller, engine: Engine, since: str | None = None
+    caller: SignedInCaller,
+    engine: Engine,
+    settings: AppSettings,
+    since: str | None = None,
+    expected_epoch: ExpectedEpoch = None,
 ) -> PullReply:
     """Returns a page of the records that changed after the cursor `since`.
 
     Without `since`, returns all records except finished visits older than 30 days.
     """
-    return await pull_changes(engine, caller, Cursor.parse(since) if since else None)
+    check_epoch(caller.sync_epoch, expected_epoch)
+    reply = await pull_changes(engine, caller, Cursor.parse(since) if since else None)
+    add_receipts(settings, caller, reply.records.visits)
+    return reply
 
 
 @router.post("/push")
-async def push_records(request: PushRequest, caller: SignedInCaller, engine: Engine) -> PushReply:
+async def push_records(
+    request: PushRequest,
+    caller: SignedInCaller,
+    engine: Engine,
+    settings: AppSettings,
+    expected_epoch: ExpectedEpoch = None,
+) -> PushReply:
     """Applies the items in order. A conflict or refusal affects only its own item."""
-    return await push_changes(engine, caller, request)
+    check_epoch(caller.sync_epoch, expected_epoch)
+    reply = await push_changes(engine, caller, request)
+    add_receipts(settings, caller, reply.records.visits)
+    return reply

@@ -45,6 +45,7 @@ class PullReply(ApiModel):
     records: SyncRecords
     since: str = Field(description="An opaque cursor for the next request.")
     has_more: bool
+    sync_epoch: str = Field(description="Changes when the database may have been restored.")
     user: UserRecord
     organization: OrganizationRecord
 

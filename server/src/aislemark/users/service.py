@@ -1,6 +1,6 @@
 """Lists, creates and changes an organization's users."""
 
-from uuid import UUID, uuid4
+from uuid import UUID, uuid5
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -35,10 +35,12 @@ async def check_email_is_available(scope: OrganizationScope, email: str) -> None
 
 
 async def create_user(scope: OrganizationScope, invitation: Invitation) -> TeamMember:
+    # Phones store work under the user's id, so a user whom a restore removed must get it again.
+    user_id = uuid5(scope.org_id, invitation.email.lower())
     changed_at = await scope.lock_changes()
     result = await scope.connection.execute(
         insert(User)
-        .values(org_id=scope.org_id, id=uuid4(), updated_at=changed_at, **invitation.model_dump())
+        .values(org_id=scope.org_id, id=user_id, updated_at=changed_at, **invitation.model_dump())
         .on_conflict_do_nothing()
         .returning(User)
     )

@@ -1,5 +1,6 @@
 """Sends a submitted visit back to its rep."""
 
+from typing import Any
 from uuid import UUID
 
 from aislemark.errors import ConflictError
@@ -14,6 +15,17 @@ from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.records import create_visit_not_found_error
 from aislemark.visits.review import check_reviewed_revision
 from aislemark.visits.schemas import VisitRejection, VisitScores
+
+
+def build_rejection_values(next_revision: int, note: str) -> dict[str, Any]:
+    return {
+        **dict.fromkeys(VisitScores.model_fields),
+        "status": VisitStatus.IN_PROGRESS,
+        "submission_revision": next_revision,
+        "rejection_note": note,
+        "reviewed_at": None,
+        "reviewer_id": None,
+    }
 
 
 async def store_rejection(
@@ -38,14 +50,7 @@ async def store_rejection(
     await update_visit(
         scope,
         visit,
-        {
-            **dict.fromkeys(VisitScores.model_fields),
-            "status": VisitStatus.IN_PROGRESS,
-            "submission_revision": next_revision,
-            "rejection_note": rejection.note,
-            "reviewed_at": None,
-            "reviewer_id": None,
-        },
+        build_rejection_values(next_revision, rejection.note),
         HistoryStep(VisitStatus.REJECTED, visit.submission_revision, supervisor_id, rejection.note),
     )
     await publish_visit_event(scope, WebhookEvent.VISIT_REJECTED, visit_id)

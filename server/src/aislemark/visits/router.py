@@ -4,8 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SignedInCaller, SupervisorCaller
-from aislemark.dependencies import Engine
+from aislemark.dependencies import AppSettings, Engine
+from aislemark.recovery.receipts import add_receipts
 from aislemark.scope import open_autocommit_scope, open_scope, run_optimistically
+from aislemark.sync.epoch import ExpectedEpoch, check_epoch
 from aislemark.visits.records import fetch_visits_by_id
 from aislemark.visits.rejection import store_rejection
 from aislemark.visits.review import store_review
@@ -17,17 +19,24 @@ router = APIRouter(prefix="/visits", tags=["visits"])
 
 @router.post("/{visit_id}/submit")
 async def submit_visit(
-    visit_id: UUID, submission: VisitSubmission, caller: SignedInCaller, engine: Engine
+    visit_id: UUID,
+    submission: VisitSubmission,
+    caller: SignedInCaller,
+    engine: Engine,
+    settings: AppSettings,
+    expected_epoch: ExpectedEpoch = None,
 ) -> VisitRecord:
     """Scores and stores the caller's visit, and returns its current record.
 
     A repeat, an older revision and a second phone's document also succeed, but change no answer.
     """
+    check_epoch(caller.sync_epoch, expected_epoch)
     await run_optimistically(
         engine, caller.org_id, lambda scope: store_submission(scope, caller, visit_id, submission)
     )
     async with open_autocommit_scope(engine, caller.org_id) as scope:
         [record] = await fetch_visits_by_id(scope, caller, [visit_id])
+    add_receipts(settings, caller, [record])
     return record
 
 

@@ -83,3 +83,6 @@ class VisitRecord(VisitPlan, SyncedRecord):
     scores: VisitScores | None = Field(description="Set while the visit is submitted or synced.")
     missions: list[ListedMission] = Field(description="The missions assigned to or done in it.")
     document: StoredDocument | None = Field(description="Only the visit's own rep receives it.")
+    receipt: str | None = Field(
+        default=None, description="Lets the visit's own rep recover it after a restore."
+    )

@@ -1,0 +1,205 @@
+/** Finds and queues the work that the server lost when it was restored from a backup. */
+import { fetchMissingPhotoIds, sendVisitRecovery } from '../api/sync';
+import { listItemHeaders } from '../database/queueItems';
+import {
+  deleteAllRecords,
+  findRecord,
+  listReferenceImageKeys,
+  listWorkedVisits,
+} from '../database/records';
+import { findVisitDocuments } from '../database/visitDocuments';
+import {
+  listDraftProgress,
+  listDrafts,
+  saveDraft,
+} from '../database/visitDrafts';
+import { indexBy } from '../domain/collections';
+import { getPhotoPath } from '../domain/filePaths';
+import {
+  buildDraftEdit,
+  PHOTO_TABLE,
+  PROGRESS_TABLE,
+  SUBMISSION_TABLE,
+} from '../domain/queue';
+import { isServerBehind } from '../domain/recovery';
+import {
+  createProgress,
+  isVisitDone,
+  isVisitEditable,
+} from '../domain/visitStatus';
+import { enqueueEdits } from './enqueue';
+import { getExpiryDate } from './visitExpiry';
+
+/** Returns `{ visit, draft, isBehind, isAbsent }` for each visit that this user has worked on. */
+async function compareVisits(
+  { database, userId },
+  syncState,
+  drafts,
+  serverRecords,
+) {
+  const serverVisits = indexBy(serverRecords.visits ?? [], 'id');
+  const records = await listWorkedVisits(database, userId);
+  const documents = await findVisitDocuments(
+    database,
+    records.map(record => record.id),
+  );
+  const expiryDate = getExpiryDate(syncState);
+  return records.map(record => {
+    const visit = { ...record, document: documents[record.id] ?? null };
+    const serverVisit = serverVisits.get(visit.id);
+    const isAbsent = serverVisit === undefined;
+    // A pull from the start omits these, so their absence means nothing.
+    const isOmitted =
+      isAbsent &&
+      ['synced', 'skipped'].includes(visit.status) &&
+      visit.date < expiryDate &&
+      visit.updatedAt < expiryDate;
+    const isBehind = !isOmitted && isServerBehind(visit, serverVisit);
+    return { visit, draft: drafts[visit.id], isBehind, isAbsent };
+  });
+}
+
+/** Has the server recreate the visit, its rejections and the records that it lists. */
+async function recoverVisit({ apiClient, database, clock }, { visit, draft }) {
+  const { receipt, storeId, submissionRevision, rejectionNote } = visit;
+  try {
+    await sendVisitRecovery(apiClient, visit.id, {
+      sentAt: clock.now().toISOString(),
+      receipt,
+      storeId,
+      store: await findRecord(database, 'stores', storeId),
+      date: visit.date,
+      submissionRevision,
+      rejectionNote,
+      document: draft?.document ?? visit.document,
+    });
+  } catch (error) {
+    // The work is queued all the same. If the server refuses it too, Settings shows it.
+    if (error.kind !== 'refused') {
+      throw error;
+    }
+  }
+}
+
+/** Returns `{ id, visitId }` of each photo that the server lacks and should get from this phone. */
+async function listPhotosToResend(context, role, comparisons) {
+  const { apiClient, database, files, userId } = context;
+  const imageKeys =
+    role === 'supervisor' ? await listReferenceImageKeys(database) : [];
+  const photos = [
+    ...imageKeys.map(id => ({ id, visitId: null, isAwaited: false })),
+    ...comparisons.flatMap(({ visit, draft, isBehind }) =>
+      ((draft ?? visit).document?.photos ?? []).map(({ id }) => ({
+        id,
+        visitId: visit.id,
+        // The visit cannot sync without it. If its file is gone, Settings offers to give it up.
+        isAwaited: isBehind && isVisitDone(visit),
+      })),
+    ),
+  ];
+  const photosById = indexBy(photos, 'id');
+  const photosToResend = [];
+  for (const id of await fetchMissingPhotoIds(apiClient, [
+    ...photosById.keys(),
+  ])) {
+    const photo = photosById.get(id);
+    if (photo.isAwaited || (await files.exists(getPhotoPath(userId, id)))) {
+      photosToResend.push(photo);
+    }
+  }
+  return photosToResend;
+}
+
+/**
+ * Compares the phone's visits with `serverRecords`, a pull from the start, and prepares the server
+ * for those that it must receive. Writes nothing to the phone. Returns the input of `applyRecovery`.
+ */
+export async function prepareRecovery(context, syncState, serverRecords) {
+  const drafts = await listDrafts(context.database);
+  const comparisons = await compareVisits(
+    context,
+    syncState,
+    drafts,
+    serverRecords,
+  );
+  for (const comparison of comparisons) {
+    // A draft can list records that the server has lost, even if the visit itself is current.
+    if (comparison.visit.receipt && (comparison.isBehind || comparison.draft)) {
+      await recoverVisit(context, comparison);
+    }
+  }
+  const photos = await listPhotosToResend(context, syncState.role, comparisons);
+  return { comparisons, photos, draftIds: Object.keys(drafts) };
+}
+
+/** Returns whether the rep has started on a visit since the preparation, which then missed it. */
+export async function hasNewDraft(tx, { draftIds }) {
+  const currentIds = [...(await listDraftProgress(tx)).keys()];
+  return currentIds.some(visitId => !draftIds.includes(visitId));
+}
+
+function createDraft(visit) {
+  const progress = {
+    ...createProgress(visit),
+    status: isVisitDone(visit) ? 'submitted' : visit.status,
+    skipReason: visit.skipReason,
+    skipNote: visit.skipNote,
+  };
+  return { progress, document: visit.document };
+}
+
+/**
+ * Queues the lost work and deletes the phone's records. Returns the new `drafts`, and the `records`
+ * to store: `serverRecords`, and the user's visits that those lack.
+ */
+export async function applyRecovery(
+  tx,
+  { comparisons, photos },
+  serverRecords,
+) {
+  // The rep can have worked since the preparation.
+  const storedDrafts = await listDrafts(tx);
+  const newDrafts = {};
+  const edits = [];
+  for (const { visit } of comparisons.filter(({ isBehind }) => isBehind)) {
+    // An editable visit without a draft was started on another phone, or has just been rejected.
+    if (!storedDrafts[visit.id] && !isVisitEditable(visit)) {
+      newDrafts[visit.id] = createDraft(visit);
+      await saveDraft(tx, visit.id, newDrafts[visit.id]);
+    }
+    const draft = storedDrafts[visit.id] ?? newDrafts[visit.id];
+    if (draft) {
+      const table = isVisitDone(draft.progress)
+        ? SUBMISSION_TABLE
+        : PROGRESS_TABLE;
+      edits.push(buildDraftEdit(table, draft));
+    }
+  }
+  for (const { id, visitId } of photos) {
+    edits.push({ table: PHOTO_TABLE, recordId: id, data: { visitId } });
+  }
+  const queuedItems = indexBy(
+    await listItemHeaders(
+      tx,
+      edits.map(edit => edit.recordId),
+    ),
+    'recordId',
+  );
+  await enqueueEdits(
+    tx,
+    edits.filter(edit => !queuedItems.has(edit.recordId)),
+  );
+
+  await deleteAllRecords(tx);
+  // The server's copies come last, so that a recreated visit replaces the phone's.
+  const visits = [
+    ...comparisons
+      .filter(({ isAbsent }) => isAbsent)
+      .map(({ visit }) => ({ ...visit, document: null })),
+    ...(serverRecords.visits ?? []),
+  ];
+  return {
+    drafts: newDrafts,
+    records: { ...serverRecords, visits: [...indexBy(visits, 'id').values()] },
+  };
+}
