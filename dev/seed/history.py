@@ -16,12 +16,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.sessions import Caller
 from aislemark.rows import AnyRow, match_ids
-from aislemark.scope import OrganizationScope, open_scope
+from aislemark.scope import PREBUILT, OrganizationScope, open_scope
 from aislemark.users.models import Role, User
 from aislemark.visits.document import ListedMission
 from aislemark.visits.models import SkipReason, Visit, VisitEvent, VisitStatus
 from aislemark.visits.progress import apply_progress
-from aislemark.visits.records import fetch_listed_missions
+from aislemark.visits.records import LISTED_MISSIONS
 from aislemark.visits.rejection import store_rejection
 from aislemark.visits.schemas import VisitProgress, VisitRejection, VisitSubmission
 from aislemark.visits.submission import store_submission
@@ -107,7 +107,13 @@ async def simulate_visits(
         visits = await fetch_planned_visits(scope, first_date, last_date)
         visits = [visit for visit in visits if not is_missed(visit)]
         visit_ids = [visit.id for visit in visits]
-        missions = await fetch_listed_missions(scope, visit_ids)
+        statement = PREBUILT.select(Visit, Visit.id, LISTED_MISSIONS).where(
+            match_ids(Visit.id, visit_ids)
+        )
+        missions = {
+            visit_id: [ListedMission(**mission) for mission in listed_missions or []]
+            for visit_id, listed_missions in await scope.execute(statement)
+        }
         daily_counts: Counter[tuple[UUID, dt.date]] = Counter()
         for visit in visits:
             minutes = 90 * daily_counts[visit.rep_id, visit.date] + visit.id.int % 40

@@ -12,7 +12,7 @@ async def test_statement_counts_of_a_check_in(app, rep, visit_id):
     with record_statements(app) as statements:
         await push_item(rep, item)
 
-    assert (len(statements), count_locked_statements(statements)) == (8, 2)
+    assert (len(statements), count_locked_statements(statements)) == (7, 2)
 
 
 async def test_statement_counts_of_a_submit(app, rep, visit_id, product_id):
@@ -21,7 +21,7 @@ async def test_statement_counts_of_a_submit(app, rep, visit_id, product_id):
     with record_statements(app) as statements:
         await submit_visit(rep, visit_id, document)
 
-    assert (len(statements), count_locked_statements(statements)) == (11, 2)
+    assert (len(statements), count_locked_statements(statements)) == (10, 2)
 
 
 async def test_statement_counts_of_the_last_photo(app, rep, visit_id):

@@ -1,11 +1,22 @@
 """Builds the API's visit records from rows."""
 
-from collections import defaultdict
 from collections.abc import Iterable
+from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, Executable, Select, bindparam, case, or_
+from sqlalchemy import (
+    Boolean,
+    ColumnElement,
+    Executable,
+    Select,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    or_,
+)
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from aislemark.auth.sessions import Caller
 from aislemark.catalog.models import Product
@@ -25,10 +36,27 @@ IS_OWN_VISIT = Visit.rep_id == bindparam("user_id")
 IS_UNDERWAY = Visit.status.in_([VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED])
 IS_LISTED_VISIT = match_bound_ids(Visit.id, "visit_ids")
 
+MISSION_COLUMNS = {**dict(Mission.__table__.c.items()), "product_name": Product.name}
+MISSION_ROW = func.jsonb_build_object(
+    *chain.from_iterable(
+        (literal_column(f"'{name}'"), MISSION_COLUMNS[name]) for name in ListedMission.model_fields
+    )
+)
+MISSION_ORDER = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
+# The missions that are assigned to or done in the enclosing statement's visit, or null.
+LISTED_MISSIONS = (
+    PREBUILT.select(
+        Mission, func.jsonb_agg(aggregate_order_by(MISSION_ROW, *MISSION_ORDER), type_=JSONB)
+    )
+    .outerjoin(Product)
+    .where(Mission.visit_id == Visit.id, Mission.status.in_(ATTACHED_STATUSES))
+    .label("listed_missions")
+)
+
 
 def select_readable_visits(has_document: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     document = case((has_document, Visit.document)).label("document")
-    return PREBUILT.select(Visit, *COLUMNS_WITHOUT_DOCUMENT, document).where(
+    return PREBUILT.select(Visit, *COLUMNS_WITHOUT_DOCUMENT, document, LISTED_MISSIONS).where(
         or_(bindparam("is_supervisor", type_=Boolean), IS_OWN_VISIT)
     )
 
@@ -36,12 +64,6 @@ def select_readable_visits(has_document: ColumnElement[bool]) -> Select[*tuple[A
 SELECT_READABLE_VISITS = select_readable_visits(IS_OWN_VISIT)
 SELECT_VISITS_BY_ID = SELECT_READABLE_VISITS.where(IS_LISTED_VISIT)
 SELECT_PUSHED_VISITS = select_readable_visits(IS_OWN_VISIT & ~IS_UNDERWAY).where(IS_LISTED_VISIT)
-SELECT_LISTED_MISSIONS = (
-    PREBUILT.select(Mission, Mission, Product.name.label("product_name"))
-    .outerjoin(Product)
-    .where(match_bound_ids(Mission.visit_id, "visit_ids"), Mission.status.in_(ATTACHED_STATUSES))
-    .order_by(Mission.sales_at_risk.desc().nulls_last(), Mission.id)
-)
 
 
 def create_visit_not_found_error() -> NotFoundError:
@@ -51,16 +73,6 @@ def create_visit_not_found_error() -> NotFoundError:
 def build_scores(visit: AnyRow) -> VisitScores | None:
     """Expects the status column and the score columns."""
     return VisitScores.model_validate(visit) if visit.status in DONE_STATUSES else None
-
-
-async def fetch_listed_missions(
-    scope: OrganizationScope, visit_ids: Iterable[UUID]
-) -> defaultdict[UUID, list[ListedMission]]:
-    """Returns the missions that are assigned to or done in each visit."""
-    missions = defaultdict(list)
-    for row in await scope.execute(SELECT_LISTED_MISSIONS, visit_ids=list(visit_ids)):
-        missions[row.visit_id].append(ListedMission.model_validate(row))
-    return missions
 
 
 async def fetch_visit_records(
@@ -73,11 +85,11 @@ async def fetch_visit_records(
         is_supervisor=caller.role is Role.SUPERVISOR,
         **parameters,
     )
-    visits = result.all()
-    missions = await fetch_listed_missions(scope, (visit.id for visit in visits))
     return [
-        VisitRecord(**visit._mapping, scores=build_scores(visit), missions=missions[visit.id])
-        for visit in visits
+        VisitRecord(
+            **visit._mapping, scores=build_scores(visit), missions=visit.listed_missions or []
+        )
+        for visit in result
     ]
 
 
