@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from operator import itemgetter
 
 from sqlalchemy import RowMapping, func
 
@@ -10,7 +11,8 @@ from aislemark.reports.schemas import VisitSummary
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.schemas import VisitScores
 
-SCORE_COLUMNS = [getattr(Visit, score_name) for score_name in VisitScores.model_fields]
+SCORE_NAMES = list(VisitScores.model_fields)
+SCORE_COLUMNS = [getattr(Visit, score_name) for score_name in SCORE_NAMES]
 
 # Grouping by status is several times faster than a status FILTER on each aggregate.
 STATUS_AGGREGATES = [
@@ -23,21 +25,21 @@ STATUS_AGGREGATES = [
 
 
 def sum_counts(rows: Sequence[RowMapping], column_name: str) -> int:
-    return sum(row[column_name] for row in rows)
+    return sum(map(itemgetter(column_name), rows))
 
 
 def compute_mean(rows: Sequence[RowMapping], score_name: str) -> float | None:
     score_count = sum_counts(rows, f"{score_name}_count")
     if score_count == 0:
         return None
-    return math.fsum(row[f"{score_name}_sum"] or 0 for row in rows) / score_count
+    return math.fsum(filter(None, map(itemgetter(f"{score_name}_sum"), rows))) / score_count
 
 
 def summarize_rows(rows: Sequence[RowMapping]) -> VisitSummary:
     """Combines rows of STATUS_AGGREGATES."""
     done_rows = [row for row in rows if row["status"] in DONE_STATUSES]
     skipped_rows = [row for row in rows if row["status"] is VisitStatus.SKIPPED]
-    scores = {name: compute_mean(done_rows, name) for name in VisitScores.model_fields}
+    scores = {name: compute_mean(done_rows, name) for name in SCORE_NAMES}
     return VisitSummary(
         scores=VisitScores(**scores),
         planned_count=sum_counts(rows, "visit_count"),
