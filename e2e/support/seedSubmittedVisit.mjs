@@ -58,7 +58,7 @@ export async function seedSubmittedVisit(
     repId: rep.id,
     date,
   });
-  const { organization } = await rep.request('GET', '/sync');
+  const { organization } = await rep.request('GET', '/auth/profile');
   const { lat, lng, geofenceM } = store;
   const now = Date.now();
   const at = new Date(now - VISIT_DURATION_MS).toISOString();
