@@ -42,19 +42,31 @@ const MIGRATIONS = [
   [
     "ALTER TABLE sync_state ADD COLUMN sync_epoch TEXT NOT NULL DEFAULT 'unknown'",
   ],
+  // Covers listQueueItems, which otherwise parses each queued visit document on every commit.
+  [
+    `CREATE INDEX queue_item_summary ON queue_item (
+      position, id, table_name, record_id, op, base_version, state, attempts, last_error,
+      json_remove(data_json, '$.document')
+    )`,
+  ],
 ];
 
-export function migrateDatabase(database) {
-  return database.transaction(async tx => {
-    const [{ user_version: version }] = await tx.execute('PRAGMA user_version');
-    if (version > MIGRATIONS.length) {
-      throw new Error(
-        `Database version ${version} is newer than the supported version ${MIGRATIONS.length}.`,
-      );
-    }
-    for (const statement of MIGRATIONS.slice(version).flat()) {
-      await tx.execute(statement);
-    }
-    await tx.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
+/** Upgrades the schema. A current database is only read, which spares each start a disk sync. */
+export async function migrateDatabase(database) {
+  const [{ user_version: version }] = await database.execute(
+    'SELECT user_version FROM pragma_user_version',
+  );
+  if (version > MIGRATIONS.length) {
+    throw new Error(
+      `Database version ${version} is newer than the supported version ${MIGRATIONS.length}.`,
+    );
+  }
+  if (version < MIGRATIONS.length) {
+    await database.transaction(async tx => {
+      for (const statement of MIGRATIONS.slice(version).flat()) {
+        await tx.execute(statement);
+      }
+      await tx.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
+  }
 }

@@ -2,6 +2,7 @@
  * The sync queue. An item's `id` is its mutationId, and its `state` is 'unsent', 'sent' (frozen,
  * because the server may have applied it) or 'failed' (refused).
  */
+import { PHOTO_TABLE } from '../domain/queue';
 
 const COLUMNS = `position, id, table_name AS "table", record_id AS recordId, op,
   base_version AS baseVersion, state, attempts, last_error AS lastError`;
@@ -11,14 +12,37 @@ function parseRows(rows) {
   return rows.map(row => ({ ...row, data: JSON.parse(row.data) }));
 }
 
-/** Returns all items in order. Their `data` omits visit documents, which are large. */
-export async function listQueueItems(tx) {
+/** Returns items without their visit documents, which are large. The index queue_item_summary covers it. */
+async function listSummaries(tx, clauses, params) {
   return parseRows(
     await tx.execute(
       `SELECT ${COLUMNS}, json_remove(data_json, '$.document') AS data
-       FROM queue_item ORDER BY position`,
+       FROM queue_item ${clauses}`,
+      params,
     ),
   );
+}
+
+/** Returns all items in order. Their `data` omits visit documents. */
+export function listQueueItems(tx) {
+  return listSummaries(tx, 'ORDER BY position');
+}
+
+/** Like `listQueueItems`, without the photos. */
+export function listEditItems(tx) {
+  return listSummaries(tx, 'WHERE table_name <> ? ORDER BY position', [
+    PHOTO_TABLE,
+  ]);
+}
+
+/** Returns the photo item with the fewest attempts that is not among `skippedIds`, or undefined. */
+export async function findNextPhotoItem(tx, skippedIds) {
+  const [item] = await listSummaries(
+    tx,
+    `WHERE table_name = ? AND NOT ${MATCH_IDS} ORDER BY attempts, position LIMIT 1`,
+    [PHOTO_TABLE, JSON.stringify([...skippedIds])],
+  );
+  return item;
 }
 
 export async function listRecordItems(tx, recordId) {

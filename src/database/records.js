@@ -1,5 +1,8 @@
 /** The server's copies of synced records. Local edits live in the queue and the drafts. */
 
+// Serializing a large organization's first pull at once would block the JavaScript thread.
+const SAVE_BATCH_SIZE = 2000;
+
 /** Returns `{ [table]: record[] }`. */
 export async function listRecords(tx) {
   // One row per table: parsing one large array is much faster than parsing each record.
@@ -42,11 +45,13 @@ export async function findRecordVersions(tx, keys) {
 }
 
 export async function saveRecords(tx, table, records) {
-  await tx.execute(
-    `INSERT OR REPLACE INTO record (table_name, id, json)
+  for (let index = 0; index < records.length; index += SAVE_BATCH_SIZE) {
+    await tx.execute(
+      `INSERT OR REPLACE INTO record (table_name, id, json)
      SELECT ?, value ->> 'id', value FROM json_each(?)`,
-    [table, JSON.stringify(records)],
-  );
+      [table, JSON.stringify(records.slice(index, index + SAVE_BATCH_SIZE))],
+    );
+  }
 }
 
 export async function deleteAllRecords(tx) {

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { sortByText } from '../domain/collections';
 import { selectQueueItems } from './syncSlice';
 
-const NO_RECORDS = {};
+const NO_RECORDS = new Map();
 // Stands in for the server's timestamp while a deletion is queued.
 export const QUEUED_DELETION = 'queued';
 
@@ -28,11 +28,11 @@ function applyQueuedEdits(table, serverRecords, queueItems) {
   if (edits.length === 0) {
     return serverRecords;
   }
-  const records = { ...serverRecords };
+  const records = new Map(serverRecords);
   for (const { recordId: id, op, data } of edits) {
-    const record = records[id] ?? { id, ...NEW_RECORD_FIELDS[table] };
+    const record = records.get(id) ?? { id, ...NEW_RECORD_FIELDS[table] };
     const deletedAt = op === 'delete' ? QUEUED_DELETION : null;
-    records[id] = { ...record, ...data, deletedAt };
+    records.set(id, { ...record, ...data, deletedAt });
   }
   return records;
 }
@@ -59,19 +59,19 @@ const TABLE_SELECTORS = Object.fromEntries(
   ].map(table => [table, createTableSelector(table)]),
 );
 
-/** Returns a table's records by id, with queued edits applied and deleted records included. */
+/** Returns a Map of a table's records by id, with queued edits applied and deleted records included. */
 export function selectRecordsById(state, table) {
   return TABLE_SELECTORS[table](state);
 }
 
 /** Returns one record, even a deleted one, or undefined. */
 export function selectRecord(state, table, id) {
-  return selectRecordsById(state, table)[id];
+  return selectRecordsById(state, table).get(id);
 }
 
 /** Returns a table's records that are not deleted, in no particular order. */
 export const selectRecords = createSelector([selectRecordsById], recordsById =>
-  Object.values(recordsById).filter(record => record.deletedAt === null),
+  [...recordsById.values()].filter(record => record.deletedAt === null),
 );
 
 /** Returns a table's records that are not deleted, sorted by the text in `keyName`. */

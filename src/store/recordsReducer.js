@@ -1,22 +1,22 @@
 import { localDataChanged } from './actions';
 
 function mergeRecords(recordsById, records) {
-  const mergedRecords = { ...recordsById };
+  const mergedRecords = new Map(recordsById);
   for (const record of records) {
-    mergedRecords[record.id] = record;
+    mergedRecords.set(record.id, record);
   }
   return mergedRecords;
 }
 
 function removeVisits(tables, visitIds) {
-  const visits = { ...tables.visits };
-  visitIds.forEach(visitId => delete visits[visitId]);
+  const visits = new Map(tables.visits);
+  visitIds.forEach(visitId => visits.delete(visitId));
   return { ...tables, visits };
 }
 
 /**
- * The server's records as `{ [table]: { [id]: record } }`, deleted ones included. It does not use
- * Immer, which would proxy and freeze tens of thousands of records.
+ * The server's records as a Map by id for each table, deleted ones included. A table may hold tens
+ * of thousands: Immer would proxy and freeze them, and an object of that size is slow to copy.
  */
 export function reduceRecords(state = {}, action) {
   if (!localDataChanged.match(action)) {

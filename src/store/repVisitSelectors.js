@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { sortByText } from '../domain/collections';
+import { groupBy, sortByText } from '../domain/collections';
 import { isVisitDone } from '../domain/visitStatus';
 import { selectRecord, selectRecordsById } from './recordSelectors';
 import { selectOwnVisits } from './visitSelectors';
@@ -24,11 +24,11 @@ export const selectVisitsWithStores = createSelector(
   [selectOwnVisits, state => selectRecordsById(state, 'stores')],
   (visits, stores) => {
     const namedVisits = visits.map(visit => {
-      const store = stores[visit.storeId] ?? MISSING_STORE;
+      const store = stores.get(visit.storeId) ?? MISSING_STORE;
       return { ...visit, store, storeName: store.name };
     });
-    return sortByText(namedVisits, 'storeName').sort((a, b) =>
-      b.date.localeCompare(a.date),
+    return [...groupBy(namedVisits, 'date').values()].flatMap(dayVisits =>
+      sortByText(dayVisits, 'storeName'),
     );
   },
 );

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { compareDates } from '../domain/dates';
 import { getDocumentFlags } from '../domain/flags';
 import { isPhotoItem, SUBMISSION_TABLE } from '../domain/queue';
 import { calculateVisitScores } from '../domain/scoring';
@@ -53,37 +53,55 @@ export function selectIsVisitEditable(state, visitId) {
   return visit !== undefined && isVisitEditable(visit);
 }
 
+function haveSameProgress(a, b) {
+  const visitIds = Object.keys(a);
+  return (
+    visitIds.length === Object.keys(b).length &&
+    visitIds.every(visitId => a[visitId].progress === b[visitId]?.progress)
+  );
+}
+
+/** Returns the drafts as they were at the last change of any progress, so an answer changes nothing. */
+const selectDraftsAtLastProgress = createSelector(
+  [state => state.visits.drafts],
+  drafts => drafts,
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { equalityCheck: haveSameProgress },
+    devModeChecks: { identityFunctionCheck: 'never' },
+  },
+);
+
 /** Returns the signed-in user's visits that are not deleted, newest date first. */
 export const selectOwnVisits = createSelector(
   [
     state => selectRecordsById(state, 'visits'),
-    state => state.visits.drafts,
+    selectDraftsAtLastProgress,
     state => selectUser(state).id,
   ],
-  (records, drafts, userId) =>
-    Object.keys({ ...records, ...drafts })
-      .map(id =>
-        drafts[id] ? mergeDraft(records[id], drafts[id]) : records[id],
-      )
+  (records, drafts, userId) => {
+    const visits = new Map(records);
+    for (const [id, draft] of Object.entries(drafts)) {
+      visits.set(id, mergeDraft(records.get(id), draft));
+    }
+    return [...visits.values()]
       .filter(visit => visit.repId === userId && visit.deletedAt === null)
-      .sort((a, b) => b.date.localeCompare(a.date)),
-  {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: shallowEqual },
+      .sort((a, b) => compareDates(b.date, a.date));
   },
 );
 
 /** Returns the rep's latest other submitted visit to the same store, or undefined. */
-export function selectPreviousVisit(state, visitId) {
-  const visit = selectVisit(state, visitId);
-  return selectOwnVisits(state).find(
-    other =>
-      other.id !== visitId &&
-      other.storeId === visit?.storeId &&
-      other.date <= visit.date &&
-      isVisitDone(other),
-  );
-}
+export const selectPreviousVisit = createSelector(
+  [selectOwnVisits, selectVisit],
+  (visits, visit) =>
+    visits.find(
+      other =>
+        other.storeId === visit?.storeId &&
+        other.id !== visit.id &&
+        other.date <= visit.date &&
+        isVisitDone(other),
+    ),
+);
 
 export function selectHasSaveFailure(state, visitId) {
   return visitId in state.visits.saveFailures;

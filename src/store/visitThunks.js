@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { saveDraft } from '../database/visitDrafts';
 import { buildConfigSnapshot } from '../domain/configSnapshot';
 import { toCalendarDate } from '../domain/dates';
@@ -33,22 +34,35 @@ const commitDraft =
       return changes;
     });
 
+const selectCatalog = createSelector(
+  [
+    'products',
+    'assortmentItems',
+    'planogramItems',
+    'popMaterials',
+    'forms',
+  ].map(table => state => selectRecords(state, table)),
+  (products, assortmentItems, planogramItems, popMaterials, forms) => ({
+    products,
+    assortmentItems,
+    planogramItems,
+    popMaterials,
+    forms,
+  }),
+);
+
 /** Returns the lists that checking in to the visit now would store. */
-export function selectCurrentSnapshot(state, visitId) {
-  const { storeId, missions } = selectVisit(state, visitId);
-  return buildConfigSnapshot({
-    store: selectRecord(state, 'stores', storeId),
-    missions,
-    scoreTargets: selectOrganization(state).scoreTargets,
-    catalog: {
-      products: selectRecords(state, 'products'),
-      assortmentItems: selectRecords(state, 'assortmentItems'),
-      planogramItems: selectRecords(state, 'planogramItems'),
-      popMaterials: selectRecords(state, 'popMaterials'),
-      forms: selectRecords(state, 'forms'),
-    },
-  });
-}
+export const selectCurrentSnapshot = createSelector(
+  [
+    (state, visitId) =>
+      selectRecord(state, 'stores', selectVisit(state, visitId).storeId),
+    (state, visitId) => selectVisit(state, visitId).missions,
+    state => selectOrganization(state).scoreTargets,
+    selectCatalog,
+  ],
+  (store, missions, scoreTargets, catalog) =>
+    buildConfigSnapshot({ store, missions, scoreTargets, catalog }),
+);
 
 /**
  * Starts a planned or skipped visit at `position`, which is null when there was no fix. A visit

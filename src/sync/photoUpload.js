@@ -2,11 +2,10 @@ import { uploadPhoto } from '../api/photos';
 import { RequestError } from '../api/RequestError';
 import {
   deleteQueueItems,
-  listQueueItems,
+  findNextPhotoItem,
   recordFailedAttempt,
 } from '../database/queueItems';
 import { getPhotoPath } from '../domain/filePaths';
-import { isPhotoItem } from '../domain/queue';
 
 async function sendPhoto({ apiClient, files, userId }, { recordId, data }) {
   const path = getPhotoPath(userId, recordId);
@@ -26,11 +25,7 @@ async function sendPhoto({ apiClient, files, userId }, { recordId, data }) {
  */
 export async function uploadNextPhoto(context, { deferredIds }) {
   // Fewest attempts first, so that a photo that always fails holds up no other.
-  const [item] = (await listQueueItems(context.database))
-    .filter(
-      candidate => isPhotoItem(candidate) && !deferredIds.has(candidate.id),
-    )
-    .sort((a, b) => a.attempts - b.attempts || a.position - b.position);
+  const item = await findNextPhotoItem(context.database, deferredIds);
   if (!item) {
     return false;
   }

@@ -6,7 +6,7 @@ import {
 } from '../api/sync';
 import {
   deleteQueueItems,
-  listQueueItems,
+  listEditItems,
   listRecordItems,
   markItemsSent,
   recordFailedAttempt,
@@ -108,7 +108,7 @@ async function handleFailure({ commit }, retryState, items, error) {
 /** Sends the next batch of queued edits. Returns false when none is ready. */
 export async function pushNextBatch(context, retryState) {
   const items = await context.database.transaction(async tx => {
-    const batch = selectBatch(await listQueueItems(tx), retryState);
+    const batch = selectBatch(await listEditItems(tx), retryState);
     const itemIds = batch.map(item => item.id);
     return itemIds.length === 0 ? [] : markItemsSent(tx, itemIds);
   });

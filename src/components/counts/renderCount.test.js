@@ -77,3 +77,17 @@ test('a keystroke on Price Check renders only its row and the totals', async () 
     'Suggested $20.00',
   ]);
 });
+
+test('a stepper tap renders no icon', async () => {
+  await openCountScreen('Shelf Share & Availability', { products: PRODUCTS });
+  await pressButton('Increase Product 2 facings');
+  const renderSpy = jest.spyOn(Text.prototype, 'render');
+
+  await pressButton('Increase Product 2 facings');
+
+  const icons = renderSpy.mock.contexts.filter(
+    ({ props }) => props['aria-hidden'],
+  );
+  renderSpy.mockRestore();
+  expect(icons).toHaveLength(0);
+});

@@ -29,7 +29,7 @@ export function useFormEditor() {
   const previousTargetsRef = useRef(NO_TARGETS);
 
   const omitDeletedIds = (ids, recordsById) =>
-    ids.filter(id => recordsById[id]?.deletedAt === null);
+    ids.filter(id => recordsById.get(id)?.deletedAt === null);
   const getTargets = ({ groupIds, storeIds }) => ({
     groupIds: omitDeletedIds(groupIds, groupsById),
     storeIds: omitDeletedIds(storeIds, storesById),

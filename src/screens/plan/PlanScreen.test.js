@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import {
   buildMission,
   buildStore,
@@ -140,4 +141,18 @@ test('a plan leaves out a store that was deleted meanwhile', async () => {
   );
 
   expect(await screen.findByText('Plan 1 visit')).toBeOnTheScreen();
+});
+
+test('switching days renders only the two days that change', async () => {
+  await renderPlan([{}]);
+  const day = await screen.findByRole('radio', { name: /^Friday/ });
+  const renderSpy = jest.spyOn(Text.prototype, 'render');
+
+  await userEvent.press(day);
+
+  const texts = renderSpy.mock.contexts.map(({ props }) => props.children);
+  renderSpy.mockRestore();
+  expect([
+    ...new Set(texts.filter(text => /^[A-Z][a-z]{2}$/.test(text))),
+  ]).toEqual(['Tue', 'Fri']);
 });

@@ -17,8 +17,8 @@ export function buildDayRows({ visits, reps, storesById }) {
       type: 'visit',
       key: visit.id,
       visit,
-      storeName: storesById[visit.storeId]?.name ?? 'Unknown store',
-      store: storesById[visit.storeId],
+      storeName: storesById.get(visit.storeId)?.name ?? 'Unknown store',
+      store: storesById.get(visit.storeId),
     }));
     return [
       { type: 'rep', key: rep.id, rep, visits: repVisits },

@@ -32,7 +32,7 @@ function StoreVisits({ storeId, onAssign, onPlan }) {
             icon="calendar-check-outline"
             title={formatRelativeDate(date, today)}
             subtitle={[
-              usersById[repId].displayName,
+              usersById.get(repId).displayName,
               index === 0 && 'Next visit',
               missions.length > 0 && formatCount(missions.length, 'mission'),
             ]

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   Card,
@@ -20,9 +20,6 @@ import { POSITION_TIMEOUT_S, useCheckIn } from '../useCheckIn';
 import { SkipSheet } from './SkipSheet';
 import { StoreDetails } from './StoreDetails';
 import { TaskSections } from './TaskSections';
-
-const areRowsEqual = (a, b) =>
-  a.length === b.length && a.every((row, index) => shallowEqual(row, b[index]));
 
 function CheckInFooter({ visit, store, onSkip }) {
   const { startCheckIn, cancelCheckIn, isLocating } = useCheckIn(
@@ -60,13 +57,10 @@ function ResumeFooter({ visit }) {
 export function PlannedVisit({ visit, store }) {
   const [isSkipOpen, setIsSkipOpen] = useState(false);
   const { visitDocument } = useVisitDocument(visit.id);
-  const rows = useSelector(
-    state =>
-      listTaskRows(
-        visitDocument ??
-          createVisitDocument(selectCurrentSnapshot(state, visit.id), null),
-      ),
-    areRowsEqual,
+  const snapshot = useSelector(state => selectCurrentSnapshot(state, visit.id));
+  const rows = useMemo(
+    () => listTaskRows(visitDocument ?? createVisitDocument(snapshot, null)),
+    [visitDocument, snapshot],
   );
 
   return (
