@@ -30,6 +30,7 @@ EMPTY_ENTRY: JsonObject = {}
 Row = tuple[object, ...]
 RowGroups = Iterator[tuple[RowType, Iterable[Row]]]
 ItemNames = dict[str | None, str]
+ProductsById = dict[str, JsonObject]
 
 
 def index_by(records: list[JsonObject], key: str) -> dict[str, JsonObject]:
@@ -102,8 +103,7 @@ def build_product_rows(document: JsonObject, out_of_range_ids: set[str]) -> Iter
         )
 
 
-def build_shelf_total_rows(document: JsonObject) -> Iterator[Row]:
-    products = index_by(document["configSnapshot"]["products"], "id")
+def build_shelf_total_rows(document: JsonObject, products: ProductsById) -> Iterator[Row]:
     own_facings: defaultdict[str, int] = defaultdict(int)
     for entry in document["shelfEntries"]:
         product = products[entry["productId"]]
@@ -114,10 +114,9 @@ def build_shelf_total_rows(document: JsonObject) -> Iterator[Row]:
 
 
 def collect_item_names(document: JsonObject) -> ItemNames:
-    """Returns the name of everything that an answer or a photo can refer to, by id."""
+    """Returns the name of everything that a task's answer or a photo can belong to, by id."""
     snapshot = document["configSnapshot"]
     return {
-        **{product["id"]: product["name"] for product in snapshot["products"]},
         **{item["id"]: item["text"] for item in snapshot["planogramItems"]},
         **{material["id"]: material["name"] for material in snapshot["popMaterials"]},
         **{mission["id"]: mission["title"] for mission in snapshot["missions"]},
@@ -125,7 +124,7 @@ def collect_item_names(document: JsonObject) -> ItemNames:
     }
 
 
-def build_task_rows(document: JsonObject, names: ItemNames) -> RowGroups:
+def build_task_rows(document: JsonObject, names: ItemNames, products: ProductsById) -> RowGroups:
     answers = document["planogramAnswers"]
     yield columns.PLANOGRAM_ROW, [(names[item["itemId"]], item["compliant"]) for item in answers]
     pop_rows = [
@@ -133,10 +132,10 @@ def build_task_rows(document: JsonObject, names: ItemNames) -> RowGroups:
         for item in document["popAnswers"]
     ]
     yield columns.POP_ROW, pop_rows
-    placement_rows = [
-        (names[item["id"]], ", ".join(names[key] for key in item["productIds"]), item["facings"])
-        for item in document["placements"]
-    ]
+    placement_rows = []
+    for item in document["placements"]:
+        product_names = ", ".join(products[key]["name"] for key in item["productIds"])
+        placement_rows.append((names[item["id"]], product_names, item["facings"]))
     yield columns.PLACEMENT_ROW, placement_rows
     mission_rows = [
         (names[item["missionId"]], item["done"], item["note"])
@@ -181,10 +180,11 @@ def build_photo_rows(document: JsonObject, names: ItemNames, time_zone: ZoneInfo
 def build_row_groups(visit: AnyRow, time_zone: ZoneInfo) -> RowGroups:
     document = from_json(visit.document_json, cache_strings="keys")
     names = collect_item_names(document)
+    products = index_by(document["configSnapshot"]["products"], "id")
     out_of_range_ids = set(visit.out_of_range_product_ids or [])
     yield columns.VISIT_ROW, [build_visit_row(visit, document, time_zone)]
     yield columns.PRODUCT_ROW, build_product_rows(document, out_of_range_ids)
-    yield columns.SHELF_TOTAL_ROW, build_shelf_total_rows(document)
-    yield from build_task_rows(document, names)
+    yield columns.SHELF_TOTAL_ROW, build_shelf_total_rows(document, products)
+    yield from build_task_rows(document, names, products)
     yield columns.FORM_ROW, build_form_rows(document)
     yield columns.PHOTO_ROW, build_photo_rows(document, names, time_zone)

@@ -4,6 +4,8 @@ from collections.abc import AsyncIterator, Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.csv_responses import CsvRows, format_escaped_rows, format_header, stream_csv_batches
@@ -43,6 +45,13 @@ PRODUCT_HEADERS = {
     "price_difference_pct": "Price difference %",
 }
 PHOTO_HEADERS = ["Photo of", "Item", "Photo ID", "Taken at", "Latitude", "Longitude"]
+# The photos and what names their owners. The rest of a document grows with its products.
+PHOTO_DOCUMENT = func.jsonb_build_object(
+    *("photos", Visit.document["photos"]),
+    *("placements", Visit.document["placements"]),
+    *("configSnapshot", Visit.document["configSnapshot"].delete_path(["products"])),
+    type_=JSONB,
+).label("document")
 
 
 def format_products(products: Sequence[ProductSummary]) -> str:
@@ -67,7 +76,7 @@ async def open_photo_export(
         )
 
     async def fetch_rows(scope: OrganizationScope, batch_ids: Sequence[UUID]) -> CsvRows:
-        visits = await fetch_visits_by_id(scope, batch_ids, Visit.document)
+        visits = await fetch_visits_by_id(scope, batch_ids, PHOTO_DOCUMENT)
         return (
             [
                 *list_visit_cells(visit),
