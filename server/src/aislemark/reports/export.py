@@ -32,6 +32,7 @@ from aislemark.visits.models import Visit
 BATCH_SIZE = 50
 # A batch ends early at this compressed size of its documents, which bounds the memory use.
 BATCH_DOCUMENT_BYTES = 400_000
+MAXIMUM_CACHED_CELL_COUNT = 20_000
 SORT_KEY = (Visit.date, Visit.id)
 LINE_END = csv.excel.lineterminator
 
@@ -92,6 +93,8 @@ class CellCache(dict[object, str]):
     """format_cell() by value. A lookup is faster than one through functools.cache."""
 
     def __missing__(self, value: object) -> str:
+        if len(self) == MAXIMUM_CACHED_CELL_COUNT:
+            self.clear()
         self[value] = cell = format_cell(value)
         return cell
 
@@ -104,9 +107,9 @@ def compile_line_format(row_type: RowType) -> str:
     return ",".join(cells.get(column, "") for column in DETAIL_COLUMNS) + LINE_END
 
 
-def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo) -> str:
-    """Formats each distinct value once, and all of a visit's rows of one type in one call."""
-    format_cached_cell = CellCache().__getitem__
+def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo, cell_cache: CellCache) -> str:
+    """Formats all of a visit's rows of one type in one call."""
+    format_cached_cell = cell_cache.__getitem__
     lines = []
     for visit in visits:
         shared_cells = build_shared_cells(visit)
@@ -128,6 +131,7 @@ async def stream_export(
         first_batch = select_batch(scope, report_filter, is_listed)
         next_batch = select_batch(scope, report_filter, is_listed, IS_AFTER_LAST_VISIT)
     yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
+    cell_cache = CellCache()
 
     def start_step(visits: Sequence[AnyRow]) -> asyncio.Future[tuple[Sequence[AnyRow], str]]:
         """Starts to fetch the batch after visits, and to format visits."""
@@ -136,7 +140,7 @@ async def stream_export(
             fetch_batch(
                 engine, org_id, next_batch, last_date=visits[-1].date, last_id=visits[-1].id
             ),
-            asyncio.to_thread(format_visits, visits, time_zone),
+            asyncio.to_thread(format_visits, visits, time_zone, cell_cache),
         )
 
     visits = await fetch_batch(engine, org_id, first_batch)
