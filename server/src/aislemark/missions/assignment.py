@@ -9,8 +9,8 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from aislemark.catalog.models import Store
 from aislemark.errors import ConflictError
-from aislemark.missions.bulk import Decision, SelectedMission, change_missions
-from aislemark.missions.models import MissionStatus
+from aislemark.missions.bulk import Decision, SelectedMission, change_missions, select_selection
+from aislemark.missions.models import Mission, MissionStatus
 from aislemark.missions.results import VISIT_COLUMNS
 from aislemark.missions.schemas import (
     MissionAssignment,
@@ -69,11 +69,14 @@ async def fetch_upcoming_visits(scope: OrganizationScope, store_id: UUID) -> lis
     return [MissionVisit.model_validate(row) for row in result]
 
 
-async def fetch_next_visits(scope: OrganizationScope) -> dict[UUID, UUID]:
-    """Returns the id of each store's first upcoming visit, by store id."""
+async def fetch_next_visits(
+    scope: OrganizationScope, selection: MissionSelection
+) -> dict[UUID, UUID]:
+    """Returns the id of the first upcoming visit of each store in selection, by store id."""
+    store_ids = select_selection(scope, selection, Mission.store_id)
     result = await scope.connection.execute(
         scope.select(Visit, Visit.store_id, Visit.id)
-        .where(await match_upcoming_visits(scope))
+        .where(Visit.store_id.in_(store_ids), await match_upcoming_visits(scope))
         .ext(distinct_on(Visit.store_id))
         .order_by(Visit.store_id, Visit.date, Visit.id)
     )
@@ -89,7 +92,7 @@ async def assign_selection(
         visit_ids_by_store = await fetch_chosen_visit(scope, assignment.visit_id)
         no_visit_reason = UnchangedReason.OTHER_STORE
     else:
-        visit_ids_by_store = await fetch_next_visits(scope)
+        visit_ids_by_store = await fetch_next_visits(scope, assignment)
         no_visit_reason = UnchangedReason.NO_PLANNED_VISIT
 
     def decide(mission: SelectedMission) -> Decision:

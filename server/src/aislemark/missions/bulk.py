@@ -2,10 +2,10 @@
 
 from collections import Counter
 from collections.abc import Callable, Mapping
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, literal
+from sqlalchemy import Select, func, literal
 
 from aislemark.missions.listing import select_missions
 from aislemark.missions.models import Mission, MissionStatus
@@ -58,17 +58,25 @@ class SelectedMission(NamedTuple):
 Decision = UUID | None | UnchangedReason
 
 
-async def lock_missions(
-    scope: OrganizationScope, selection: MissionSelection
-) -> list[SelectedMission]:
-    await scope.lock_changes()
-    columns = (Mission.id, Mission.status, Mission.store_id, Mission.visit_id, Visit.status)
+def select_selection(
+    scope: OrganizationScope, selection: MissionSelection, *columns: Any
+) -> Select[*tuple[Any, ...]]:
     statement = select_missions(scope, selection.filter or MissionFilter(), *columns)
     if selection.ids is not None:
         statement = statement.where(match_ids(Mission.id, selection.ids))
     if selection.excluded_ids:
         statement = statement.where(~match_ids(Mission.id, selection.excluded_ids))
-    result = await scope.connection.execute(statement.outerjoin_from(Mission, Visit))
+    return statement
+
+
+async def lock_missions(
+    scope: OrganizationScope, selection: MissionSelection
+) -> list[SelectedMission]:
+    await scope.lock_changes()
+    columns = (Mission.id, Mission.status, Mission.store_id, Mission.visit_id, Visit.status)
+    result = await scope.connection.execute(
+        select_selection(scope, selection, *columns).outerjoin_from(Mission, Visit)
+    )
     return [SelectedMission(*row) for row in result]
 
 

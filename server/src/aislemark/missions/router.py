@@ -25,6 +25,7 @@ from aislemark.missions.schemas import (
     MissionSelection,
     MissionVisit,
 )
+from aislemark.reports.snapshot import open_report_scope
 from aislemark.scope import open_scope
 
 router = APIRouter(prefix="/missions", tags=["missions"])
@@ -38,7 +39,7 @@ async def list_missions(
     query: Annotated[MissionListQuery, Query()],
 ) -> MissionPage:
     """Lists missions by sales at risk, highest first, and those without an estimate last."""
-    async with open_scope(engine, caller.org_id) as scope:
+    async with open_report_scope(engine, caller.org_id) as scope:
         return await fetch_mission_page(scope, settings, query)
 
 
