@@ -1,11 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  countWhere,
-  getIndex,
-  groupBy,
-  indexBy,
-  sortByText,
-} from '../domain/collections';
+import { countWhere, getIndex, groupBy, indexBy } from '../domain/collections';
 import { listChecklistItems } from '../domain/configSnapshot';
 import { selectRecords, selectSortedRecords } from './recordSelectors';
 
@@ -35,8 +29,8 @@ const selectGroupRecords = (state, groupId, table) =>
   selectRecordsByGroupId(state, table).get(groupId) ?? NO_RECORDS;
 
 export const selectGroupStores = createSelector(
-  [(state, groupId) => selectGroupRecords(state, groupId, 'stores')],
-  stores => sortByText(stores, 'name'),
+  [selectStores, selectGroupId],
+  (stores, groupId) => stores.filter(store => store.groupId === groupId),
 );
 
 /** Returns a group's assortment items, each with its `product`, by product name. */

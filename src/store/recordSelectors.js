@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { sortByText } from '../domain/collections';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createTextSorter } from '../domain/collections';
 import { selectQueueItems } from './syncSlice';
 
 const NO_RECORDS = new Map();
@@ -74,8 +74,14 @@ export const selectRecords = createSelector([selectRecordsById], recordsById =>
   [...recordsById.values()].filter(record => record.deletedAt === null),
 );
 
+const getTableSorter = weakMapMemoize(_table => createTextSorter());
+
 /** Returns a table's records that are not deleted, sorted by the text in `keyName`. */
 export const selectSortedRecords = createSelector(
-  [selectRecords, (_state, _table, keyName) => keyName],
-  sortByText,
+  [
+    selectRecords,
+    (_state, table) => table,
+    (_state, _table, keyName) => keyName,
+  ],
+  (records, table, keyName) => getTableSorter(table)(records, keyName),
 );
