@@ -18,6 +18,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAXIMUM_COUNT = 99_999
+MAXIMUM_NAME_LENGTH = 200
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 
@@ -42,7 +43,7 @@ def constrain_text(min_length: int, max_length: int) -> StringConstraints:
 Storable = BeforeValidator(remove_unstorable_characters)
 
 Code = Annotated[str, constrain_text(1, 64), Storable]
-Name = Annotated[str, constrain_text(1, 200), Storable]
+Name = Annotated[str, constrain_text(1, MAXIMUM_NAME_LENGTH), Storable]
 ShortText = Annotated[str, constrain_text(0, 300), Storable]
 LongText = Annotated[str, constrain_text(0, 2000), Storable]
 RequiredLongText = Annotated[str, constrain_text(1, 2000), Storable]
@@ -52,6 +53,8 @@ Ordinal = Annotated[int, Field(ge=0, le=2_000_000_000)]
 Percentage = Annotated[float, Field(ge=0, le=100)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+# The driver would store date.min and date.max as infinity.
+CalendarDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1), le=dt.date(2999, 12, 31))]
 
 Money = Annotated[
     Decimal,

@@ -80,6 +80,20 @@ async def test_giving_up_the_last_photo_syncs_the_visit(rep, visit_id, photos, s
     assert (visit["status"], visit["flags"]) == ("synced", ["photo_missing"])
 
 
+@pytest.mark.parametrize(("late_count", "expected_flags"), [(1, ["photo_missing"]), (2, [])])
+async def test_the_flag_ends_once_every_lost_photo_has_arrived(
+    tenant, rep, visit_id, photos, submitted_visit, late_count, expected_flags
+):
+    for photo in photos:
+        await give_up_photo(rep, visit_id, photo)
+
+    for photo in photos[:late_count]:
+        await upload_photo(rep, visit_id, photo["id"])
+
+    assert (await tenant.fetch_row(Visit, visit_id)).flags == expected_flags
+    assert await fetch_statuses(tenant) == ["submitted", "synced"]
+
+
 async def test_an_uploaded_photo_is_not_lost(rep, visit_id, photos, submitted_visit):
     await upload_photo(rep, visit_id, photos[0]["id"])
 

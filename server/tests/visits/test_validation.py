@@ -73,6 +73,37 @@ async def test_an_answer_must_refer_to_a_field_of_its_form(submit_invalid):
 
 
 @pytest.mark.parametrize(
+    ("field_type", "value"),
+    [
+        ("text", 1),
+        ("number", "12"),
+        ("number", True),
+        ("number", 1e15),
+        ("yes_no", 1),
+        ("single_choice", "Medium"),
+        ("date", "2026-02-30"),
+        ("date", "20260215"),
+        ("photo", True),
+    ],
+)
+async def test_an_answer_must_fit_its_field(submit_invalid, field_type, value):
+    field = build_form_field("size", field_type, options=["Small", "Large"])
+    response = {"formId": UNKNOWN_ID, "formVersion": 1, "answers": {"size": value}}
+    snapshot = build_snapshot(forms=[LISTED_FORM | {"fields": [field]}])
+
+    error = await submit_invalid(build_document(configSnapshot=snapshot, formResponses=[response]))
+
+    assert error["message"].startswith("The answer to “Size” in Cooler check does not fit")
+
+
+@pytest.mark.parametrize("owner_type", ["pop", "placement", "mission", "form"])
+async def test_a_photos_owner_must_be_part_of_the_visit(submit_invalid, owner_type):
+    photo = build_photo(ownerType=owner_type, ownerId=UNKNOWN_ID)
+
+    assert (await submit_invalid(build_document(photos=[photo])))["code"] == "unlisted_entry"
+
+
+@pytest.mark.parametrize(
     "list_name", ["shelfEntries", "shelfTotals", "stockEntries", "priceEntries", "photos"]
 )
 async def test_entries_must_be_unique(submit_invalid, product_id, list_name):

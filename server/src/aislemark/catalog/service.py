@@ -29,6 +29,7 @@ from aislemark.errors import InvalidInputError
 from aislemark.forms.service import remove_group_from_forms
 from aislemark.missions.models import Mission
 from aislemark.rows import AnyRow, soft_delete_rows, upsert_synced_row
+from aislemark.schemas import MAXIMUM_NAME_LENGTH
 from aislemark.scope import OrganizationScope
 from aislemark.visits.missions import dismiss_open_missions
 from aislemark.visits.models import Visit
@@ -48,8 +49,28 @@ async def find_duplicate(
     return result.one_or_none()
 
 
+def build_unique_name(name: str, lowercase_names: set[str]) -> str:
+    """Returns name, or the first of "name (2)", "name (3)", ... that lowercase_names lacks."""
+    unique_name, number = name, 1
+    while unique_name.lower() in lowercase_names:
+        number += 1
+        suffix = f" ({number})"
+        unique_name = name[: MAXIMUM_NAME_LENGTH - len(suffix)] + suffix
+    return unique_name
+
+
 async def save_group(scope: OrganizationScope, group_id: UUID, group: StoreGroupInput) -> int:
-    return await upsert_synced_row(scope, StoreGroup, group_id, group.model_dump())
+    """Numbers a name that another group has, because imports find a group by its name.
+
+    A refusal would block the stores and checklists that a phone queued behind the group.
+    """
+    other_names = await scope.connection.scalars(
+        scope.select(StoreGroup, StoreGroup.name).where(
+            StoreGroup.id != group_id, StoreGroup.deleted_at.is_(None)
+        )
+    )
+    name = build_unique_name(group.name, {name.lower() for name in other_names})
+    return await upsert_synced_row(scope, StoreGroup, group_id, {"name": name})
 
 
 async def save_store(scope: OrganizationScope, store_id: UUID, store: StoreInput) -> int:

@@ -21,6 +21,8 @@ SAMPLE_LINE_COUNT = 50
 CONTROL_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f]")
 MAXIMUM_CONTROL_CHARACTER_SHARE = 0.03
 OTHER_FORMAT_PREFIX = re.compile(r'\s*(%PDF|<[?!a-zA-Z]|\{\s*"|\[\s*[{\[]|\{\\rtf)')
+LINE_BREAK = re.compile(r"[\r\n]+")
+FINAL_INCH_COUNT = re.compile(r"(?<!\d)\d{1,3} ?$")
 NOT_A_TABLE = "The file is not a table. Choose a CSV file or an Excel workbook (.xlsx)."
 
 # Stands for a line whose quotation marks are invalid. Compare it by identity.
@@ -58,13 +60,39 @@ def detect_delimiter(sample: str, known_headers: frozenset[str]) -> str:
     return max(DELIMITERS, key=rank_delimiter)
 
 
+def is_merged_by_inch_mark(row: list[str], delimiter: str, previous_width: int) -> bool:
+    """Returns whether a cell ends in inches, and starts and ends on lines that look like rows.
+
+    A stray opening quotation mark makes such a cell of everything up to the next inch mark.
+    """
+    for index, cell in enumerate(row):
+        lines = LINE_BREAK.split(cell)
+        first_width = index + 1 + lines[0].count(delimiter)
+        last_width = lines[-1].count(delimiter) + len(row) - index
+        is_row_width = first_width >= len(row) or first_width == previous_width
+        has_two_rows = len(lines) > 1 and first_width == last_width > 1 and is_row_width
+        if has_two_rows and FINAL_INCH_COUNT.search(lines[-1]):
+            return True
+    return False
+
+
 def iterate_rows(lines: Iterator[str], delimiter: str) -> Iterator[list[Cell]]:
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     line_count = 0
+    previous_row: list[str] = []
     while True:
         try:
             for row in reader:
-                line_count = reader.line_num
+                line_count += 1
+                if reader.line_num != line_count:
+                    if is_merged_by_inch_mark(row, delimiter, len(previous_row)):
+                        raise create_unreadable_error(
+                            f"A quotation mark on line {line_count} is closed by an inch mark on "
+                            f"line {reader.line_num}, which makes those lines one row. Remove the "
+                            "first mark or, if they are one row, the line break."
+                        )
+                    line_count = reader.line_num
+                previous_row = row
                 yield row  # type: ignore[misc]
         except csv.Error:
             if reader.line_num > line_count + 1:

@@ -3,7 +3,7 @@
 from io import BytesIO
 from pathlib import Path
 
-from PIL import Image, ImageOps
+from PIL import ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
 
 from aislemark.errors import InvalidInputError, NotFoundError
@@ -41,10 +41,16 @@ def check_jpeg(content: bytes) -> None:
 
 def render_thumbnail(original_path: Path) -> bytes:
     output = BytesIO()
-    with Image.open(original_path, formats=["JPEG"]) as image:
+    with JpegImageFile(original_path) as image:
         try:
             image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
-            ImageOps.exif_transpose(image).save(output, "JPEG", quality=THUMBNAIL_QUALITY)
-        except OSError as error:
+            # The image caches its parsed EXIF data. Without the raw metadata, Pillow does not
+            # serialize it again, which raises arbitrary errors for a malformed tag.
+            image.getexif()
+            image.info.clear()
+            ImageOps.exif_transpose(image, in_place=True)
+            image.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+        # IndexError comes from an orientation tag without a value.
+        except (OSError, IndexError) as error:
             raise NotFoundError("photo_damaged", "This photo is damaged.") from error
     return output.getvalue()

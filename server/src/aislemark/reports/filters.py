@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Select, and_, func
 
 from aislemark.catalog.models import Store
 from aislemark.paging import PageQuery
-from aislemark.schemas import ApiModel
+from aislemark.schemas import ApiModel, CalendarDate
 from aislemark.scope import OrganizationScope
 from aislemark.text_search import SearchText, match_word
 from aislemark.visits.models import DONE_STATUSES, Visit
@@ -22,7 +22,6 @@ IS_DONE = Visit.status.in_(DONE_STATUSES)
 HAS_FLAG = func.cardinality(Visit.flags) > 0
 IS_FLAGGED = and_(IS_DONE, HAS_FLAG)
 
-PeriodDate = Annotated[dt.date, Field(ge=dt.date(1900, 1, 1), le=dt.date(2999, 12, 31))]
 StoreSearchText = Annotated[SearchText, Field(description="Words of the store's name or code.")]
 
 
@@ -45,8 +44,8 @@ class ReportFilter(ApiModel):
 class PeriodFilter(ReportFilter):
     """A filter with both dates, which a comparison with the previous period needs."""
 
-    start_date: PeriodDate = Field(alias="from")
-    end_date: PeriodDate = Field(alias="to")
+    start_date: CalendarDate = Field(alias="from")
+    end_date: CalendarDate = Field(alias="to")
 
     @property
     def day_count(self) -> int:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from aislemark.photos.models import PhotoFile
 from aislemark.photos.urls import sign_photo_urls
 from aislemark.reports.schemas import PhotoState, ReportPhoto
+from aislemark.rows import match_ids
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
 from aislemark.visits.document import VisitPhoto
@@ -18,7 +19,7 @@ async def fetch_report_photos(
         return []
     files = await scope.connection.execute(
         scope.select(PhotoFile, PhotoFile.id, PhotoFile.is_lost).where(
-            PhotoFile.id.in_([photo.id for photo in photos])
+            match_ids(PhotoFile.id, [photo.id for photo in photos])
         )
     )
     states = {file.id: PhotoState.LOST if file.is_lost else PhotoState.UPLOADED for file in files}

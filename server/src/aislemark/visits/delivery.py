@@ -4,9 +4,10 @@ from hashlib import blake2b
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, and_, bindparam, func, select
+from sqlalchemy import BigInteger, and_, bindparam, case, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.orm import aliased
 
 from aislemark.auth.sessions import Caller
 from aislemark.integrations.events import publish_visit_event
@@ -17,13 +18,24 @@ from aislemark.scope import PREBUILT, OrganizationScope, run_optimistically
 from aislemark.visits.changes import HistoryStep, update_visit
 from aislemark.visits.entry_models import VisitPhotoRow
 from aislemark.visits.flags import add_flags
-from aislemark.visits.models import Visit, VisitFlag, VisitStatus
+from aislemark.visits.models import DONE_STATUSES, Visit, VisitFlag, VisitStatus
 from aislemark.visits.progress import fetch_own_visit
 
 DELIVERY_LOCK = func.pg_advisory_xact_lock(bindparam("delivery_lock_key", type_=BigInteger))
 LOCK_DELIVERY = select(DELIVERY_LOCK)
 IS_FILE_OF_PHOTO = and_(
     PREBUILT.match_rows(PhotoFile), PhotoFile.id == VisitPhotoRow.id, PhotoFile.visit_id == Visit.id
+)
+LostFile = aliased(PhotoFile)
+# A lost photo that the rep replaced after a rejection still keeps the flag.
+HAS_RECOVERED_PHOTOS = case(
+    (
+        func.array_position(Visit.flags, VisitFlag.PHOTO_MISSING.value).is_not(None),
+        ~exists().where(
+            LostFile.org_id == Visit.org_id, LostFile.visit_id == Visit.id, LostFile.is_lost
+        ),
+    ),
+    else_=False,
 )
 SELECT_DELIVERY = (
     PREBUILT.select(
@@ -34,6 +46,7 @@ SELECT_DELIVERY = (
         Visit.status,
         Visit.submission_revision,
         Visit.flags,
+        HAS_RECOVERED_PHOTOS.label("has_recovered_photos"),
         (func.count(VisitPhotoRow.id) == func.count(PhotoFile.id)).label("is_complete"),
         func.bool_or(PhotoFile.is_lost).label("has_lost_photo"),
     )
@@ -81,7 +94,9 @@ def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
         values["flags"] = add_flags(delivery.flags, [VisitFlag.PHOTO_MISSING])
         # The reviewer has not seen this flag.
         values |= {"reviewed_at": None, "reviewer_id": None}
-    if delivery.is_complete:
+    if delivery.has_recovered_photos:
+        values["flags"] = [flag for flag in delivery.flags if flag != VisitFlag.PHOTO_MISSING]
+    if delivery.is_complete and delivery.status is VisitStatus.SUBMITTED:
         values["status"] = VisitStatus.SYNCED
     return values
 
@@ -89,15 +104,16 @@ def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
 async def settle_delivery(scope: OrganizationScope, visit_id: UUID) -> None:
     """Sets a submitted visit to synced once each of its photos is uploaded or given up.
 
+    It also keeps VisitFlag.PHOTO_MISSING current: a photo that was given up can still arrive.
     The transaction holds the visit's delivery lock.
     """
     delivery = await fetch_delivery(scope, visit_id)
     values = build_delivery_values(delivery)
-    if delivery.status is not VisitStatus.SUBMITTED or not values:
+    if delivery.status not in DONE_STATUSES or not values:
         return
     step = HistoryStep(VisitStatus.SYNCED, delivery.submission_revision, user_id=None)
-    await update_visit(scope, delivery, values, step if delivery.is_complete else None)
-    if delivery.is_complete:
+    await update_visit(scope, delivery, values, step if "status" in values else None)
+    if "status" in values:
         await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)
 
 

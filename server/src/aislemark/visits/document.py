@@ -5,7 +5,7 @@ from functools import cached_property
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, Field
 
 from aislemark.catalog.schemas import GeofenceRadius, ProductInput
 from aislemark.forms.schemas import FormContent
@@ -29,6 +29,8 @@ from aislemark.visits.entry_models import PhotoOwnerType, PlacementType
 PhoneTime = Annotated[
     AwareDatetime,
     Field(ge=dt.datetime(1900, 1, 1, tzinfo=dt.UTC), le=dt.datetime(9000, 1, 1, tzinfo=dt.UTC)),
+    # PostgreSQL parses no offset of 16 hours or more.
+    AfterValidator(lambda time: time.astimezone(dt.UTC)),
 ]
 
 

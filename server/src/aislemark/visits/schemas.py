@@ -5,7 +5,14 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, PlainValidator, model_validator
 
 from aislemark.database import JsonObject
-from aislemark.schemas import ApiModel, LongText, Ordinal, RequiredLongText, SyncedRecord
+from aislemark.schemas import (
+    ApiModel,
+    CalendarDate,
+    LongText,
+    Ordinal,
+    RequiredLongText,
+    SyncedRecord,
+)
 from aislemark.visits.document import ListedMission, VisitDocument
 from aislemark.visits.models import SkipReason, VisitFlag, VisitStatus
 
@@ -29,7 +36,7 @@ class VisitScores(ApiModel):
 class VisitPlan(ApiModel):
     store_id: UUID
     rep_id: UUID
-    date: dt.date
+    date: CalendarDate
 
 
 class VisitProgress(ApiModel):
@@ -37,7 +44,7 @@ class VisitProgress(ApiModel):
 
     status: Literal["in_progress", "completed", "skipped"]
     submission_revision: Ordinal
-    date: dt.date
+    date: CalendarDate
     document: VisitDocument | None
     skip_reason: SkipReason | None
     skip_note: LongText | None
@@ -59,7 +66,7 @@ class LostPhoto(ApiModel):
 class VisitSubmission(ApiModel):
     sent_at: AwareDatetime = Field(description="The phone's clock when it sent the request.")
     submission_revision: Ordinal
-    date: dt.date
+    date: CalendarDate
     document: VisitDocument
 
 
@@ -74,6 +81,7 @@ class VisitRejection(ApiModel):
 
 
 class VisitRecord(VisitPlan, SyncedRecord):
+    date: dt.date
     status: VisitStatus
     submission_revision: int
     rejection_note: str | None = Field(description="Set from a rejection until the next submit.")

@@ -3,7 +3,9 @@
 from collections.abc import Collection, Hashable
 
 from aislemark.errors import InvalidInputError
+from aislemark.forms.answers import is_possible_answer
 from aislemark.visits.document import VisitDocument
+from aislemark.visits.entry_models import PhotoOwnerType
 from aislemark.visits.scoring import count_own_facings
 
 MAXIMUM_PRICE_FACTOR = 10
@@ -67,6 +69,35 @@ def check_form_responses(document: VisitDocument) -> None:
     for response in responses:
         form = forms[response.form_id, response.form_version]
         check_listed(form.title, response.answers, [field.id for field in form.fields])
+        for field in form.fields:
+            value = response.answers.get(field.id, "")
+            if value != "" and not is_possible_answer(field, value):
+                raise InvalidInputError(
+                    "invalid_answer",
+                    f"The answer to “{field.label}” in {form.title} does not fit that field. "
+                    "Answer it again and submit again.",
+                )
+
+
+def check_photo_owners(document: VisitDocument) -> None:
+    """Shelf and planogram photos belong to their task, and refer to no record."""
+    snapshot = document.config_snapshot
+    owners: dict[PhotoOwnerType, Collection[Hashable]] = {
+        PhotoOwnerType.POP: {(material.id, None) for material in snapshot.pop_materials},
+        PhotoOwnerType.PLACEMENT: {(placement.id, None) for placement in document.placements},
+        PhotoOwnerType.MISSION: {(mission.id, None) for mission in snapshot.missions},
+        PhotoOwnerType.FORM: {
+            (form.id, field.id) for form in snapshot.forms for field in form.fields
+        },
+    }
+    for photo in document.photos:
+        owner = (photo.owner_id, photo.owner_key)
+        if photo.owner_type in owners and owner not in owners[photo.owner_type]:
+            raise InvalidInputError(
+                "unlisted_entry",
+                "A photo belongs to an item that is not part of this visit. "
+                "Check your photos and submit again.",
+            )
 
 
 def check_facings(document: VisitDocument) -> None:
@@ -102,5 +133,6 @@ def check_document(document: VisitDocument) -> None:
         raise InvalidInputError("check_out_required", "Check out before you submit this visit.")
     check_entry_keys(document)
     check_form_responses(document)
+    check_photo_owners(document)
     check_facings(document)
     check_prices(document)

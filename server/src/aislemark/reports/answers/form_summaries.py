@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import column, func, true
 from sqlalchemy.dialects.postgresql import JSONB
 
+from aislemark.forms.answers import is_possible_answer
 from aislemark.forms.schemas import FormField, FormFieldType
 from aislemark.reports.answers.form_responses import count_responses, fetch_fields, select_responses
 from aislemark.reports.answers.photo_grid import NEWEST_PHOTO_FIRST
@@ -27,16 +28,6 @@ from aislemark.visits.models import Visit
 
 LISTED_TEXT_COUNT = 5
 LISTED_PHOTO_COUNT = 2
-
-# A submit does not check that an answer has its field's type.
-ANSWER_TYPES: dict[FormFieldType, tuple[type, ...]] = {
-    FormFieldType.TEXT: (str,),
-    FormFieldType.NUMBER: (int, float),
-    FormFieldType.YES_NO: (bool,),
-    FormFieldType.SINGLE_CHOICE: (str,),
-    FormFieldType.DATE: (str,),
-    FormFieldType.PHOTO: (),
-}
 
 
 async def count_answers(
@@ -63,10 +54,11 @@ def summarize_numbers(counts: dict[float, int]) -> NumberSummary:
 
 
 def summarize_field(field: FormField, answer_counts: list[tuple[Any, int]]) -> FieldSummary:
+    # A submit checks answers against its snapshot, which can differ from the stored form.
     counts = {
         value: count
         for value, count in answer_counts
-        if type(value) in ANSWER_TYPES[field.type] and value != ""
+        if is_possible_answer(field, value) and value != ""
     }
     listed_values: dict[FormFieldType, list[Any]] = {
         FormFieldType.YES_NO: [True, False],

@@ -1,0 +1,8 @@
+import pytest
+
+from tests.fuzz.records import create_records
+
+
+@pytest.fixture
+async def records(tenant, supervisor, rep):
+    return await create_records(tenant, supervisor, rep)
