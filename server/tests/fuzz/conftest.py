@@ -1,6 +1,6 @@
 import pytest
 
-from tests.fuzz.records import create_records
+from tests.support.records import create_records
 
 
 @pytest.fixture

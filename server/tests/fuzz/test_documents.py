@@ -7,8 +7,8 @@ import pytest
 
 from aislemark.sync.schemas import PushTable
 from tests.fuzz.mutations import generate_mutations
-from tests.fuzz.records import build_catalog_items, build_full_document
 from tests.support.documents import VISIT_DATE, build_document
+from tests.support.records import build_catalog_items, build_full_document
 from tests.support.sync import (
     build_item,
     build_progress_item,

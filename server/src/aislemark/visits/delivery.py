@@ -96,7 +96,7 @@ def build_delivery_values(delivery: AnyRow) -> dict[str, Any]:
         values |= {"reviewed_at": None, "reviewer_id": None}
     if delivery.has_recovered_photos:
         values["flags"] = [flag for flag in delivery.flags if flag != VisitFlag.PHOTO_MISSING]
-    if delivery.is_complete and delivery.status is VisitStatus.SUBMITTED:
+    if delivery.is_complete and delivery.status is not VisitStatus.SYNCED:
         values["status"] = VisitStatus.SYNCED
     return values
 

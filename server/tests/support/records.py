@@ -1,4 +1,4 @@
-"""An organization with one record of each kind, so that generated requests get past 404."""
+"""An organization with one record of each kind, and a visit with an answer to each task."""
 
 from dataclasses import dataclass
 from uuid import uuid4
