@@ -1,6 +1,6 @@
+import { MAXIMUM_BATCH_SIZE } from '../api/limits';
 import { isCreation, isPhotoItem, isVisitItem } from '../domain/queue';
-
-const MAXIMUM_BATCH_SIZE = 200;
+import { estimateJsonBytes, REQUEST_BUDGET_BYTES } from '../domain/requestSize';
 
 function listParentIds({ data }) {
   return [
@@ -38,6 +38,18 @@ function postponeGroupDeletions(items) {
   return otherItems.length > 0 ? otherItems : items;
 }
 
+/** Returns the leading `items` that fit in one request, and at least the first. */
+function limitBatchBytes(items) {
+  if (items.length === 1) {
+    return items;
+  }
+  let byteCount = 0;
+  return items.filter(({ data }, index) => {
+    byteCount += estimateJsonBytes(data);
+    return index === 0 || byteCount <= REQUEST_BUDGET_BYTES;
+  });
+}
+
 /**
  * Returns the next queue items to send in one request. A visit document travels alone, and so
  * does an item in `isolatedIds`, so that it cannot make the server fail on other items.
@@ -53,5 +65,7 @@ export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
     item => isVisitItem(item) || isolatedIds.has(item.id),
   );
   const itemCount = aloneIndex === -1 ? Infinity : Math.max(aloneIndex, 1);
-  return readyItems.slice(0, Math.min(itemCount, MAXIMUM_BATCH_SIZE));
+  return limitBatchBytes(
+    readyItems.slice(0, Math.min(itemCount, MAXIMUM_BATCH_SIZE)),
+  );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { MAXIMUM_SEARCH_LENGTH } from '../../src/api/limits';
 import styles from './Fields.module.css';
 import { Icon } from './Icon';
 
 const SEARCH_DELAY_MS = 250;
-const MAXIMUM_SEARCH_LENGTH = 200;
 
 function Field({ as: Control, label, hint, error, onChange, ...props }) {
   const id = useId();

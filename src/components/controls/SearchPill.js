@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MAXIMUM_SEARCH_LENGTH } from '../../api/limits';
 import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
@@ -9,9 +10,6 @@ import {
 import { Icon } from '../base/Icon';
 import { Input } from '../base/Input';
 import { IconButton } from './IconButton';
-
-// The server refuses a longer search.
-const MAXIMUM_SEARCH_LENGTH = 200;
 
 /** A search input with a clear button; `label` is its placeholder and accessible name. */
 export function SearchPill({

@@ -5,7 +5,11 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { buildStore } from '../../../dev/testing/records';
+import {
+  buildForm,
+  buildFormField,
+  buildStore,
+} from '../../../dev/testing/records';
 import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
 
 const findCheckInTime = () => screen.findByText(/^Checked in at/);
@@ -34,6 +38,20 @@ test('a blocked permission links to Settings and keeps the visit planned', async
   await pressButton('Open Settings');
 
   expect(services.permissions.openSettingsCount).toBe(1);
+  expect(screen.getByText('Planned')).toBeOnTheScreen();
+});
+
+test('a visit that could not be uploaded is refused before it starts', async () => {
+  const options = Array(100).fill('😀'.repeat(200));
+  const fields = Array.from({ length: 100 }, () =>
+    buildFormField({ type: 'single_choice', options }),
+  );
+  const forms = [buildForm({ fields }), buildForm({ fields })];
+  await renderVisit({ records: { forms } });
+
+  await pressButton('Check in');
+
+  expect(await screen.findByText(/too large to upload/)).toBeOnTheScreen();
   expect(screen.getByText('Planned')).toBeOnTheScreen();
 });
 

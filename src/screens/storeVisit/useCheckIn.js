@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { showSaveFailure, useConfirm } from '../../components';
+import { useDispatch, useStore } from 'react-redux';
+import { showSaveFailure, showToast, useConfirm } from '../../components';
 import { getDocumentFlags } from '../../domain/flags';
 import { formatDistance } from '../../domain/formatting';
 import { createCheckIn } from '../../domain/geofence';
 import { FLAG_LABELS } from '../../domain/labels';
+import { isSnapshotTooLarge } from '../../domain/requestSize';
 import { useServices } from '../../services/ServicesContext';
-import { checkIn } from '../../store/visitThunks';
+import { checkIn, selectCurrentSnapshot } from '../../store/visitThunks';
 
 export const POSITION_TIMEOUT_S = 15;
 
@@ -45,6 +46,7 @@ function createWarning(store, { lat, distanceM, accuracyM }, flags) {
 /** Returns `{ startCheckIn, cancelCheckIn, isLocating }`. Leaving the screen cancels a check-in. */
 export function useCheckIn(visitId, store) {
   const dispatch = useDispatch();
+  const { getState } = useStore();
   const confirm = useConfirm();
   const { clock, haptics, location, permissions } = useServices();
   const [isLocating, setIsLocating] = useState(false);
@@ -88,6 +90,15 @@ export function useCheckIn(visitId, store) {
   }
 
   async function runAttempt(signal) {
+    if (isSnapshotTooLarge(selectCurrentSnapshot(getState(), visitId))) {
+      showToast({
+        title: 'This visit is too large to upload',
+        message:
+          'Ask your supervisor to list fewer products or forms for this store.',
+        tone: 'danger',
+      });
+      return;
+    }
     if (!(await requestPermission())) {
       return;
     }

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useCreateApiKeyMutation } from '../../../src/api/integrations';
+import { MAXIMUM_KEY_NAME_LENGTH } from '../../../src/api/limits';
 import { ChoiceGroup, TextField } from '../../components';
 import { CreationDialog } from './CreationDialog';
 import { KEY_SCOPE_OPTIONS } from './labels';
 import { SecretDialog } from './SecretDialog';
-
-const MAXIMUM_NAME_LENGTH = 200;
 
 export function NewKeyDialog({ onClose }) {
   const [name, setName] = useState('');
@@ -46,7 +45,7 @@ export function NewKeyDialog({ onClose }) {
         label="Name"
         hint="The system that will use it, such as “Weekly sales feed”."
         error={isSubmitted && !hasName && 'Enter a name.'}
-        maxLength={MAXIMUM_NAME_LENGTH}
+        maxLength={MAXIMUM_KEY_NAME_LENGTH}
         value={name}
         onChange={setName}
       />

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useCreateWebhookMutation } from '../../../src/api/integrations';
+import { MAXIMUM_WEBHOOK_URL_LENGTH } from '../../../src/api/limits';
 import { ChoiceGroup, TextField } from '../../components';
 import { CreationDialog } from './CreationDialog';
 import { EVENT_OPTIONS } from './labels';
 import { SecretDialog } from './SecretDialog';
-
-const MAXIMUM_URL_LENGTH = 2000;
 
 export function NewWebhookDialog({ onClose }) {
   const [url, setUrl] = useState('');
@@ -60,7 +59,7 @@ export function NewWebhookDialog({ onClose }) {
             ? error.message
             : isSubmitted && !hasUrl && 'Enter an address.'
         }
-        maxLength={MAXIMUM_URL_LENGTH}
+        maxLength={MAXIMUM_WEBHOOK_URL_LENGTH}
         value={url}
         onChange={changeUrl}
       />

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from aislemark.imports.models import ImportKind, ImportStatus
 from aislemark.missions.models import MissionRule
-from aislemark.schemas import ApiModel, CalendarDate, Money, ShortText
+from aislemark.schemas import ApiModel, Money, ShortText
 
 DecimalSeparator = Literal[".", ","]
 
@@ -27,7 +27,7 @@ class ImportOptions(ApiModel):
         default_factory=dict,
         description="Field name to header. Null leaves the field out; an absent field is matched.",
     )
-    period_end: CalendarDate | None = Field(
+    period_end: dt.date | None = Field(
         default=None, description="The period end of sales rows that have none."
     )
     date_format: DateFormat | None = None

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { zFormField } from '../../../api/generated/schemas';
+import { MAXIMUM_CHOICE_COUNT } from '../../../api/limits';
 import {
   Button,
   Field,
@@ -12,13 +13,12 @@ import { addChoice } from '../../../domain/fieldDraft';
 import { sizes, spacing } from '../../../theme';
 
 const MAX_CHOICE_LENGTH = zFormField.shape.options.element.maxLength;
-const MAX_CHOICE_COUNT = 100;
 
 /** Edits the `choices` of a field's draft. */
 export function ChoiceList({ value, onChange, error }) {
   const choices = value.length > 0 ? value : addChoice(value);
   const [focusedKey, setFocusedKey] = useState(null);
-  const canAddChoice = choices.length < MAX_CHOICE_COUNT;
+  const canAddChoice = choices.length < MAXIMUM_CHOICE_COUNT;
 
   function appendChoice() {
     const nextChoices = addChoice(choices);
@@ -77,7 +77,9 @@ export function ChoiceList({ value, onChange, error }) {
         variant="text"
         icon="plus"
         title={
-          canAddChoice ? 'Add choice' : `At most ${MAX_CHOICE_COUNT} choices`
+          canAddChoice
+            ? 'Add choice'
+            : `At most ${MAXIMUM_CHOICE_COUNT} choices`
         }
         isDisabled={!canAddChoice}
         onPress={appendChoice}

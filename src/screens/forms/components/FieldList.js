@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import uuid from 'react-native-uuid';
 import { zFormField } from '../../../api/generated/schemas';
+import { MAXIMUM_FIELD_COUNT } from '../../../api/limits';
 import {
   Button,
   Card,
@@ -21,13 +22,12 @@ import { FieldCard } from './FieldCard';
 import { FieldSheet } from './FieldSheet';
 
 const MAX_LABEL_LENGTH = zFormField.shape.label.maxLength;
-const MAX_FIELD_COUNT = 100;
 
 /** Edits a form's fields, its `value`, as cards that go directly in a ScrollBody. */
 export function FieldList({ value: fields, onChange, error }) {
   const confirm = useConfirm();
   const [editedField, setEditedField] = useState(null);
-  const canAddField = fields.length < MAX_FIELD_COUNT;
+  const canAddField = fields.length < MAXIMUM_FIELD_COUNT;
 
   function requestMove(index, offset) {
     const result = moveField(fields, index, offset);
@@ -81,7 +81,9 @@ export function FieldList({ value: fields, onChange, error }) {
       <Button
         variant="secondary"
         icon="plus"
-        title={canAddField ? 'Add field' : `At most ${MAX_FIELD_COUNT} fields`}
+        title={
+          canAddField ? 'Add field' : `At most ${MAXIMUM_FIELD_COUNT} fields`
+        }
         isDisabled={!canAddField}
         onPress={() => setEditedField({ id: uuid.v4(), ...NEW_FIELD })}
       />

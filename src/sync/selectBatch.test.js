@@ -1,0 +1,28 @@
+import { selectBatch } from './selectBatch';
+
+const RETRY_STATE = { deferredIds: new Set(), isolatedIds: new Set() };
+
+const buildItems = (count, data) =>
+  Array.from({ length: count }, (_, index) => ({
+    id: `item-${index}`,
+    table: 'forms',
+    recordId: `form-${index}`,
+    op: 'upsert',
+    baseVersion: 1,
+    data,
+  }));
+
+test('a batch has at most 200 items', () => {
+  const items = buildItems(201, { title: 'Cooler' });
+
+  expect(selectBatch(items, RETRY_STATE)).toHaveLength(200);
+});
+
+test.each([
+  [5_000_000, 2],
+  [15_000_000, 1],
+])('a batch takes items of %i bytes %i at a time', (size, expectedCount) => {
+  const items = buildItems(4, { title: 'x'.repeat(size) });
+
+  expect(selectBatch(items, RETRY_STATE).length).toBe(expectedCount);
+});
