@@ -36,6 +36,8 @@ from aislemark.visits.router import router as visits_router
 
 # Frees a connection to a database that hangs. The statements of an import take far less.
 COMMAND_TIMEOUT_SECONDS = 300
+# With the defaults, a large pull or import rescans its own rows in several full collections.
+COLLECTION_THRESHOLDS = (2_000, 50, 10)
 
 ROUTERS = [
     health.router,
@@ -68,6 +70,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         app.state.change_hub = ChangeHub()
         # Imported modules live forever, and scanning them adds about 0.1 s to a full collection.
         gc.freeze()
+        gc.set_threshold(*COLLECTION_THRESHOLDS)
         try:
             async with (
                 run_change_listener(app.state.settings.database_url, app.state.change_hub),

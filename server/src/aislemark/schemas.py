@@ -33,7 +33,10 @@ class ApiModel(BaseModel):
 
 def remove_unstorable_characters(value: object) -> object:
     """PostgreSQL cannot store U+0000, nor the lone surrogate that a split emoji leaves."""
-    return UNSTORABLE_CHARACTER.sub("", value) if isinstance(value, str) else value
+    # Neither is printable, and this test spares almost every text the slower search.
+    if not isinstance(value, str) or value.isprintable():
+        return value
+    return UNSTORABLE_CHARACTER.sub("", value)
 
 
 def constrain_text(min_length: int, max_length: int) -> StringConstraints:

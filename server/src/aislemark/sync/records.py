@@ -36,7 +36,7 @@ def iterate_dicts(result: Result[*tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
     One dict exists at a time, which spares the garbage collector a scan of thousands.
     """
     aliases = list(map(to_camel, result.keys()))
-    return map(dict, map(zip, repeat(aliases), result.all()))
+    return map(dict, map(zip, repeat(aliases), result))
 
 
 async def fetch_records(
