@@ -6,6 +6,7 @@ import { share } from './share';
 const mockDisk = new Map();
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  __esModule: true,
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
@@ -98,6 +99,22 @@ test('resolveUri escapes each path segment', () => {
   expect(files.resolveUri('exports/Store #4.csv')).toBe(
     'file:///documents/exports/Store%20%234.csv',
   );
+});
+
+test('fault 19: a stored path displays and uploads after the documents directory has moved', async () => {
+  const path = 'photos/1.jpg';
+  await files.writeText(path, 'JPEG');
+  mockDisk.clear();
+  mockDisk.set(`/moved/${path}`, 'JPEG');
+  const property = jest.replaceProperty(fs, 'DocumentDirectoryPath', '/moved');
+
+  const uris = [
+    files.resolveUri(path),
+    (await files.createUploadPart(path, {})).uri,
+  ];
+  property.restore();
+
+  expect(uris).toEqual([`file:///moved/${path}`, `file:///moved/${path}`]);
 });
 
 test('createUploadPart rejects for a missing file', async () => {

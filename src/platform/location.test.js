@@ -94,7 +94,7 @@ describe('on Android', () => {
     expect(await position).toMatchObject({ accuracyM: 8 });
   });
 
-  test('maximumAge excludes a cached fix on a phone whose clock is an hour slow', () => {
+  test('fault 14: maximumAge excludes a cached fix, even on a phone whose clock is an hour slow', () => {
     requestPosition();
 
     expect(getProvider(true).options.maximumAge).toBeLessThan(-3600000);
@@ -121,6 +121,15 @@ describe('on iOS', () => {
     sendFix(createFix(30));
 
     expect(await position).toMatchObject({ accuracyM: 30 });
+  });
+
+  test('fault 14: a cached fix that is 20 minutes old is not used, even without another', async () => {
+    const position = requestPosition();
+
+    sendFix(createFix(5, 20 * 60000));
+    await jest.advanceTimersByTimeAsync(TIMEOUT_MS);
+
+    expect(await position).toBeNull();
   });
 
   test('the most accurate coarse fix is the fallback at the timeout', async () => {

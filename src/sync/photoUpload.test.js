@@ -6,6 +6,7 @@ import { syncNow } from '../store/sessionThunks';
 import {
   selectFailedItems,
   selectPendingUploadCount,
+  selectQueueItems,
 } from '../store/syncSlice';
 import { selectVisit, selectVisitDocument } from '../store/visitSelectors';
 import { checkIn, checkOut, submitVisit } from '../store/visitThunks';
@@ -49,6 +50,44 @@ test('a removed photo leaves the queue and the disk', async () => {
 
   expect(app.select(selectPendingUploadCount)).toBe(1);
   expect(await app.services.files.exists(photos[0].path)).toBe(false);
+});
+
+test('fault 1: a photo whose reply was lost is sent again under its id', async () => {
+  const { app, photos } = await submitOfflinePhotos();
+  app.api.dropReply(/POST \/photos/);
+  await app.setOnline(true);
+
+  await app.run(syncNow());
+
+  expect(app.api.listPhotoIds()).toEqual(photos.map(photo => photo.id));
+  expect(app.select(selectPendingUploadCount)).toBe(0);
+});
+
+test('fault 19: the phone stores a queued photo’s id, and no path', async () => {
+  const { app, photos } = await submitOfflinePhotos();
+
+  const storedText = JSON.stringify([
+    app.select(selectQueueItems),
+    app.select(selectVisitDocument, app.visitId),
+  ]);
+
+  expect(storedText).toContain(photos[0].id);
+  expect(storedText).not.toContain('.jpg');
+});
+
+test('fault 5: a photo that always fails holds up no other, and is offered for giving up', async () => {
+  const { app, photos } = await submitOfflinePhotos();
+  app.api.fail(/POST \/photos/);
+  await app.setOnline(true);
+  app.api.fail(/POST \/photos/, Infinity);
+
+  await app.run(syncNow());
+  await app.run(syncNow());
+
+  expect(app.api.listPhotoIds()).toEqual([photos[1].id]);
+  expect(app.select(selectFailedItems)).toMatchObject([
+    { recordId: photos[0].id },
+  ]);
 });
 
 test('fault 4: a visit with a refused photo is not synced', async () => {

@@ -8,6 +8,7 @@ import { checkIn } from '../store/visitThunks';
 
 const FIRST_RETRY_LIMIT_MS = 36_000;
 const REQUEST_TIMEOUT_MS = 90_000;
+const DAY_MS = 24 * 60 * 60_000;
 
 async function advanceTime(app, durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -53,6 +54,32 @@ test('fault 6: the queue drains untouched after the server recovers', async () =
   expect(app.select(selectQueueItems)).toEqual([]);
 });
 
+test('fault 6: a failed photo upload is retried untouched', async () => {
+  const app = await startRepStore();
+  await app.run(checkIn(app.visitId, null));
+  app.api.fail(/POST \/photos/);
+  const photo = await app.takePhoto();
+
+  await advanceTime(app, FIRST_RETRY_LIMIT_MS);
+
+  expect(app.api.listPhotoIds()).toEqual([photo.id]);
+});
+
+test.each([-1, 1])(
+  'fault 12: retries go on after the clock jumps by %i day',
+  async dayCount => {
+    const app = await startRepStore();
+    app.api.fail(/sync\/push/);
+    await app.run(checkIn(app.visitId, null));
+    app.services.clock.advance(dayCount * DAY_MS);
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+
+    await advanceTime(app, FIRST_RETRY_LIMIT_MS);
+
+    expect(app.select(selectQueueItems)).toEqual([]);
+  },
+);
+
 test('fault 7: a request that gets no answer is aborted and retried', async () => {
   const app = await startRepStore();
   app.api.delay(/sync\/push/);
@@ -74,6 +101,16 @@ test.each([200, 401, 403])(
     expect(app.select(selectQueueItems)).toMatchObject([{ state: 'sent' }]);
   },
 );
+
+test('fault 8: a Wi-Fi login page leaves a photo queued', async () => {
+  const app = await startRepStore();
+  await app.run(checkIn(app.visitId, null));
+  app.api.replyWith(/POST \/photos/, { data: '<html>Log in</html>' }, Infinity);
+
+  const photo = await app.takePhoto();
+
+  expect(app.select(selectQueueItems)).toMatchObject([{ recordId: photo.id }]);
+});
 
 test('a failed pull is reported', async () => {
   const app = await startRepStore();

@@ -6,7 +6,7 @@ async def test_the_page_links_to_the_app(request_mail, anonymous):
     assert f'href="aislemark://sign-in?token={mail.token}"' in response.text
 
 
-async def test_a_mail_scanner_that_opens_the_link_does_not_consume_it(
+async def test_fault_17_a_link_that_a_mail_scanner_opened_signs_in_once(
     request_mail, anonymous, verify
 ):
     mail = await request_mail()
@@ -14,7 +14,7 @@ async def test_a_mail_scanner_that_opens_the_link_does_not_consume_it(
     response = await anonymous.get(mail.link)
 
     assert "<script" not in response.text
-    assert (await verify(token=mail.token)).status_code == 200
+    assert [(await verify(token=mail.token)).status_code for _ in range(2)] == [200, 410]
 
 
 async def test_the_headers_keep_the_token_private(anonymous):

@@ -4,6 +4,7 @@ import pytest
 
 from aislemark.forms.models import FormDefinition, FormVersion
 from aislemark.visits.entry_models import FormResponseRow
+from tests.support.csv_files import download_rows
 from tests.support.documents import build_document, build_form_field, build_snapshot
 from tests.support.inputs import build_form_input
 from tests.support.sync import build_deletion, build_item, get_failure, push_item, submit_visit
@@ -130,6 +131,11 @@ async def test_fault_20_version_1_is_answered_after_version_2_dropped_its_field_
     [response] = await tenant.fetch_rows(FormResponseRow)
     [version] = await tenant.fetch_rows(FormVersion, FormVersion.form_version == 1)
     assert (response.form_version, response.answers, version.fields) == (1, answers, fields)
+    rows = await download_rows(supervisor, "/reports/export.csv")
+    assert [(row["Item"], row["Answer"]) for row in rows if row["Form version"] == "1"] == [
+        (IS_COLD["label"], "No"),
+        (COOLER_SIZE["label"], "Large"),
+    ]
 
 
 async def test_versions_are_listed_newest_first_with_their_own_content(supervisor):

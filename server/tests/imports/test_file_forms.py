@@ -29,7 +29,6 @@ FORMS = {
     "tabs": SEMICOLONS.replace(";", "\t"),
     "utf-8 with BOM": CLEAN.encode("utf-8-sig"),
     "utf-16": CLEAN.encode("utf-16"),
-    "windows-1252": CLEAN.encode("windows-1252"),
     "CRLF": CLEAN.replace("\n", "\r\n"),
     "CR": CLEAN.replace("\n", "\r"),
     "title": f"Price list, March\n\nPrepared by,Ana\n{CLEAN}",
@@ -189,3 +188,11 @@ async def test_apostrophes_and_quotes_do_not_hide_the_delimiter(supervisor):
     preview = await preview_file(supervisor, "products", content)
 
     assert list_values(preview, "name") == ["'Old' Brien's 1,5 L", '12" pizza']
+
+
+@pytest.mark.parametrize("text", [CLEAN, SEMICOLONS], ids=["commas", "semicolons"])
+async def test_fault_21_windows_1252_gives_the_rows_of_utf_8(supervisor, text):
+    preview = await preview_file(supervisor, "products", text.encode("windows-1252"))
+
+    columns = (list_values(preview, name) for name in ("sku", "name", "suggestedPrice"))
+    assert list(zip(*columns, strict=True)) == EXPECTED_ROWS

@@ -7,7 +7,10 @@ from uuid import uuid4
 import pytest
 
 from aislemark.photos.models import PhotoFile
+from aislemark.visits.models import Visit
+from tests.support.documents import build_document, build_photo
 from tests.support.images import create_jpeg, upload_photo
+from tests.support.sync import submit_visit
 
 
 async def test_an_upload_stores_the_exact_bytes(rep, visit_id, list_media_files):
@@ -19,7 +22,7 @@ async def test_an_upload_stores_the_exact_bytes(rep, visit_id, list_media_files)
     assert [path.read_bytes() for path in list_media_files()] == [content]
 
 
-async def test_concurrent_retries_store_one_copy(tenant, rep, visit_id, list_media_files):
+async def test_fault_1_concurrent_retries_store_one_copy(tenant, rep, visit_id, list_media_files):
     photo_id, content = uuid4(), create_jpeg()
 
     responses = await asyncio.gather(
@@ -40,7 +43,7 @@ async def test_a_repeated_id_never_replaces_the_stored_photo(rep, visit_id, list
     assert [path.read_bytes() for path in list_media_files()] == [content]
 
 
-async def test_a_truncated_photo_is_refused_and_can_be_retried(tenant, rep, visit_id):
+async def test_fault_4_a_truncated_photo_is_refused_and_can_be_retried(tenant, rep, visit_id):
     photo_id, content = uuid4(), create_jpeg()
 
     response = await upload_photo(rep, visit_id, photo_id, content[:-100])
@@ -120,3 +123,16 @@ async def test_the_lost_photo_of_another_visit_is_not_replaced(tenant, rep, visi
     photo_id = await tenant.insert_entity(PhotoFile, visit_id=other_visit_id, is_lost=True)
 
     assert (await upload_photo(rep, visit_id, photo_id)).status_code == 409
+
+
+async def test_fault_4_a_visit_is_synced_only_with_all_20_photos_intact(tenant, rep, visit_id):
+    photos = [build_photo() for _ in range(20)]
+    await submit_visit(rep, visit_id, build_document(photos=photos))
+    await upload_photo(rep, visit_id, photos[0]["id"], create_jpeg()[:-100])
+    for photo in photos[1:]:
+        await upload_photo(rep, visit_id, photo["id"])
+    assert (await tenant.fetch_row(Visit, visit_id)).status == "submitted"
+
+    await upload_photo(rep, visit_id, photos[0]["id"])
+
+    assert (await tenant.fetch_row(Visit, visit_id)).status == "synced"

@@ -1,25 +1,13 @@
 """These tests have a database of their own, because copying one requires it to be idle."""
 
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack
 
 import pytest
 
 from aislemark.database import create_engine
-from aislemark.main import create_app
+from tests.support.apps import open_app
 from tests.support.databases import copy_database, create_temporary_database
 from tests.support.tenant import Tenant
-
-
-@asynccontextmanager
-async def open_app(settings, database_url):
-    """Yields an app without the background tasks that hold connections."""
-    app = create_app(settings)
-    app.state.settings = settings
-    app.state.engine = create_engine(database_url)
-    try:
-        yield app
-    finally:
-        await app.state.engine.dispose()
 
 
 @pytest.fixture(scope="package")

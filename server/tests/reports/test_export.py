@@ -256,3 +256,14 @@ async def test_another_organization_exports_nothing(other_tenant, create_visit):
     response = await other_supervisor.get("/reports/export.csv")
 
     assert response.text.count("\r\n") == 1
+
+
+async def test_fault_21_an_export_has_a_byte_order_mark_and_keeps_accents(
+    tenant, supervisor, create_visit
+):
+    await create_visit(store_id=await tenant.create_store(name="Piña €"), document=build_document())
+
+    response = await supervisor.get("/reports/export.csv")
+
+    assert response.content.startswith(b"\xef\xbb\xbf")
+    assert ",Piña €,".encode() in response.content

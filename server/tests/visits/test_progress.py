@@ -47,7 +47,7 @@ async def test_a_flag_stays_when_a_later_document_does_not_raise_it(rep, visit_i
     assert visit["flags"] == ["outside_geofence"]
 
 
-async def test_a_phone_clock_that_is_a_day_off_flags_the_visit(rep, visit_id):
+async def test_fault_12_a_phone_clock_that_is_a_day_off_flags_the_visit(rep, visit_id):
     sent_at = dt.datetime.now(dt.UTC) - dt.timedelta(days=1)
     item = build_progress_item(visit_id, "in_progress", CHECKED_IN)
 
@@ -138,3 +138,12 @@ async def test_a_check_in_after_the_submit_is_answered_with_the_document(rep, vi
     [visit] = (await push_items(rep, check_in))["records"]["visits"]
 
     assert visit["document"] == submitted_visit["document"]
+
+
+async def test_fault_12_a_clock_that_jumps_back_during_a_visit_flags_it(rep, visit_id):
+    document = build_document(checkOutAt="2026-03-01T09:20:00Z")
+
+    visit = (await submit_visit(rep, visit_id, document)).json()
+
+    assert visit["status"] == "synced"
+    assert "clock_skew" in visit["flags"]

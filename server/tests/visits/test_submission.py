@@ -7,6 +7,7 @@ import pytest
 from aislemark.catalog.models import PlanogramItem, PopMaterial
 from aislemark.visits import entry_models
 from aislemark.visits.models import Visit
+from tests.support.csv_files import download_rows
 from tests.support.documents import (
     build_check_in,
     build_document,
@@ -148,7 +149,8 @@ async def test_fault_13_a_date_never_passes_through_utc(supervisor, rep, store_i
 
     response = await submit_visit(rep, visit_id, document, date=date, sentAt=local_time)
 
-    assert planned_visit["date"] == response.json()["date"] == date
+    [row] = await download_rows(supervisor, "/reports/export.csv", **{"from": date, "to": date})
+    assert planned_visit["date"] == response.json()["date"] == row["Date"] == date
 
 
 async def test_fault_25_a_second_phones_document_is_kept_once_and_unscored(

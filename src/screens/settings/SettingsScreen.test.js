@@ -1,5 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
+import { buildPhoto } from '../../../dev/testing/records';
+import {
+  pressButton,
+  renderRoute,
+  renderVisit,
+} from '../../../dev/testing/renderRoute';
+import { PHOTO_TABLE } from '../../domain/queue';
+import { enqueueEdit } from '../../sync/enqueue';
 
 async function skipVisitAndOpenSettings() {
   await pressButton('Can’t visit');
@@ -31,6 +38,30 @@ test('a refused item shows its reason, and Retry uploads it', async () => {
     expect(api.getRecord('visits', visit.id).status).toBe('skipped'),
   );
   expect(await screen.findByText('No pending uploads')).toBeOnTheScreen();
+});
+
+test('fault 5: Settings names a photo whose file is gone, and offers to give it up', async () => {
+  const { services, user, visit } = await renderRoute();
+  const database = await services.openDatabase(`aislemark-${user.id}.sqlite`);
+  const data = { visitId: visit.id };
+  await enqueueEdit(database, {
+    table: PHOTO_TABLE,
+    recordId: buildPhoto().id,
+    data,
+  });
+  await act(() => services.network.setOnline(false));
+  await act(() => services.network.setOnline(true));
+
+  await userEvent.press(screen.getByRole('tab', { name: /^Settings/ }));
+
+  expect(
+    await screen.findByText('The photo is no longer on this phone.'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {
+      name: 'Give up photo, Photo: Northgate Market, Jan 12',
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('an open question closes when the session ends', async () => {

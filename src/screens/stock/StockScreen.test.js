@@ -25,6 +25,19 @@ test('scores the must-stock products as they are counted', async () => {
   expect(screen.queryByLabelText('Rival units')).toBeNull();
 });
 
+test('fault 9: the screen says that a count was not saved on a full disk', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { services } = await openStock();
+  services.databases.failStatements(/visit_draft/);
+
+  await typeDigits('Cola units', '7');
+
+  expect(
+    await screen.findByText('Your last answers aren’t saved.'),
+  ).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
 test('a count below the minimum turns red once it is settled', async () => {
   await openStock();
   const input = screen.getByLabelText('Cola units');
