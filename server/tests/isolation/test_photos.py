@@ -4,10 +4,18 @@ import httpx
 import pytest
 
 from tests.isolation.callers import create_caller
+from tests.isolation.records import DOCUMENT, fill_template
 from tests.support.images import create_jpeg, upload_photo
-from tests.support.sync import build_item, push_item
+from tests.support.sync import build_item, push_item, submit_visit
 
 URL_FIELDS = ["url", "thumbnailUrl"]
+PHOTO_ROUTES = [
+    "/visits/{visit_id}",
+    "/missions/{done_mission_id}",
+    "/reports/photos?storeId={store_id}",
+    "/reports/form-responses?formId={form_id}&formVersion=1",
+    "/reports/form-summary?formId={form_id}&formVersion=1",
+]
 
 
 async def fetch_photo_url(dataset, field):
@@ -80,3 +88,21 @@ async def test_a_foreign_reference_image_key_opens_nothing(owner, outsider):
     response = await outsider.clients["rep"].get(owner.fill("/photos/{reference_image_id}"))
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize("route", PHOTO_ROUTES)
+async def test_a_visit_cannot_show_the_photos_of_another_visit(create_dataset, route):
+    dataset = await create_dataset()
+    rep, supervisor = dataset.clients["rep"], dataset.clients["supervisor"]
+    own_photo_count = (await supervisor.get(dataset.fill(route))).text.count("original.jpg")
+    values = dataset.values | {
+        "visit_id": dataset.values["planned_visit_id"],
+        "done_mission_id": dataset.values["mission_id"],
+    }
+
+    response = await submit_visit(rep, values["visit_id"], fill_template(DOCUMENT, values))
+    response.raise_for_status()
+
+    text = (await supervisor.get(fill_template(route, values))).raise_for_status().text
+    assert own_photo_count > 0
+    assert text.count("original.jpg") == (own_photo_count if "/reports/" in route else 0)

@@ -82,10 +82,13 @@ async def fetch_results(
                 note=answer.note,
                 photos=[],
             )
-            photos += [photo for photo in visit.photos if photo["ownerId"] == str(mission.id)]
+            photos += [
+                (visit.id, VisitPhoto.model_validate(photo))
+                for photo in visit.photos
+                if photo["ownerId"] == str(mission.id)
+            ]
 
-    visit_photos = [VisitPhoto.model_validate(photo) for photo in photos]
-    for photo in await fetch_report_photos(scope, settings, visit_photos):
+    for photo in await fetch_report_photos(scope, settings, photos):
         assert photo.owner_id is not None
         results[photo.owner_id].photos.append(photo)
     return results

@@ -30,7 +30,7 @@ async def fetch_history(
     ]
     for entry in history:
         if entry.unscored_document:
-            photos = entry.unscored_document.photos
+            photos = [(visit_id, photo) for photo in entry.unscored_document.photos]
             entry.unscored_photos = await fetch_report_photos(scope, settings, photos)
     return history
 
@@ -48,10 +48,11 @@ async def fetch_visit_detail(
         raise create_visit_not_found_error()
     document = VisitDocument.model_validate(row.document) if row.document else None
     reviewer = await fetch_row(scope, User, row.reviewer_id) if row.reviewer_id else None
+    photos = [(visit_id, photo) for photo in document.photos] if document else []
     return VisitDetail(
         reviewer_name=reviewer.display_name if reviewer else None,
         document=document,
-        photos=await fetch_report_photos(scope, settings, document.photos if document else []),
+        photos=await fetch_report_photos(scope, settings, photos),
         history=await fetch_history(scope, settings, visit_id),
         **dict(build_list_item(row)),
     )

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import islice
 from typing import Any
 from uuid import UUID
 
@@ -142,17 +143,15 @@ async def fetch_response_page(
         query.slice_rows(select_sorted_visit_ids(scope, query))
     )
     responses = await fetch_responding_visits(scope, query.form_id, visit_ids.all())
-    all_photos = [photo for _, photos in responses for photo in photos]
-    report_photos = {
-        photo.id: photo for photo in await fetch_report_photos(scope, settings, all_photos)
-    }
+    all_photos = [(visit.id, photo) for visit, photos in responses for photo in photos]
+    report_photos = iter(await fetch_report_photos(scope, settings, all_photos))
     return FormResponsePage(
         fields=fields,
         items=[
             ReportFormResponse(
                 visit=AnswerVisit.model_validate(visit),
                 answers=visit.answers,
-                photos=[report_photos[photo.id] for photo in photos],
+                photos=list(islice(report_photos, len(photos))),
             )
             for visit, photos in responses
         ],

@@ -99,7 +99,7 @@ async def add_photos(
     rows = await scope.connection.execute(
         photos.order_by(*NEWEST_PHOTO_FIRST).limit(LISTED_PHOTO_COUNT)
     )
-    newest_photos = [VisitPhoto.model_validate(row) for row in rows]
+    newest_photos = [(row.visit_id, VisitPhoto.model_validate(row)) for row in rows]
     summary.photos = await fetch_report_photos(scope, settings, newest_photos)
 
 

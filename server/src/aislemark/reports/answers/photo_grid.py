@@ -71,7 +71,9 @@ async def fetch_photo_page(
     )
     rows = result.all()
     visits = await fetch_visits_by_id(scope, {row.visit_id for row in rows}, Visit.document)
-    photos = await fetch_report_photos(scope, settings, list(map(VisitPhoto.model_validate, rows)))
+    photos = await fetch_report_photos(
+        scope, settings, [(row.visit_id, VisitPhoto.model_validate(row)) for row in rows]
+    )
     return PhotoPage(
         items=[
             build_grid_photo(visits[row.visit_id], photo)
