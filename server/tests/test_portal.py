@@ -42,6 +42,15 @@ async def test_an_asset_is_cached_for_good(anonymous, built_portal):
     assert "immutable" in response.headers["Cache-Control"]
 
 
+@pytest.mark.parametrize("file_name", ["index-c3d4.js", "icons-c3d4.ttf"])
+async def test_an_asset_is_compressed(anonymous, built_portal, portal_directory, file_name):
+    (portal_directory / "assets" / file_name).write_text("export {};" * 1000)
+
+    response = await anonymous.get(f"/portal/assets/{file_name}")
+
+    assert response.headers["Content-Encoding"] == "gzip"
+
+
 @pytest.mark.parametrize("file_name", ["index-old.js", "%2e%2e", "%00"])
 async def test_an_unknown_asset_is_not_found(anonymous, built_portal, file_name):
     assert (await anonymous.get(f"/portal/assets/{file_name}")).status_code == 404
