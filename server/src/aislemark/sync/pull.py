@@ -1,13 +1,13 @@
 """Returns the changes after a cursor, one page at a time."""
 
 import datetime as dt
+from functools import cache
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, literal, or_, select, union_all
+from sqlalchemy import Executable, Integer, and_, bindparam, func, literal, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.sessions import Caller
-from aislemark.database import SyncedEntity
 from aislemark.organizations.models import Organization
 from aislemark.organizations.schemas import OrganizationRecord
 from aislemark.rows import AnyRow
@@ -18,7 +18,7 @@ from aislemark.sync.schemas import PullReply, SyncRecords
 from aislemark.users.models import Role, User
 from aislemark.users.schemas import UserRecord
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
-from aislemark.visits.records import SELECT_READABLE_VISITS, fetch_visit_records
+from aislemark.visits.records import IS_OWN_VISIT, SELECT_READABLE_VISITS, fetch_visit_records
 
 # Rows per table in a page. A page is larger when more rows share its last timestamp.
 PAGE_ROW_COUNT = 2000
@@ -43,66 +43,82 @@ SELECT_ACCOUNT = (
     .where(User.id == bindparam("user_id"))
 )
 
-TableConditions = dict[type[SyncedEntity], ColumnElement[bool]]
+IS_FIRST_PULL_VISIT = or_(
+    Visit.date >= bindparam("first_date"),
+    and_(Visit.status.not_in(FINISHED_STATUSES), Visit.deleted_at.is_(None)),
+    # An earlier page may hold this visit as it was before it finished.
+    Visit.updated_at > bindparam("first_pull_at"),
+)
 
 
-def match_first_pull_visits(first_pull_at: dt.datetime, time_zone: str) -> ColumnElement[bool]:
-    today = dt.datetime.now(ZoneInfo(time_zone)).date()
-    return or_(
-        Visit.date >= today - FIRST_PULL_HISTORY,
-        and_(Visit.status.not_in(FINISHED_STATUSES), Visit.deleted_at.is_(None)),
-        # An earlier page may hold this visit as it was before it finished.
-        Visit.updated_at > first_pull_at,
-    )
+@cache
+def build_page_statements(role: Role, is_first_pull: bool) -> tuple[Executable, Executable]:
+    """Returns the statement that summarizes each table's oldest changes, and that of the visits."""
+    changes = {model: model.updated_at > bindparam("since") for model in TABLE_NAMES}
+    if role is not Role.SUPERVISOR:
+        del changes[User]
+        changes[Visit] &= IS_OWN_VISIT
+    if is_first_pull:
+        changes[Visit] &= IS_FIRST_PULL_VISIT
 
-
-def match_changes(caller: Caller, cursor: Cursor, time_zone: str) -> TableConditions:
-    conditions = {model: model.updated_at > cursor.since for model in TABLE_NAMES}
-    if caller.role is not Role.SUPERVISOR:
-        del conditions[User]
-        conditions[Visit] &= Visit.rep_id == caller.user_id
-    if cursor.first_pull_at is not None:
-        conditions[Visit] &= match_first_pull_visits(cursor.first_pull_at, time_zone)
-    return conditions
-
-
-def get_row_limit(caller: Caller, model: type[SyncedEntity]) -> int:
-    has_documents = model is Visit and caller.role is Role.REP
-    return PAGE_DOCUMENT_COUNT if has_documents else PAGE_ROW_COUNT
-
-
-async def fetch_page(
-    scope: OrganizationScope, caller: Caller, changes: TableConditions, changed_at: dt.datetime
-) -> tuple[SyncRecords, dt.datetime]:
-    """Returns the oldest changes and their upper bound, which all tables share."""
     summaries = []
     for model, condition in changes.items():
+        has_documents = model is Visit and role is Role.REP
+        row_limit = bindparam("document_limit" if has_documents else "row_limit", type_=Integer)
         oldest = (
-            scope.select(model, model.updated_at)
+            PREBUILT.select(model, model.updated_at)
             .where(condition)
             .order_by(model.updated_at)
-            .limit(get_row_limit(caller, model))
+            .limit(row_limit)
             .subquery()
         )
         summaries.append(
-            select(literal(TABLE_NAMES[model]), func.count(), func.max(oldest.c.updated_at))
+            select(
+                literal(TABLE_NAMES[model]).label("table_name"),
+                (func.count() == row_limit).label("is_full"),
+                func.max(oldest.c.updated_at).label("last_updated_at"),
+            )
         )
-    result = await scope.connection.execute(union_all(*summaries))
-    summaries_by_name = {name: (row_count, last_at) for name, row_count, last_at in result}
+    is_in_page = Visit.updated_at <= bindparam("upper_bound")
+    return union_all(*summaries), SELECT_READABLE_VISITS.where(changes[Visit], is_in_page)
 
-    upper_bound, changed_models = changed_at, []
-    for model in changes:
-        row_count, last_updated_at = summaries_by_name[TABLE_NAMES[model]]
-        if row_count > 0:
-            changed_models.append(model)
-        if row_count == get_row_limit(caller, model):
-            upper_bound = min(upper_bound, last_updated_at)
-    page = {model: changes[model] & (model.updated_at <= upper_bound) for model in changed_models}
+
+async def fetch_page(
+    scope: OrganizationScope, caller: Caller, cursor: Cursor, account: AnyRow
+) -> tuple[SyncRecords, dt.datetime]:
+    """Returns the oldest changes and their upper bound, which all tables share."""
+    select_summaries, select_visits = build_page_statements(
+        caller.role, cursor.first_pull_at is not None
+    )
+    bounds = {
+        "since": cursor.since,
+        "first_pull_at": cursor.first_pull_at,
+        "first_date": dt.datetime.now(ZoneInfo(account.time_zone)).date() - FIRST_PULL_HISTORY,
+    }
+    result = await scope.execute(
+        select_summaries,
+        user_id=caller.user_id,
+        row_limit=PAGE_ROW_COUNT,
+        document_limit=PAGE_DOCUMENT_COUNT,
+        **bounds,
+    )
+    summaries = [summary for summary in result if summary.last_updated_at is not None]
+    upper_bound = min(
+        [account.changed_at, *(summary.last_updated_at for summary in summaries if summary.is_full)]
+    )
+    changed_names = {summary.table_name for summary in summaries}
+
     visits = []
-    if Visit in page:
-        statement = SELECT_READABLE_VISITS.where(page.pop(Visit))
-        visits = await fetch_visit_records(scope, caller, statement)
-    return await fetch_records(scope, page, visits), upper_bound
+    if TABLE_NAMES[Visit] in changed_names:
+        visits = await fetch_visit_records(
+            scope, caller, select_visits, upper_bound=upper_bound, **bounds
+        )
+    conditions = {
+        model: and_(model.updated_at > cursor.since, model.updated_at <= upper_bound)
+        for model, name in TABLE_NAMES.items()
+        if name in changed_names and model is not Visit
+    }
+    return await fetch_records(scope, conditions, visits), upper_bound
 
 
 async def record_last_sync(engine: AsyncEngine, caller: Caller, account: AnyRow) -> None:
@@ -125,8 +141,7 @@ async def pull_changes(engine: AsyncEngine, caller: Caller, cursor: Cursor | Non
         cursor = cursor or Cursor(EPOCH, first_pull_at=account.changed_at)
         records, upper_bound = SyncRecords(), account.changed_at
         if cursor.since < account.changed_at:
-            changes = match_changes(caller, cursor, account.time_zone)
-            records, upper_bound = await fetch_page(scope, caller, changes, account.changed_at)
+            records, upper_bound = await fetch_page(scope, caller, cursor, account)
     await record_last_sync(engine, caller, account)
 
     has_more = upper_bound < account.changed_at
