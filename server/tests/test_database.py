@@ -20,3 +20,8 @@ async def test_a_pooled_connection_that_postgresql_closed_is_replaced(database_u
     async with engine.connect() as connection:
         assert await connection.scalar(select(func.pg_backend_pid())) != backend_pid
     await engine.dispose()
+
+
+async def test_connections_do_not_compile_plans(app):
+    async with app.state.engine.connect() as connection:
+        assert await connection.scalar(select(func.current_setting("jit"))) == "off"

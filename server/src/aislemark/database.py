@@ -61,13 +61,16 @@ def create_engine(database_url: str, command_timeout_seconds: float | None = Non
         # asyncpg parses the URL itself, because it rejects libpq options such as sslmode
         # when SQLAlchemy passes them as keyword arguments.
         try:
-            return await asyncpg.connect(
+            connection = await asyncpg.connect(
                 database_url,
                 timeout=CONNECT_TIMEOUT_SECONDS,
                 command_timeout=command_timeout_seconds,
             )
+            # Compiling a plan takes 0.1 s or more, on each run, which no statement here repays.
+            await connection.execute("SET jit = off")
         except (OSError, asyncpg.PostgresError) as error:
             raise DatabaseConnectError(repr(error)) from error
+        return connection
 
     engine = create_async_engine(
         "postgresql+asyncpg://",

@@ -49,8 +49,6 @@ staged_rows = Table(
 
 async def stage_rows(scope: OrganizationScope, rows: Iterable[StagedRow]) -> None:
     """Fills staged_rows for this transaction. rows must have distinct keys."""
-    # Compiling these one-off statements takes longer than it saves.
-    await scope.connection.execute(text("SET LOCAL jit = off"))
     await scope.connection.execute(text("SET LOCAL work_mem = '64MB'"))
     await scope.connection.execute(CreateTable(staged_rows))
     await copy_into_table(scope, staged_rows.name, staged_rows.c.keys(), rows)
