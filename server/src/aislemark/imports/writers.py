@@ -17,7 +17,7 @@ from aislemark.imports.references import References
 from aislemark.imports.runs import RunContext
 from aislemark.imports.schemas import ImportCounts
 from aislemark.integrations.events import publish_new_missions
-from aislemark.missions.generation import NewMission, apply_mission_changes, plan_missions
+from aislemark.missions.generation import NewMission, apply_mission_changes, start_mission_planning
 from aislemark.missions.sales_rows import count_stored_rows, stage_rows, store_staged_rows
 from aislemark.scope import OrganizationScope
 from aislemark.visits.models import Visit, VisitEvent, VisitStatus
@@ -160,6 +160,17 @@ async def write_visits(request: WriteRequest) -> WriteOutcome:
     return count_merge(visits, min(dates, default=None))
 
 
+async def store_sales(
+    scope: OrganizationScope, run: RunContext, row_count: int, *, are_all_new: bool
+) -> None:
+    progress_span = STORED_PROGRESS_PCT - EVALUATED_PROGRESS_PCT
+    for start in range(0, row_count, SALES_BATCH_SIZE):
+        run.progress_pct = EVALUATED_PROGRESS_PCT + progress_span * start // row_count
+        indexes = range(start, start + SALES_BATCH_SIZE)
+        await store_staged_rows(scope, run.id, indexes, are_all_new=are_all_new)
+    run.progress_pct = STORED_PROGRESS_PCT
+
+
 async def write_sales(request: WriteRequest) -> WriteOutcome:
     scope, run, row_count = request.scope, request.run, len(request.rows)
     store_ids = request.map_ids(kinds.STORE_REFERENCE)
@@ -171,16 +182,18 @@ async def write_sales(request: WriteRequest) -> WriteOutcome:
             for index, (code, sku, period_end, units_sold, stock) in enumerate(request.rows)
         ),
     )
+
+    def get_key(position: int) -> tuple[UUID, UUID, dt.date]:
+        code, sku, period_end, _units_sold, _stock = request.rows[position]
+        return store_ids[code], product_ids[sku], period_end
+
+    planning = await start_mission_planning(scope, get_key)
     stored_count, unchanged_count = await count_stored_rows(scope)
-    changes = await plan_missions(scope)
     if run:
-        progress_span = STORED_PROGRESS_PCT - EVALUATED_PROGRESS_PCT
-        for start in range(0, row_count, SALES_BATCH_SIZE):
-            run.progress_pct = EVALUATED_PROGRESS_PCT + progress_span * start // row_count
-            indexes = range(start, start + SALES_BATCH_SIZE)
-            # run_import's lock keeps other imports from adding rows since they were counted.
-            await store_staged_rows(scope, run.id, indexes, are_all_new=stored_count == 0)
-        run.progress_pct = STORED_PROGRESS_PCT
+        # run_import's lock keeps other imports from adding rows since they were counted.
+        await store_sales(scope, run, row_count, are_all_new=stored_count == 0)
+    changes = await planning
+    if run:
         await publish_new_missions(scope, changes.new_missions)
         await apply_mission_changes(scope, changes)
     counts = ImportCounts(

@@ -3,7 +3,7 @@
 import asyncio
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import NamedTuple
@@ -29,6 +29,9 @@ from aislemark.scope import OrganizationScope
 from aislemark.visits.missions import OPEN_STATUSES
 
 FETCH_BATCH_SIZE = 2_000
+
+# Returns the store_id, product_id and period_end of the staged row at a position.
+KeyLookup = Callable[[int], tuple[UUID, UUID, dt.date]]
 
 
 class NewMission(NamedTuple):
@@ -101,11 +104,12 @@ class MissionPlanner:
                 for mission in missions:
                     self.missions[mission.store_id, mission.product_id].append(mission)
 
-    def evaluate_rows(self, rows: Iterable[AnyRow]) -> None:
-        for store_id, product_id, period_end, *figures in rows:
+    def evaluate_rows(self, rows: Iterable[AnyRow], get_key: KeyLookup) -> MissionChanges:
+        for position, units_sold, stock, previous_units_sold in rows:
+            store_id, product_id, period_end = get_key(position)
             listed_product = self.listed_products.get((self.group_ids[store_id], product_id))
             product = listed_product or self.products[product_id]
-            finding = evaluate_figures(Figures(*figures), product)
+            finding = evaluate_figures(Figures(units_sold, stock, previous_units_sold), product)
             is_covered = False
             for mission in self.missions.get((store_id, product_id), ()):
                 is_covered |= self.reconcile_mission(mission, finding, period_end)
@@ -114,6 +118,7 @@ class MissionPlanner:
                 self.changes.new_missions.append(
                     NewMission(uuid4(), store_id, product_id, period_end, *finding, action)
                 )
+        return self.changes
 
     def reconcile_mission(
         self, mission: AnyRow, finding: Finding | None, period_end: dt.date
@@ -140,15 +145,18 @@ class MissionPlanner:
         return True
 
 
-async def plan_missions(scope: OrganizationScope) -> MissionChanges:
-    """Evaluates the staged sales rows. It writes nothing."""
+async def start_mission_planning(
+    scope: OrganizationScope, get_key: KeyLookup
+) -> asyncio.Task[MissionChanges]:
+    """Evaluates the staged sales rows, and writes nothing.
+
+    The returned task runs no statement, so the caller can use scope meanwhile.
+    """
     planner = MissionPlanner()
     await planner.load_catalog(scope)
     await planner.load_missions(scope)
-    async with scope.connection.stream(select_evaluated_rows(scope)) as result:
-        async for rows in result.partitions(FETCH_BATCH_SIZE):
-            await asyncio.to_thread(planner.evaluate_rows, rows)
-    return planner.changes
+    rows = await scope.connection.execute(select_evaluated_rows(scope))
+    return asyncio.create_task(asyncio.to_thread(planner.evaluate_rows, rows, get_key))
 
 
 async def apply_mission_changes(scope: OrganizationScope, changes: MissionChanges) -> None:

@@ -64,7 +64,7 @@ def select_previous_periods(scope: OrganizationScope) -> CTE:
 
 
 def select_evaluated_rows(scope: OrganizationScope) -> Select[*tuple[Any, ...]]:
-    """Selects store_id, product_id, period_end, units sold, stock and the previous units sold."""
+    """Selects the staged row's position, units sold, stock and the previous units sold."""
     newest = select_newest_rows()
     period = select_previous_periods(scope)
     staged_previous = staged_rows.alias("staged_previous")
@@ -85,9 +85,7 @@ def select_evaluated_rows(scope: OrganizationScope) -> Select[*tuple[Any, ...]]:
     )
     return (
         select(
-            newest.c.store_id,
-            newest.c.product_id,
-            newest.c.period_end,
+            newest.c.position,
             func.coalesce(newest.c.units_sold, stored.c.units_sold),
             func.coalesce(newest.c.stock_on_hand, stored.c.stock_on_hand),
             func.coalesce(staged_previous.c.units_sold, stored_previous_units),
