@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { countWhere, getIndex, sumValues } from './collections';
 import { comparePrice } from './prices';
 
@@ -57,9 +56,15 @@ function scorePlanogram({ planogramAnswers }) {
 }
 
 // A keystroke replaces one entry, so the others are not compared again.
-const isEntryInRange = weakMapMemoize(
-  (entry, product) => comparePrice(entry.price, product).isInRange,
-);
+const verdictsByEntry = new WeakMap();
+
+function isEntryInRange(entry, product) {
+  if (verdictsByEntry.get(entry)?.product !== product) {
+    const { isInRange } = comparePrice(entry.price, product);
+    verdictsByEntry.set(entry, { product, isInRange });
+  }
+  return verdictsByEntry.get(entry).isInRange;
+}
 
 export function scorePrices({ products, priceEntries }) {
   const productsById = getIndex(products, 'id');

@@ -17,7 +17,8 @@ export const syncSlice = createSlice({
     builder.addCase(localDataChanged, (state, { payload }) => {
       const { queueItems, pulledAt } = payload;
       if (queueItems && queueItems.length + state.queueItems.length > 0) {
-        state.queueItems = queueItems;
+        // Immer does not walk a frozen array, which may hold thousands of items.
+        state.queueItems = Object.freeze(queueItems);
       }
       state.pulledAt = pulledAt ?? state.pulledAt;
     }),
