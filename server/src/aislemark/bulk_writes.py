@@ -17,9 +17,9 @@ BATCH_SIZE = 2_000
 Item = TypeVar("Item")
 
 
-def iterate_batches(items: Iterable[Item], batch_size: int = BATCH_SIZE) -> Iterator[list[Item]]:
+def iterate_batches(items: Iterable[Item]) -> Iterator[list[Item]]:
     iterator = iter(items)
-    while batch := list(islice(iterator, batch_size)):
+    while batch := list(islice(iterator, BATCH_SIZE)):
         yield batch
 
 

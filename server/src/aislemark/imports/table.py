@@ -5,11 +5,9 @@ from collections import deque
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import chain, islice
-from operator import itemgetter
 from statistics import median_low
 from typing import NamedTuple
 
-from aislemark.bulk_writes import iterate_batches
 from aislemark.imports import limits
 from aislemark.imports.cells import Cell, format_cell, is_blank
 from aislemark.imports.csv_input import MISQUOTED_ROW, NOT_A_TABLE, read_csv_rows
@@ -23,8 +21,6 @@ MINIMUM_COLUMN_COUNT = 2
 SAMPLE_VALUE_COUNT = 3
 MAXIMUM_QUOTED_LENGTH = 100
 MAXIMUM_FOOTER_ROW_COUNT = 20
-# Few enough rows at a time to trigger no garbage collection.
-ROW_BATCH_SIZE = 200
 MISQUOTED_REASON = "The row has a misplaced quotation mark."
 EXTRA_CELLS_REASON = "The row has more cells than the header, so its values may have shifted."
 FOOTER_REASON = "The row is a total or a note below the table."
@@ -179,20 +175,20 @@ def skip_whole_row(row_number: int, row: Row, reason: str) -> RowProblem:
 def read_body(table: Table, headers: Iterable[str], code_header: str | None) -> TableBody:
     """Reads the columns named in headers. code_header has the codes that the file defines."""
     body = TableBody([], {header: [] for header in headers}, [])
-    # Equal cells of a column share one object, to save memory.
-    distinct_cells: dict[str, dict[Cell, Cell]] = {header: {} for header in body.cells_by_header}
+    # Equal cells share one object, to save memory.
+    distinct_cells: dict[Cell, Cell] = {}
+    columns = [(table.headers.index(name), cells) for name, cells in body.cells_by_header.items()]
     last_rows: deque[Row] = deque(maxlen=MAXIMUM_FOOTER_ROW_COUNT)
-    for batch in iterate_batches(iterate_data_rows(table, body.problems), ROW_BATCH_SIZE):
-        row_numbers, rows = zip(*batch, strict=True)
-        body.row_numbers += row_numbers
-        last_rows += rows
-        for header, cells in body.cells_by_header.items():
-            column = list(map(itemgetter(table.headers.index(header)), rows))
-            cells += map(distinct_cells[header].setdefault, column, column)
+    for row_number, row in iterate_data_rows(table, body.problems):
+        body.row_numbers.append(row_number)
+        last_rows.append(row)
+        for index, cells in columns:
+            cell = row[index]
+            cells.append(distinct_cells.setdefault(cell, cell))
     codes = body.cells_by_header[code_header] if code_header else []
     for _ in range(count_footer_rows(list(map(list_filled_cells, last_rows)), codes)):
         body.problems.append(skip_whole_row(body.row_numbers.pop(), last_rows.pop(), FOOTER_REASON))
-        for cells in body.cells_by_header.values():
+        for _index, cells in columns:
             cells.pop()
     if not body.row_numbers and not body.problems:
         raise limits.create_unreadable_error("The file has no rows below its header.")
