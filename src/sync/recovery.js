@@ -39,23 +39,26 @@ async function compareVisits(
 ) {
   const serverVisits = indexBy(serverRecords.visits ?? [], 'id');
   const records = await listWorkedVisits(database, userId);
+  const expiryDate = getExpiryDate(syncState);
+  // A pull from the start omits expired visits, so their absence means nothing.
+  const isOmitted = ({ id, status, date, updatedAt }) =>
+    !serverVisits.has(id) &&
+    ['synced', 'skipped'].includes(status) &&
+    date < expiryDate &&
+    updatedAt < expiryDate;
   const documents = await findVisitDocuments(
     database,
-    records.map(record => record.id),
+    records.filter(record => !isOmitted(record)).map(record => record.id),
   );
-  const expiryDate = getExpiryDate(syncState);
   return records.map(record => {
     const visit = { ...record, document: documents[record.id] ?? null };
     const serverVisit = serverVisits.get(visit.id);
-    const isAbsent = serverVisit === undefined;
-    // A pull from the start omits these, so their absence means nothing.
-    const isOmitted =
-      isAbsent &&
-      ['synced', 'skipped'].includes(visit.status) &&
-      visit.date < expiryDate &&
-      visit.updatedAt < expiryDate;
-    const isBehind = !isOmitted && isServerBehind(visit, serverVisit);
-    return { visit, draft: drafts[visit.id], isBehind, isAbsent };
+    return {
+      visit,
+      draft: drafts[visit.id],
+      isBehind: !isOmitted(visit) && isServerBehind(visit, serverVisit),
+      isAbsent: serverVisit === undefined,
+    };
   });
 }
 

@@ -251,6 +251,22 @@ test('a new epoch without a loss resends nothing', async () => {
   ]);
 });
 
+test('an expired visit that a pull from the start omits is kept, and not resent', async () => {
+  const app = await startRepStore();
+  const restoreBackup = app.api.createBackup();
+  const visitId = await planVisit(app);
+  await app.run(checkIn(visitId, null));
+  await finishVisit(app, visitId);
+  app.services.clock.advance(40 * DAY_MS);
+  await app.run(syncNow());
+  restoreBackup();
+
+  await app.run(syncNow());
+
+  expect(app.api.listRequests(/recover/)).toEqual([]);
+  expect(app.select(selectVisit, visitId).status).toBe('synced');
+});
+
 test('a cursor that the server refuses is replaced by a pull from the start', async () => {
   const app = await startRepStore();
   const product = app.api.saveRecord('products', buildProduct());
