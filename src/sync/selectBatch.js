@@ -27,6 +27,14 @@ function listUnblockedItems(items) {
   });
 }
 
+/** Holds back the deletion of a record that another item refers to, which would then be refused. */
+function postponeParentDeletions(items) {
+  const parentIds = new Set(items.flatMap(listParentIds));
+  return items.filter(
+    ({ op, recordId }) => op !== 'delete' || !parentIds.has(recordId),
+  );
+}
+
 /**
  * Holds back group deletions while other items are ready. A deletion changes the group's stores
  * and forms on the server, so any of their edits that followed it would conflict.
@@ -55,9 +63,12 @@ function limitBatchBytes(items) {
  * does an item in `isolatedIds`, so that it cannot make the server fail on other items.
  */
 export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
+  const pendingItems = listUnblockedItems(
+    queueItems.filter(item => !isPhotoItem(item)),
+  ).filter(item => item.state !== 'failed');
   const readyItems = postponeGroupDeletions(
-    listUnblockedItems(queueItems.filter(item => !isPhotoItem(item))).filter(
-      item => item.state !== 'failed' && !deferredIds.has(item.id),
+    postponeParentDeletions(pendingItems).filter(
+      item => !deferredIds.has(item.id),
     ),
   );
 

@@ -26,3 +26,38 @@ test.each([
 
   expect(selectBatch(items, RETRY_STATE).length).toBe(expectedCount);
 });
+
+describe('the deletion of a store', () => {
+  const deletion = {
+    id: 'deletion',
+    table: 'stores',
+    recordId: 'store',
+    op: 'delete',
+    baseVersion: 1,
+    data: null,
+  };
+  const plan = {
+    id: 'plan',
+    table: 'visits',
+    recordId: 'visit',
+    op: 'upsert',
+    baseVersion: null,
+    data: { storeId: 'store' },
+  };
+
+  test('waits for an edit that refers to it, even from an earlier position', () => {
+    expect(selectBatch([deletion, plan], RETRY_STATE)).toEqual([plan]);
+  });
+
+  test('waits for the retry of an edit that refers to it', () => {
+    const retryState = { ...RETRY_STATE, deferredIds: new Set([plan.id]) };
+
+    expect(selectBatch([plan, deletion], retryState)).toEqual([]);
+  });
+
+  test('does not wait for a refused edit', () => {
+    const items = [{ ...plan, state: 'failed' }, deletion];
+
+    expect(selectBatch(items, RETRY_STATE)).toEqual([deletion]);
+  });
+});
