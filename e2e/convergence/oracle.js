@@ -210,7 +210,7 @@ export async function checkPhone(phone) {
   const records = await phone.user.pull();
   for (const table of SYNCED_TABLES) {
     const shownRecords = phone.select(selectRecordsById, table);
-    expect(Object.keys(shownRecords).sort()).toEqual(
+    expect([...shownRecords.keys()].sort()).toEqual(
       records[table].map(record => record.id).sort(),
     );
     for (const { document: visitDocument, ...record } of records[table]) {
@@ -223,7 +223,7 @@ export async function checkPhone(phone) {
           visitDocument,
         );
       } else {
-        expect(shownRecords[record.id]).toEqual(record);
+        expect(shownRecords.get(record.id)).toEqual(record);
       }
     }
   }
