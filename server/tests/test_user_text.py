@@ -14,6 +14,7 @@ from aislemark.missions.models import Mission
 from aislemark.users.models import User
 from tests.support.documents import VISIT_DATE
 from tests.support.imports import post_file
+from tests.support.phantom_stock import create_case
 from tests.support.records import build_full_document, create_records
 from tests.support.sync import submit_visit
 
@@ -22,6 +23,7 @@ EXPORT_PATHS = [
     "/missions/export.csv",
     "/reports/export.csv",
     "/reports/form-responses.csv",
+    "/reports/phantom-stock.csv",
     "/reports/photos.csv",
     "/reports/products.csv",
 ]
@@ -37,11 +39,14 @@ async def formula_records(tenant, supervisor, rep):
     text = DOCUMENT_TEXT.sub(rf"\g<0>{FORMULA}", json.dumps(build_full_document(records.ids)))
     document = json.loads(text)
     (await submit_visit(rep, await records.create_visit(), document)).raise_for_status()
+    visit_id, product_id = await records.create_visit(), await tenant.create_product()
+    await create_case(tenant, rep, visit_id, records.ids["storeId"], product_id)
     async with tenant.open_scope() as scope:
         for model, values in {
             Store: dict.fromkeys(["code", "name"], FORMULA),
             StoreGroup: {"name": FORMULA},
-            Product: dict.fromkeys(["sku", "name", "brand", "category"], FORMULA),
+            Product: dict.fromkeys(["name", "brand", "category"], FORMULA)
+            | {"sku": FORMULA + Product.sku},
             Mission: dict.fromkeys(["title", "required_action"], FORMULA),
             User: {"display_name": FORMULA},
             FormVersion: {"fields": document["configSnapshot"]["forms"][0]["fields"]},

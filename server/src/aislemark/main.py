@@ -23,6 +23,7 @@ from aislemark.live.listener import run_change_listener
 from aislemark.live.router import router as live_router
 from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
+from aislemark.phantom_stock.router import router as phantom_stock_router
 from aislemark.photos.router import router as photos_router
 from aislemark.recovery.router import router as recovery_router
 from aislemark.report_emails.router import router as report_emails_router
@@ -53,6 +54,7 @@ ROUTERS = [
     missions_router,
     reports_router,
     answer_reports_router,
+    phantom_stock_router,
     report_emails_router,
     organization_router,
     photos_router,

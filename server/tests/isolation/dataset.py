@@ -14,6 +14,7 @@ from tests.support.images import upload_photo
 from tests.support.imports import preview_file, run_upload
 from tests.support.inputs import build_plan_input
 from tests.support.missions import create_mission
+from tests.support.phantom_stock import create_case
 from tests.support.sync import build_item, push_items, submit_visit
 from tests.support.tenant import Tenant
 
@@ -21,13 +22,14 @@ from tests.support.tenant import Tenant
 CATALOG_ID_NAMES = [
     *(name for table, (name, _) in RECORDS.items() if table != "visits"),
     "reference_image_id",
+    "missing_product_id",
 ]
 # Ids that two organizations can share. The server chooses those of imports and API keys.
 ID_NAMES = [
     *CATALOG_ID_NAMES,
     *("supervisor_id", "rep_id", "visit_id", "planned_visit_id", "placement_id"),
     *("mission_id", "suggested_mission_id", "done_mission_id", "webhook_id", "delivery_id"),
-    *("photo_id", "mission_photo_id", "pending_photo_id"),
+    *("photo_id", "mission_photo_id", "pending_photo_id", "phantom_stock_visit_id"),
 ]
 # Values of path and query parameters that identify nothing.
 PARAMETERS = {
@@ -145,6 +147,16 @@ async def create_submission(dataset):
         (await upload_photo(rep, values["visit_id"], values[name])).raise_for_status()
 
 
+async def create_phantom_stock(dataset):
+    values, tenant = dataset.values, dataset.tenant
+    store_id, product_id = values["store_id"], values["missing_product_id"]
+    await tenant.create_product(id=product_id, name=values["catalog_text"])
+    await tenant.create_visit(store_id, values["rep_id"], id=values["phantom_stock_visit_id"])
+    await create_case(
+        tenant, dataset.clients["rep"], values["phantom_stock_visit_id"], store_id, product_id
+    )
+
+
 async def create_imports(dataset):
     values, supervisor = dataset.values, dataset.clients["supervisor"]
     content = f"SKU,Name\nP2,{values['catalog_text']}\n,{values['private_text']}\n"
@@ -188,6 +200,7 @@ async def create_dataset(app, receiver_url, ids=None):
     dataset = Dataset(tenant, values, await create_clients(tenant, values))
     await create_records(dataset)
     await create_submission(dataset)
+    await create_phantom_stock(dataset)
     await create_imports(dataset)
     await create_failed_delivery(tenant, values)
     return dataset

@@ -46,12 +46,21 @@ class Figures(NamedTuple):
         has_dropped = units * 100 < previous_units * SALES_DROP_THRESHOLD_PCT
         return previous_units - units if has_dropped else None
 
+    def compute_out_of_stock_units(self) -> int | None:
+        """Returns the units that an empty shelf fails to sell in one period."""
+        sales = (self.units_sold, self.previous_units_sold)
+        return max((max(units, 0) for units in sales if units is not None), default=None)
+
 
 class Finding(NamedTuple):
     rule: MissionRule
     title: str
     reason: str
     sales_at_risk: Decimal | None
+
+
+def estimate_sales(price: Decimal | None, units: int | None) -> Decimal | None:
+    return None if price is None or units is None else price * max(units, 0)
 
 
 def evaluate_figures(figures: Figures, product: ProductTerms) -> Finding | None:
@@ -62,8 +71,7 @@ def evaluate_figures(figures: Figures, product: ProductTerms) -> Finding | None:
         rule = MissionRule.OOS
         sales_clause = f"sold {units:,}, " if units and units > 0 else ""
         reason = f"{sales_clause if drop is None else 'sales dropped, '}stock {stock:,}"
-        known_sales = [sales for sales in (units, previous_units) if sales is not None]
-        units_at_risk = max(known_sales, default=None)
+        units_at_risk = figures.compute_out_of_stock_units()
     elif stock is not None and stock < product.min_stock:
         rule = MissionRule.LOW_STOCK
         sales_clause = "" if drop is None else "sales dropped, "
@@ -76,8 +84,5 @@ def evaluate_figures(figures: Figures, product: ProductTerms) -> Finding | None:
     else:
         return None
 
-    price = product.suggested_price
-    sales_at_risk = (
-        None if price is None or units_at_risk is None else price * max(units_at_risk, 0)
-    )
+    sales_at_risk = estimate_sales(product.suggested_price, units_at_risk)
     return Finding(rule, f"{TITLE_VERBS[rule]} {product.name}", reason.capitalize(), sales_at_risk)

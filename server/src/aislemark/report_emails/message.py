@@ -69,7 +69,7 @@ async def build_report_message(
 ) -> EmailMessage:
     organization = await fetch_organization(scope)
     dashboard = await fetch_dashboard(scope, report.period)
-    builder = SectionBuilder(scope, organization, report.period, f"{settings.public_url}/portal")
+    builder = SectionBuilder(scope, organization, report.period, settings)
     title = f"{report.frequency.capitalize()} report"
     date_range = format_date_range(report.period.start_date, report.period.end_date)
     score_names = list(SCORE_LABELS) if dashboard.current.done_count else []

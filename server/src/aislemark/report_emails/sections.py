@@ -1,10 +1,13 @@
 """The lists of a report email. Their figures come from the portal's report functions."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from urllib.parse import urlencode
 
 from aislemark.missions.risk import fetch_open_risk
 from aislemark.organizations.schemas import OrganizationRecord
+from aislemark.phantom_stock.cases import compute_totals, fetch_cases
+from aislemark.phantom_stock.listing import fetch_case_details
+from aislemark.phantom_stock.schemas import PhantomStockCase, PhantomStockTotals
 from aislemark.report_emails.formatting import (
     format_count,
     format_estimate,
@@ -17,10 +20,11 @@ from aislemark.reports.answers.product_schemas import ProductFilter, ProductSumm
 from aislemark.reports.answers.products import fetch_product_summaries
 from aislemark.reports.declines import fetch_store_declines
 from aislemark.reports.export_columns import FLAG_LABELS
-from aislemark.reports.filters import PeriodFilter, VisitListQuery
+from aislemark.reports.filters import ONE_DAY, PeriodFilter, VisitListQuery
 from aislemark.reports.schemas import Dashboard, VisitListItem
 from aislemark.reports.visit_list import fetch_visit_page
 from aislemark.scope import OrganizationScope
+from aislemark.settings import Settings
 
 ROW_LIMIT = 5
 
@@ -28,6 +32,26 @@ ROW_LIMIT = 5
 def format_price_range(product: ProductSummary, currency: str) -> str:
     prices = dict.fromkeys([product.lowest_price, product.highest_price])
     return " to ".join(format_money(price, currency) for price in prices)
+
+
+def describe_phantom_stock(case: PhantomStockCase) -> str:
+    notes = [
+        f"{case.stock_on_hand:,} reported on {format_short_date(case.period_end)}, "
+        f"none found on {format_short_date(case.visit.date)}",
+        *(["May have sold out"] if case.may_have_sold_out else []),
+        *(FLAG_LABELS[flag] for flag in case.visit.flags),
+    ]
+    return " · ".join(notes)
+
+
+def describe_phantom_stock_totals(totals: PhantomStockTotals, currency: str) -> str:
+    summary = f"{format_count(totals.case_count, 'case')} in the last 7 days"
+    if totals.lost_sales is None:
+        return f"{summary}."
+    summary += f", with an estimated {format_estimate(totals.lost_sales, currency)} in lost sales"
+    if totals.unestimated_count:
+        summary += f", not counting {totals.unestimated_count:,} without an estimate"
+    return f"{summary}."
 
 
 @dataclass(frozen=True)
@@ -53,7 +77,11 @@ class SectionBuilder:
     scope: OrganizationScope
     organization: OrganizationRecord
     period: PeriodFilter
-    portal_url: str
+    settings: Settings
+
+    @property
+    def portal_url(self) -> str:
+        return f"{self.settings.public_url}/portal"
 
     def build_url(self, path: str, **parameters: str) -> str:
         """Returns the URL of a portal page, filtered to the period."""
@@ -68,6 +96,7 @@ class SectionBuilder:
             self.build_price_section(products),
             await self.build_missed_section(),
             self.build_flagged_section(dashboard),
+            await self.build_phantom_stock_section(),
             await self.build_risk_section(),
         ]
 
@@ -152,6 +181,30 @@ class SectionBuilder:
             "All flagged visits",
             self.build_url("/visits", flagged="true"),
             f"{format_count(dashboard.current.flagged_count, 'submitted visit')} raised a flag.",
+        )
+
+    async def build_phantom_stock_section(self) -> Section:
+        """Covers a week in a daily report too, because a file can arrive days after the visit."""
+        currency, end_date = self.organization.currency, self.period.end_date
+        week = PeriodFilter(start_date=end_date - 6 * ONE_DAY, end_date=end_date)
+        builder = replace(self, period=week)
+        cases = await fetch_cases(self.scope, week)
+        rows = [
+            SectionRow(
+                f"{case.product_name} at {case.visit.store_name}",
+                describe_phantom_stock(case),
+                format_estimate(case.lost_sales, currency),
+                builder.build_url("/phantom-stock", storeId=str(case.visit.store_id)),
+            )
+            for case in await fetch_case_details(self.scope, self.settings, cases[:ROW_LIMIT])
+        ]
+        return Section(
+            "Phantom stock",
+            rows,
+            "No case was found in the last 7 days.",
+            "All phantom stock",
+            builder.build_url("/phantom-stock"),
+            describe_phantom_stock_totals(compute_totals(cases), currency),
         )
 
     async def build_risk_section(self) -> Section:
