@@ -39,6 +39,15 @@ def after_parsing(monkeypatch):
     return register
 
 
+async def test_a_percent_encoded_file_name_is_decoded(supervisor):
+    upload = await post_file(supervisor, "stores", STORES, "tiendas%20a%C3%B1o%00.csv")
+    await run_upload(supervisor, upload.json()["id"])
+
+    [record] = (await supervisor.get("/imports")).json()
+
+    assert record["fileName"] == "tiendas año.csv"
+
+
 async def test_the_history_says_who_imported_what(supervisor):
     upload = await post_file(supervisor, "stores", STORES, "tiendas año.csv")
     await run_upload(supervisor, upload.json()["id"])

@@ -5,6 +5,7 @@ import logging
 from http import HTTPStatus
 from pathlib import Path
 from typing import Annotated, Any
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Form, Query, Response, UploadFile
@@ -103,7 +104,8 @@ async def upload_import(
     request = ImportRequest(caller.org_id, kind, await file.read(), ImportOptions())
     report = await preview_import(engine, request)
     async with open_scope(engine, caller.org_id) as scope:
-        file_name = file.filename or UNNAMED_FILE
+        # React Native's FormData percent-encodes the name.
+        file_name = unquote(file.filename or UNNAMED_FILE)
         run = await create_run(scope, kind, file_name, caller, ImportStatus.UPLOADED)
         upload_path = get_upload_path(settings, caller.org_id, run.id)
         await asyncio.to_thread(write_upload, upload_path, request.data)
