@@ -109,3 +109,14 @@ test('the date picker selects only dates within its range', async () => {
 
   expect(onSelect.mock.calls).toEqual([['2027-01-12']]);
 });
+
+test('files.remove of a directory removes only the files in it', async () => {
+  const { files } = createTestServices();
+  await files.writeText('exports/a.csv', 'a');
+  await files.writeText('exports.csv', 'b');
+
+  await files.remove('exports');
+
+  expect(await files.exists('exports/a.csv')).toBe(false);
+  expect(await files.exists('exports.csv')).toBe(true);
+});

@@ -4,7 +4,7 @@ import axios from 'axios';
  * The documents directory, as a map from path to Blob.
  *
  * @param {object} dependencies
- * @param {object} dependencies.blobs A Map, or an object with its `get`, `set` and `delete`,
+ * @param {object} dependencies.blobs A Map, or an object with its `keys`, `get`, `set` and `delete`,
  *   of which the last two may be asynchronous.
  * @param {(path: string) => string} dependencies.resolveUri
  * @param {Function} dependencies.httpAdapter The axios adapter that downloads go through.
@@ -26,9 +26,11 @@ export function createFiles({ blobs, resolveUri, httpAdapter }) {
     resolveUri,
     exists: async path => blobs.get(path) !== undefined,
     async remove(path) {
-      await blobs.delete(path);
+      const paths = [...blobs.keys()].filter(
+        each => each === path || each.startsWith(`${path}/`),
+      );
+      await Promise.all(paths.map(each => blobs.delete(each)));
     },
-    writeText: (path, text) => writeBlob(path, new Blob([text])),
     async download(url, path, { headers } = {}) {
       const { status, data } = await axios.get(url, {
         adapter: httpAdapter,
@@ -47,5 +49,6 @@ export function createFiles({ blobs, resolveUri, httpAdapter }) {
 
     readBlob,
     writeBlob,
+    writeText: (path, text) => writeBlob(path, new Blob([text])),
   };
 }

@@ -66,10 +66,6 @@ export const files = {
   resolveUri,
   exists,
   remove: path => removeIfExists(toAbsolutePath(path)),
-  writeText: (path, text) =>
-    writeAtomically(path, temporaryPath =>
-      fs.writeFile(temporaryPath, text, 'utf8'),
-    ),
   download: (url, path, { headers } = {}) =>
     writeAtomically(path, temporaryPath =>
       downloadToFile(url, temporaryPath, headers),

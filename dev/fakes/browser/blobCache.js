@@ -16,6 +16,7 @@ export function createBlobCache(store) {
         paths.map(async path => addEntry(path, await store.get(path))),
       );
     },
+    keys: () => entries.keys(),
     get: path => entries.get(path)?.blob,
     resolveUri: path => entries.get(path)?.uri ?? MISSING_FILE_URI,
     async set(path, blob) {
