@@ -37,3 +37,42 @@ test('torchMode is never set on a device without a torch', async () => {
   expect(onReady).toHaveBeenCalledWith({ hasTorch: false });
   expect(getCameraProps().torchMode).toBeUndefined();
 });
+
+describe('the start timeout', () => {
+  const onError = jest.fn();
+  const renderCamera = isActive =>
+    render(
+      <CameraView isActive={isActive} onReady={jest.fn()} onError={onError} />,
+    );
+  const runTimeout = () => act(() => jest.advanceTimersByTime(10_000));
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    onError.mockClear();
+  });
+
+  test('reports an active session that never starts', async () => {
+    await renderCamera(true);
+
+    await runTimeout();
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  test('ends when the session starts', async () => {
+    await renderCamera(true);
+    await act(() => getCameraProps().onStarted());
+
+    await runTimeout();
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test('does not run while the view is inactive', async () => {
+    await renderCamera(false);
+
+    await runTimeout();
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+});

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 function subscribe(listener) {
   let wasOnline;
@@ -19,6 +20,12 @@ export function createNetwork(apiUrl) {
     reachabilityMethod: 'GET',
     reachabilityTest: async response => response.status === 200,
     useNativeReachability: false,
+  });
+  // A suspended app runs no probe, and iOS does not report the changes that it missed.
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
   });
   return { subscribe };
 }

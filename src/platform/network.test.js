@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -32,4 +34,14 @@ test('the listener receives the first state and then only changes', () => {
   sendState({ isConnected: true, isInternetReachable: true });
 
   expect(listener.mock.calls.flat()).toEqual([true, false, true]);
+});
+
+test('a return to the foreground refreshes the state', () => {
+  createNetwork(API_URL);
+  const [, sendAppState] = AppState.addEventListener.mock.lastCall;
+
+  sendAppState('background');
+  sendAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
