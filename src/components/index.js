@@ -1,4 +1,5 @@
 export { AppProviders } from './AppProviders';
+export { BackButtonHandler } from './base/BackButtonHandler';
 export { Icon } from './base/Icon';
 export { Input } from './base/Input';
 export { Text } from './base/Text';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { formatPercent, formatShortDate } from '../../domain/formatting';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Text } from '../base/Text';
@@ -12,6 +12,11 @@ import { TrendPlot } from './TrendPlot';
 
 const TOOLTIP_WIDTH = 116;
 const ACTION_STEPS = { increment: 1, decrement: -1 };
+// On iOS, role="slider" lacks the trait with which VoiceOver sends the accessibility actions.
+const ROLE_PROPS =
+  Platform.OS === 'ios'
+    ? { accessibilityRole: 'adjustable' }
+    : { role: 'slider' };
 const ACCESSIBILITY_ACTIONS = Object.keys(ACTION_STEPS).map(name => ({ name }));
 
 const formatMarker = marker =>
@@ -44,7 +49,7 @@ export function TrendChart({ label, points, target = null }) {
   return (
     <View
       accessible
-      role="slider"
+      {...ROLE_PROPS}
       aria-label={label}
       aria-valuetext={activeMarker ? formatMarker(activeMarker) : 'No scores'}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

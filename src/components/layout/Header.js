@@ -8,6 +8,7 @@ import {
   sizes,
   spacing,
 } from '../../theme';
+import { BackButtonHandler } from '../base/BackButtonHandler';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { SearchPill } from '../controls/SearchPill';
@@ -51,6 +52,7 @@ export function Header({
     <View style={[styles.header, { paddingTop: top }]}>
       {search && isSearchOpen ? (
         <View style={styles.bar}>
+          <BackButtonHandler onPress={closeSearch} />
           <IconButton
             icon="arrow-left"
             label="Close search"
@@ -61,6 +63,7 @@ export function Header({
         </View>
       ) : (
         <View style={styles.bar}>
+          {onBack && <BackButtonHandler onPress={onBack} />}
           <View style={sideWidth}>
             <IconButton
               icon="chevron-left"

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
+import { InputScrollView } from './InputScrollView';
 import { useScrollProps } from './useScrollProps';
 
 /** A screen's padded ScrollView, with `gap` between its children and optional pull-to-refresh. */
@@ -12,7 +13,7 @@ export function ScrollBody({
 }) {
   const scrollProps = useScrollProps({ isRefreshing, onRefresh });
   return (
-    <ScrollView
+    <InputScrollView
       {...scrollProps}
       {...props}
       contentContainerStyle={[styles.content, { gap }, contentContainerStyle]}

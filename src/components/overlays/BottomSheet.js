@@ -5,13 +5,13 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
-  ScrollView,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
+import { InputScrollView } from '../layout/InputScrollView';
 import { useBottomInset } from '../layout/useBottomInset';
 import { DialogStateContext } from './ConfirmProvider';
 import { OverlayHost } from './OverlayHost';
@@ -72,6 +72,7 @@ function OpenSheet({ title, onClose, footer, isFullHeight = false, children }) {
           style={[styles.frame, { paddingTop: top + spacing.sm }]}
         >
           <Animated.View
+            onAccessibilityEscape={() => onClose()}
             style={[
               styles.sheet,
               isFullHeight && styles.fill,
@@ -99,12 +100,12 @@ function OpenSheet({ title, onClose, footer, isFullHeight = false, children }) {
             {isFullHeight ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView
+              <InputScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
                 {children}
-              </ScrollView>
+              </InputScrollView>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>

@@ -1,13 +1,7 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+import { BackButtonHandler } from '../base/BackButtonHandler';
 import { Text } from '../base/Text';
 import { Button } from '../controls/Button';
 import { Scrim } from './Scrim';
@@ -27,27 +21,15 @@ export function ConfirmDialog({
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onAnswer(false);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onAnswer]);
-
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <BackButtonHandler onPress={() => onAnswer(false)} />
       <Scrim onPress={() => onAnswer(false)} />
       <View
         role="alertdialog"
         aria-modal
         aria-label={title}
+        onAccessibilityEscape={() => onAnswer(false)}
         style={styles.dialog}
       >
         <ScrollView contentContainerStyle={styles.content} bounces={false}>

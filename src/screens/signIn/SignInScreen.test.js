@@ -1,5 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { SIGN_IN_CODE } from '../../../dev/fakes/api/createInMemoryApi';
+import { installBackButton } from '../../../dev/testing/backButton';
 import { createTestPhone } from '../../../dev/testing/createTestPhone';
 import { buildUser } from '../../../dev/testing/records';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -14,6 +16,10 @@ async function requestLink(email) {
   );
 }
 
+afterEach(() => {
+  Platform.OS = 'ios';
+});
+
 test('signs in with the emailed code', async () => {
   const { user } = await renderApp({ isSignedIn: false });
 
@@ -24,6 +30,17 @@ test('signs in with the emailed code', async () => {
   );
 
   expect(await findSettingsTab()).toBeOnTheScreen();
+});
+
+test('Android’s back button returns from the code to the address', async () => {
+  const pressBackButton = installBackButton();
+  const { user } = await renderApp({ isSignedIn: false });
+  await requestLink(user.email);
+  await screen.findByLabelText('6-digit code');
+
+  await pressBackButton();
+
+  expect(screen.getByLabelText('Work email')).toHaveDisplayValue(user.email);
 });
 
 test('an address with an accent signs in', async () => {

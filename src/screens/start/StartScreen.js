@@ -10,7 +10,12 @@ export function StartScreen({ hasFailed }) {
   const dispatch = useDispatch();
   if (!hasFailed) {
     return (
-      <View role="progressbar" aria-label="Starting" style={styles.launch} />
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Starting"
+        style={styles.launch}
+      />
     );
   }
   return (

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Button, Card, Text, TextField } from '../../../components';
+import {
+  BackButtonHandler,
+  Button,
+  Card,
+  Text,
+  TextField,
+} from '../../../components';
 import { spacing } from '../../../theme';
 
 export function EmailStep({ form, onSubmit }) {
@@ -32,6 +38,7 @@ export function EmailStep({ form, onSubmit }) {
 export function CodeStep({ form, onResend }) {
   return (
     <>
+      <BackButtonHandler onPress={form.returnToEmail} />
       <Card style={styles.card}>
         <Text role="heading" variant="figure">
           Check your email
