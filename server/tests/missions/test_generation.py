@@ -201,3 +201,22 @@ async def test_the_longest_mission_fits_a_visit_record(tenant, import_sales):
     [mission] = await tenant.fetch_rows(Mission)
     listed = ListedMission(**mission._asdict(), product_name="x" * 200)
     assert listed.reason == "Sold 999,999,999, stock -999,999,999"
+
+
+async def test_a_later_period_leaves_the_raising_period_as_it_is(tenant, import_sales):
+    await import_sales("S1,COLA,2026-03-01,9,0")
+
+    await import_sales("S1,COLA,2026-03-08,9,0")
+    await import_sales("S1,COLA,2026-03-15,9,50")
+
+    assert await list_missions(tenant, "status", "raised_period_end", "period_end") == [
+        ("dismissed", dt.date(2026, 3, 1), dt.date(2026, 3, 8))
+    ]
+
+
+async def test_a_correction_of_the_raising_period_retracts_the_suggestion(tenant, import_sales):
+    await import_sales("S1,COLA,2026-03-01,9,0")
+
+    await import_sales("S1,COLA,2026-03-01,9,50")
+
+    assert await list_missions(tenant, "status", "raised_period_end") == [("dismissed", None)]

@@ -28,9 +28,9 @@ async def execute_admin_statement(statement):
         await connection.close()
 
 
-def migrate_database(database_url, revision="head"):
+def migrate_database(database_url, revision="head", command="upgrade"):
     subprocess.run(
-        [sys.executable, "-m", "alembic", "upgrade", revision],
+        [sys.executable, "-m", "alembic", command, revision],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "DATABASE_URL": database_url},
         check=True,

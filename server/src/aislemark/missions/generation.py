@@ -53,6 +53,8 @@ class MissionChanges:
     new_missions: list[NewMission] = field(default_factory=list)
     refreshed_missions: list[JsonObject] = field(default_factory=list)
     dismissed_ids: list[UUID] = field(default_factory=list)
+    # Those of dismissed_ids that new figures for their own raising period contradict.
+    retracted_ids: list[UUID] = field(default_factory=list)
 
     def count_new_missions(self) -> dict[MissionRule, int]:
         counts = dict.fromkeys(MissionRule, 0)
@@ -94,7 +96,7 @@ class MissionPlanner:
         statement = scope.select(
             Mission,
             *(Mission.id, Mission.store_id, Mission.product_id, Mission.rule, Mission.status),
-            *(Mission.period_end, Mission.reason, Mission.sales_at_risk),
+            *(Mission.period_end, Mission.raised_period_end, Mission.reason, Mission.sales_at_risk),
         ).where(
             Mission.status.in_(OPEN_STATUSES)
             | (Mission.period_end > stale_period_end.scalar_subquery())
@@ -128,6 +130,8 @@ class MissionPlanner:
         if finding is None or finding.rule is not mission.rule:
             if is_suggested:
                 self.changes.dismissed_ids.append(mission.id)
+                if mission.raised_period_end == period_end:
+                    self.changes.retracted_ids.append(mission.id)
             return False
         if mission.status not in OPEN_STATUSES:
             return bool(mission.period_end >= period_end)
@@ -160,11 +164,17 @@ async def start_mission_planning(
 
 
 async def apply_mission_changes(scope: OrganizationScope, changes: MissionChanges) -> None:
-    await copy_owned_rows(scope, Mission, NewMission._fields, changes.new_missions)
+    new_rows = ((*mission, mission.period_end) for mission in changes.new_missions)
+    await copy_owned_rows(scope, Mission, [*NewMission._fields, "raised_period_end"], new_rows)
     # The lock orders these updates with reviews and submits, and notifies the supervisors.
     await scope.lock_changes()
     # A supervisor may have accepted a mission since it was loaded.
     is_suggested = Mission.status == MissionStatus.SUGGESTED
+    await scope.connection.execute(
+        scope.update(Mission)
+        .where(match_ids(Mission.id, changes.retracted_ids), is_suggested)
+        .values(raised_period_end=None)
+    )
     await scope.connection.execute(
         scope.update(Mission)
         .where(match_ids(Mission.id, changes.dismissed_ids), is_suggested)

@@ -65,7 +65,10 @@ class Mission(Entity):
     rule: Mapped[MissionRule]
     requires_photo: Mapped[bool]
     status: Mapped[MissionStatus]
+    # The newest period that matched the rule while the mission was open.
     period_end: Mapped[dt.date]
+    # The first such period. None if it is unknown, or if its corrected figures no longer match.
+    raised_period_end: Mapped[dt.date | None]
     sales_at_risk: Mapped[Decimal | None] = mapped_column(Numeric(20, 2))
     visit_id: Mapped[UUID | None]
     note: Mapped[str | None]
