@@ -217,3 +217,12 @@ export function listTasks(visitDocument) {
 export function findBlockingTask(visitDocument) {
   return listTasks(visitDocument).find(task => task.problem !== null);
 }
+
+/** Returns the first blocking task after `taskId`, wrapping around to the earlier ones, or undefined. */
+export function findNextTask(visitDocument, taskId) {
+  const tasks = listTasks(visitDocument);
+  const index = tasks.findIndex(task => task.id === taskId);
+  return [...tasks.slice(index + 1), ...tasks.slice(0, index)].find(
+    task => task.problem !== null,
+  );
+}

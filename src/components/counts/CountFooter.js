@@ -1,44 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'react-redux';
-import { getFieldValue } from '../../domain/numberFields';
 import { useServices } from '../../services/ServicesContext';
-import { selectVisitDocument } from '../../store/visitSelectors';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
 import { Footer } from '../layout/Footer';
-import { useDocumentSelector, useVisitId } from '../tasks/VisitContext';
-import { KeypadContext } from './KeypadContext';
+import { DoneButtons } from '../tasks/DoneButtons';
+import { useDocumentSelector } from '../tasks/VisitContext';
+import { usePageActions } from './usePageActions';
 
 /**
  * The `action` of a CountScreen's `page` (Button props; Done by default), under what is left to do.
- * That text, and Done while there is one, lead to the first blank of `fields`, else to the page
- * that `page.openUnfinishedPage` opens, else to the end of the list.
+ * That text, and Done while there is one, lead to the remainder.
  */
 export function CountFooter({ fields, page }) {
   const navigation = useNavigation();
-  const store = useStore();
-  const visitId = useVisitId();
   const { haptics } = useServices();
-  const { focusField, scrollToEnd } = useContext(KeypadContext);
+  const { showRemainder } = usePageActions(fields, page);
   const remainder = useDocumentSelector(page.describeRemainder);
-
-  function showRemainder() {
-    const visitDocument = selectVisitDocument(store.getState(), visitId);
-    const blankField = fields.find(
-      field =>
-        !field.isOptional && getFieldValue(visitDocument, field) === null,
-    );
-    if (blankField) {
-      focusField(blankField);
-    } else if (!page.openUnfinishedPage?.(visitDocument)) {
-      scrollToEnd();
-    }
-  }
 
   function finishTask() {
     if (remainder === null) {
@@ -49,11 +30,6 @@ export function CountFooter({ fields, page }) {
     }
   }
 
-  const action = page.action ?? {
-    title: 'Done',
-    isBlocked: remainder !== null,
-    onPress: finishTask,
-  };
   return (
     <Footer>
       {remainder && (
@@ -68,7 +44,11 @@ export function CountFooter({ fields, page }) {
           <Icon name="chevron-right" size={18} color="primary" />
         </Touchable>
       )}
-      <Button {...action} />
+      {page.action ? (
+        <Button {...page.action} />
+      ) : (
+        <DoneButtons isComplete={remainder === null} onDone={finishTask} />
+      )}
     </Footer>
   );
 }

@@ -91,7 +91,7 @@ export function CountScreen({
           </>
         }
         footer={
-          <FieldKeypadBar fields={fields}>
+          <FieldKeypadBar fields={fields} page={visiblePage}>
             {visiblePage && <CountFooter fields={fields} page={page} />}
           </FieldKeypadBar>
         }

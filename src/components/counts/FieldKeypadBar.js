@@ -4,9 +4,14 @@ import { useSelector } from 'react-redux';
 import { selectActiveFieldId } from '../../store/numberEntrySlice';
 import { KeypadBar } from '../forms/KeypadBar';
 import { KeypadContext } from './KeypadContext';
+import { usePageActions } from './usePageActions';
 
-/** Shows the keypad bar while one of `fields` is active, else `children`. Previous and Next skip optional fields. */
-export function FieldKeypadBar({ fields, children }) {
+/**
+ * Shows the keypad bar while one of `fields` is active, else `children`. Previous and Next skip
+ * optional fields. Next leaves the last field of a `page`, which is null in search results.
+ */
+export function FieldKeypadBar({ fields, page, children }) {
+  const { advanceFromLastField } = usePageActions(fields, page);
   const { focusField, closeKeypad, scrollToRow } = useContext(KeypadContext);
   const activeFieldId = useSelector(selectActiveFieldId);
   const activeIndex = fields.findIndex(field => field.id === activeFieldId);
@@ -31,7 +36,9 @@ export function FieldKeypadBar({ fields, children }) {
     <KeypadBar
       label={activeField.label}
       onPrevious={previousField && (() => focusField(previousField))}
-      onNext={nextField && (() => focusField(nextField))}
+      onNext={
+        nextField ? () => focusField(nextField) : page && advanceFromLastField
+      }
       onClose={closeKeypad}
     />
   );

@@ -1,7 +1,7 @@
-import { Button } from '../controls/Button';
 import { Footer } from '../layout/Footer';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
+import { DoneButtons } from './DoneButtons';
 import { VisitHeader } from './VisitHeader';
 
 /** The cards of a task above Done. `completion` is from `useTaskCompletion`, and `problem` says what is left. */
@@ -21,10 +21,9 @@ export function TaskScreen({
           hint={problem}
           hintColor={completion.areErrorsShown ? 'danger' : undefined}
         >
-          <Button
-            title="Done"
-            isBlocked={!completion.isComplete}
-            onPress={completion.finishTask}
+          <DoneButtons
+            isComplete={completion.isComplete}
+            onDone={completion.finishTask}
           />
         </Footer>
       }

@@ -3,6 +3,7 @@ export { ComplianceCard } from './ComplianceCard';
 export { FormTaskScreen } from './FormTaskScreen';
 export { PhotoField } from './PhotoField';
 export { TaskProvider } from './TaskProvider';
+export { getTaskRoute } from './taskRoutes';
 export { TaskScreen } from './TaskScreen';
 export { useEditVisit } from './useEditVisit';
 export { useTaskCompletion } from './useTaskCompletion';

@@ -29,7 +29,7 @@ function FormTask({ visitId, formId }) {
 }
 
 export function FormFillScreen({ route }) {
-  const { visitId, formId } = route.params;
+  const { visitId, taskId: formId } = route.params;
   return (
     <TaskProvider visitId={visitId}>
       <FormTask visitId={visitId} formId={formId} />

@@ -80,7 +80,7 @@ function MissionTask({ missionId }) {
 }
 
 export function MissionScreen({ route }) {
-  const { visitId, missionId } = route.params;
+  const { visitId, taskId: missionId } = route.params;
   return (
     <TaskProvider visitId={visitId}>
       <MissionTask missionId={missionId} />

@@ -12,6 +12,7 @@ import {
   SyncBanner,
   VisitNotices,
 } from '../../../components';
+import { getTaskRoute } from '../../../components/tasks';
 import { useServices } from '../../../services/ServicesContext';
 import { useFocusedSelector } from '../../../store/useFocusedSelector';
 import { selectVisitDocument } from '../../../store/visitSelectors';
@@ -53,12 +54,7 @@ export function StartedVisit({ visit, store }) {
     );
   }
 
-  function openTask({ id, screenName, idParamName }) {
-    navigation.navigate(screenName, {
-      visitId: visit.id,
-      ...(idParamName && { [idParamName]: id }),
-    });
-  }
+  const openTask = task => navigation.navigate(...getTaskRoute(visit.id, task));
 
   const detailsAction = {
     icon: 'information-outline',
