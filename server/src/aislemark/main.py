@@ -21,6 +21,7 @@ from aislemark.jobs import run_scheduler
 from aislemark.live.hub import ChangeHub
 from aislemark.live.listener import run_change_listener
 from aislemark.live.router import router as live_router
+from aislemark.mission_outcomes.router import router as mission_outcomes_router
 from aislemark.missions.router import router as missions_router
 from aislemark.organizations.router import router as organization_router
 from aislemark.phantom_stock.router import router as phantom_stock_router
@@ -52,6 +53,7 @@ ROUTERS = [
     integrations_router,
     live_router,
     missions_router,
+    mission_outcomes_router,
     reports_router,
     answer_reports_router,
     phantom_stock_router,

@@ -93,6 +93,7 @@ ROUTE_RULES = {
     "GET /reports/phantom-stock": Rule(REPORTS),
     "GET /reports/phantom-stock.csv": Rule(REPORTS),
     "GET /reports/phantom-stock.html": Rule(REPORTS),
+    "GET /reports/mission-outcomes": Rule(REPORTS),
     "GET /reports/photos": Rule(REPORTS),
     "GET /reports/photos.csv": Rule(REPORTS),
     "GET /reports/products": Rule(REPORTS),
