@@ -108,6 +108,7 @@ export const buildMission = createBuilder({
 export const buildVisit = createBuilder({
   date: TODAY,
   status: 'planned',
+  isUnplanned: false,
   submissionRevision: 0,
   rejectionNote: null,
   skipReason: null,

@@ -18,6 +18,7 @@ export function buildReportVisit(overrides) {
     id: uuid.v4(),
     date: TODAY,
     status: 'synced',
+    isUnplanned: false,
     submissionRevision: 0,
     storeId: uuid.v4(),
     storeCode: 'S1',
@@ -52,6 +53,7 @@ export function buildDashboard(overrides) {
     plannedCount: 1,
     doneCount: 1,
     skippedCount: 0,
+    unplannedCount: 0,
     flaggedCount: 0,
   };
   return {

@@ -14,7 +14,7 @@ from aislemark.errors import ApiError
 from aislemark.settings import DatabaseSettings
 
 # The id of the newest migration.
-SCHEMA_REVISION = "0002"
+SCHEMA_REVISION = "0003"
 
 Result = TypeVar("Result")
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

@@ -23,7 +23,8 @@ async def recover_visit(
 ) -> None:
     """After a restore, recreates the caller's visit, its rejections and the records that it lists.
 
-    The phone then sends its work as usual. `receipt` must be that of the visit's record.
+    The phone then sends its work as usual. `receipt` must be that of the visit's record or, for an
+    unplanned visit that has none, that of the last pull.
     """
     async with open_scope(engine, caller.org_id) as scope:
         await store_recovery(scope, settings, caller, visit_id, recovery)

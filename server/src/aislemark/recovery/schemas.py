@@ -1,11 +1,10 @@
-import datetime as dt
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from aislemark.catalog.schemas import StoreInput
-from aislemark.schemas import ApiModel, Ordinal, RequiredLongText, ShortText
+from aislemark.schemas import ApiModel, CalendarDate, Ordinal, RequiredLongText, ShortText
 from aislemark.visits.document import VisitDocument
 
 MAXIMUM_PHOTO_ID_COUNT = 1000
@@ -18,10 +17,17 @@ class VisitRecovery(ApiModel):
     receipt: ShortText
     store_id: UUID
     store: StoreInput
-    date: dt.date
+    date: CalendarDate
+    is_unplanned: bool = False
     submission_revision: Ordinal
     rejection_note: RequiredLongText | None
     document: VisitDocument | None
+
+    @model_validator(mode="after")
+    def check_unplanned_document(self) -> Self:
+        if self.is_unplanned and self.document is None:
+            raise ValueError("An unplanned visit cannot be recovered without its check-in.")
+        return self
 
 
 class PhotoIds(ApiModel):

@@ -59,9 +59,14 @@ def build_kpi_row(dashboard: Dashboard, score_name: str) -> KpiRow:
 
 
 def describe_visit_counts(summary: VisitSummary) -> str:
-    if summary.planned_count == 0:
-        return "No visits were planned"
-    return f"{summary.done_count:,} of {format_count(summary.planned_count, 'planned visit')} done"
+    text = (
+        f"{summary.done_count:,} of {format_count(summary.planned_count, 'planned visit')} done"
+        if summary.planned_count
+        else "No visits were planned"
+    )
+    if summary.unplanned_count:
+        return f"{text} · {format_count(summary.unplanned_count, 'unplanned visit')}"
+    return text
 
 
 async def build_report_message(
@@ -72,7 +77,7 @@ async def build_report_message(
     builder = SectionBuilder(scope, organization, report.period, settings)
     title = f"{report.frequency.capitalize()} report"
     date_range = format_date_range(report.period.start_date, report.period.end_date)
-    score_names = list(SCORE_LABELS) if dashboard.current.done_count else []
+    score_names = list(SCORE_LABELS) if dashboard.current.has_done_visits else []
     message = build_message(
         settings,
         report.email,

@@ -19,6 +19,7 @@ STATUS_AGGREGATES = [
     Visit.status,
     func.count().label("visit_count"),
     func.count().filter(HAS_FLAG).label("flagged_count"),
+    func.count().filter(Visit.is_unplanned).label("unplanned_count"),
     *(func.sum(column).label(f"{column.key}_sum") for column in SCORE_COLUMNS),
     *(func.count(column).label(f"{column.key}_count") for column in SCORE_COLUMNS),
 ]
@@ -26,6 +27,10 @@ STATUS_AGGREGATES = [
 
 def sum_counts(rows: Sequence[RowMapping], column_name: str) -> int:
     return sum(map(itemgetter(column_name), rows))
+
+
+def count_planned_visits(rows: Sequence[RowMapping]) -> int:
+    return sum_counts(rows, "visit_count") - sum_counts(rows, "unplanned_count")
 
 
 def compute_mean(rows: Sequence[RowMapping], score_name: str) -> float | None:
@@ -42,8 +47,9 @@ def summarize_rows(rows: Sequence[RowMapping]) -> VisitSummary:
     scores = {name: compute_mean(done_rows, name) for name in SCORE_NAMES}
     return VisitSummary(
         scores=VisitScores(**scores),
-        planned_count=sum_counts(rows, "visit_count"),
-        done_count=sum_counts(done_rows, "visit_count"),
-        skipped_count=sum_counts(skipped_rows, "visit_count"),
+        planned_count=count_planned_visits(rows),
+        done_count=count_planned_visits(done_rows),
+        skipped_count=count_planned_visits(skipped_rows),
+        unplanned_count=sum_counts(done_rows, "unplanned_count"),
         flagged_count=sum_counts(done_rows, "flagged_count"),
     )

@@ -8,7 +8,13 @@ from sqlalchemy import Select, select
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
-from aislemark.reports.filters import BreakdownKey, BreakdownQuery, SummarySort, select_visits
+from aislemark.reports.filters import (
+    COUNT_SORT_CONDITIONS,
+    BreakdownKey,
+    BreakdownQuery,
+    SummarySort,
+    select_visits,
+)
 from aislemark.reports.schemas import BreakdownPage, BreakdownRow
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import User
@@ -17,7 +23,7 @@ from aislemark.visits.models import Visit
 
 def get_sort_figure(row: BreakdownRow, sort: SummarySort) -> float | None:
     figure: float | None = getattr(
-        row if sort is SummarySort.DONE_COUNT else row.scores, to_snake(sort)
+        row if sort in COUNT_SORT_CONDITIONS else row.scores, to_snake(sort)
     )
     return figure
 

@@ -24,6 +24,7 @@ async def fetch_dashboard(scope: OrganizationScope, period: PeriodFilter) -> Das
     return Dashboard(
         attention_stores=await fetch_lowest_scoring_stores(scope, period, ATTENTION_STORE_COUNT),
         flagged_visits=await fetch_flagged_visits(scope, period, FLAGGED_VISIT_COUNT),
-        has_submitted_visits=kpi_report.current.done_count > 0 or await has_submitted_visits(scope),
+        has_submitted_visits=kpi_report.current.has_done_visits
+        or await has_submitted_visits(scope),
         **dict(kpi_report),
     )

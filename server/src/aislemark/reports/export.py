@@ -14,7 +14,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from aislemark.catalog.models import Store
 from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
 from aislemark.organizations.service import fetch_organization
-from aislemark.reports.export_columns import DETAIL_COLUMNS, SHARED_COLUMNS, RowType
+from aislemark.reports.export_columns import (
+    DETAIL_COLUMNS,
+    SHARED_COLUMNS,
+    TRAILING_COLUMNS,
+    RowType,
+)
 from aislemark.reports.export_rows import build_row_groups, build_shared_cells
 from aislemark.reports.filters import (
     IS_DONE,
@@ -104,7 +109,7 @@ def compile_line_format(row_type: RowType) -> str:
     """Returns the cells of DETAIL_COLUMNS as a format with a %s for each of row_type.columns."""
     assert sorted(row_type.columns, key=DETAIL_COLUMNS.index) == list(row_type.columns)
     cells = {"Row type": row_type.label, **dict.fromkeys(row_type.columns, "%s")}
-    return ",".join(cells.get(column, "") for column in DETAIL_COLUMNS) + LINE_END
+    return ",".join(cells.get(column, "") for column in DETAIL_COLUMNS)
 
 
 def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo, cell_cache: CellCache) -> str:
@@ -115,10 +120,13 @@ def format_visits(visits: Sequence[AnyRow], time_zone: ZoneInfo, cell_cache: Cel
         shared_cells = build_shared_cells(visit)
         prefix = "".join(f"{format_cached_cell(shared_cells[name])}," for name in SHARED_COLUMNS)
         prefix_format = prefix.replace("%", "%%")
+        suffix = "".join(f",{format_cached_cell(shared_cells[name])}" for name in TRAILING_COLUMNS)
+        suffix_format = suffix.replace("%", "%%") + LINE_END
         for row_type, rows in build_row_groups(visit, time_zone):
             cells = tuple(map(format_cached_cell, chain.from_iterable(rows)))
             row_count = len(cells) // len(row_type.columns)
-            lines.append((prefix_format + compile_line_format(row_type)) * row_count % cells)
+            line_format = prefix_format + compile_line_format(row_type) + suffix_format
+            lines.append(line_format * row_count % cells)
     return "".join(lines)
 
 
@@ -130,7 +138,7 @@ async def stream_export(
         is_listed = await build_list_condition(scope, report_filter)
         first_batch = select_batch(scope, report_filter, is_listed)
         next_batch = select_batch(scope, report_filter, is_listed, IS_AFTER_LAST_VISIT)
-    yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS])
+    yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS + TRAILING_COLUMNS])
     cell_cache = CellCache()
 
     def start_step(visits: Sequence[AnyRow]) -> asyncio.Future[tuple[Sequence[AnyRow], str]]:

@@ -46,6 +46,10 @@ DETAIL_COLUMNS = [
 ]
 
 
+# Like SHARED_COLUMNS, but after DETAIL_COLUMNS.
+TRAILING_COLUMNS = ["Unplanned"]
+
+
 class RowType(NamedTuple):
     label: str
     # The columns that a row of this type fills, in the order of DETAIL_COLUMNS.

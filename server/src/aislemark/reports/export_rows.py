@@ -59,6 +59,7 @@ def build_shared_cells(visit: AnyRow) -> Cells:
         "Rep": visit.rep_name,
         "Flags": ", ".join(FLAG_LABELS[flag] for flag in visit.flags),
         "Visit ID": str(visit.id),
+        "Unplanned": visit.is_unplanned,
     }
 
 

@@ -62,6 +62,7 @@ class VisitListStatus(StrEnum):
     UNREVIEWED = "unreviewed"
     MISSED = "missed"
     SKIPPED = "skipped"
+    UNPLANNED = "unplanned"
 
 
 class VisitSort(StrEnum):
@@ -99,6 +100,7 @@ class VisitQueueQuery(VisitSelection):
 class SummarySort(StrEnum):
     NAME = "name"
     DONE_COUNT = "doneCount"
+    UNPLANNED_COUNT = "unplannedCount"
     SHARE_OF_SHELF = "shareOfShelfPct"
     AVAILABILITY = "availabilityPct"
     STOCK = "stockCompliancePct"
@@ -106,6 +108,13 @@ class SummarySort(StrEnum):
     PRICE = "priceCompliancePct"
     POP = "popCompliancePct"
     OVERALL_SCORE = "overallScorePct"
+
+
+# The done visits that each of these sorts counts.
+COUNT_SORT_CONDITIONS: dict[SummarySort, ColumnElement[bool]] = {
+    SummarySort.DONE_COUNT: ~Visit.is_unplanned,
+    SummarySort.UNPLANNED_COUNT: Visit.is_unplanned.is_(True),
+}
 
 
 class SummaryListQuery(PageQuery, ReportFilter):

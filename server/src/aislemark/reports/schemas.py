@@ -18,10 +18,15 @@ class VisitSummary(ApiModel):
     """The figures of a set of visits."""
 
     scores: VisitScores = Field(description="The mean of each non-null score of the done visits.")
-    planned_count: int = Field(description="Every visit that is not deleted, whatever its status.")
-    done_count: int = Field(description="Submitted and synced visits.")
-    skipped_count: int
-    flagged_count: int = Field(description="Done visits with at least one flag.")
+    planned_count: int = Field(description="Planned visits that are not deleted, in any status.")
+    done_count: int = Field(description="Planned visits that are submitted or synced.")
+    skipped_count: int = Field(description="Planned visits that were skipped.")
+    unplanned_count: int = Field(description="Unplanned visits that are submitted or synced.")
+    flagged_count: int = Field(description="Done visits, planned or not, with at least one flag.")
+
+    @property
+    def has_done_visits(self) -> bool:
+        return self.done_count + self.unplanned_count > 0
 
 
 class PeriodSummary(VisitSummary):
@@ -76,6 +81,7 @@ class VisitListItem(ApiModel):
     id: UUID
     date: dt.date
     status: VisitStatus
+    is_unplanned: bool = Field(description="Its rep started it without a plan.")
     submission_revision: int
     store_id: UUID
     store_code: str

@@ -13,6 +13,7 @@ from aislemark.catalog.schemas import StoreRecord
 from aislemark.errors import NotFoundError
 from aislemark.reports.aggregates import STATUS_AGGREGATES, summarize_rows
 from aislemark.reports.filters import (
+    COUNT_SORT_CONDITIONS,
     IS_DONE,
     IS_FLAGGED,
     PeriodFilter,
@@ -37,15 +38,19 @@ STORE_COLUMNS = [
 ]
 
 
+def build_sort_aggregate(sort: SummarySort) -> Any:
+    if sort is SummarySort.NAME:
+        return func.count()
+    if sort in COUNT_SORT_CONDITIONS:
+        return func.count().filter(COUNT_SORT_CONDITIONS[sort])
+    return func.avg(getattr(Visit, to_snake(sort)))
+
+
 def select_ranked_store_ids(
     scope: OrganizationScope, report_filter: ReportFilter, sort: SummarySort, *, descending: bool
 ) -> Select[*tuple[Any, ...]]:
     """Selects every store in order, with `figure` and, if it has a matching visit, `store_id`."""
-    aggregate: Any = (
-        func.count()
-        if sort in (SummarySort.NAME, SummarySort.DONE_COUNT)
-        else func.avg(getattr(Visit, to_snake(sort)))
-    )
+    aggregate = build_sort_aggregate(sort)
     figures = (
         select_visits(
             scope, report_filter, Visit.store_id, aggregate.filter(IS_DONE).label("figure")

@@ -56,6 +56,7 @@ def select_named_visits(
             Visit.id,
             Visit.date,
             Visit.status,
+            Visit.is_unplanned,
             Visit.submission_revision,
             Visit.store_id,
             Store.code.label("store_code"),
@@ -132,6 +133,8 @@ async def build_list_condition(
             condition = and_(Visit.status == VisitStatus.PLANNED, Visit.date < today)
         case VisitListStatus.SKIPPED:
             condition = Visit.status == VisitStatus.SKIPPED
+        case VisitListStatus.UNPLANNED:
+            condition = Visit.is_unplanned.is_(True)
         case None:
             condition = Visit.status != VisitStatus.PLANNED
     return and_(condition, IS_FLAGGED) if selection.flagged_only else condition

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from aislemark.auth.dependencies import SignedInCaller
 from aislemark.dependencies import AppSettings, Engine
-from aislemark.recovery.receipts import add_receipts
+from aislemark.recovery.receipts import add_receipts, build_pull_receipt
 from aislemark.sync.cursor import Cursor
 from aislemark.sync.epoch import ExpectedEpoch, check_epoch
 from aislemark.sync.pull import pull_changes
@@ -26,6 +26,7 @@ async def pull_records(
     """
     check_epoch(caller.sync_epoch, expected_epoch)
     reply = await pull_changes(engine, caller, Cursor.parse(since) if since else None)
+    reply.receipt = build_pull_receipt(settings, caller, caller.sync_epoch)
     add_receipts(settings, caller, reply.records.visits)
     return reply
 

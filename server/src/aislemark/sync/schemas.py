@@ -46,6 +46,11 @@ class PullReply(ApiModel):
     since: str = Field(description="An opaque cursor for the next request.")
     has_more: bool
     sync_epoch: str = Field(description="Changes when the database may have been restored.")
+    receipt: str | None = Field(
+        default=None,
+        description="After a restore, lets the caller recover an unplanned visit that has no "
+        "record yet.",
+    )
     user: UserRecord
     organization: OrganizationRecord
 

@@ -53,6 +53,8 @@ class Visit(SyncedEntity):
     rep_id: Mapped[UUID]
     date: Mapped[dt.date]
     status: Mapped[VisitStatus]
+    # Its rep started it without a plan. It never changes.
+    is_unplanned: Mapped[bool] = mapped_column(server_default="false")
     submission_revision: Mapped[int] = mapped_column(server_default="0")
     # A VisitDocument in camelCase JSON.
     document: Mapped[JsonObject | None]

@@ -16,7 +16,8 @@ from aislemark.visits.flags import add_flags, derive_flags
 from aislemark.visits.missions import settle_missions
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.records import COLUMNS_WITHOUT_DOCUMENT, create_visit_not_found_error
-from aislemark.visits.schemas import VisitProgress
+from aislemark.visits.schemas import VisitProgress, VisitWork
+from aislemark.visits.unplanned import create_unplanned_visit
 
 SELECT_OWN_VISIT = PREBUILT.select(
     Visit,
@@ -35,12 +36,19 @@ async def fetch_own_visit(scope: OrganizationScope, caller: Caller, visit_id: UU
     return visit
 
 
-def check_revision_exists(visit: AnyRow, submission_revision: int) -> None:
-    if submission_revision > visit.submission_revision:
+async def fetch_or_create_visit(
+    scope: OrganizationScope, caller: Caller, visit_id: UUID, work: VisitWork
+) -> AnyRow:
+    """Returns caller's visit, which has work's revision or a later one."""
+    if work.unplanned_store_id and work.submission_revision == 0:
+        await create_unplanned_visit(scope, caller, visit_id, work.unplanned_store_id, work.date)
+    visit = await fetch_own_visit(scope, caller, visit_id)
+    if work.submission_revision > visit.submission_revision:
         raise InvalidInputError(
             "unknown_revision",
             "This visit does not match the server's copy. Sync, then try again.",
         )
+    return visit
 
 
 def accepts_work(visit: AnyRow, submission_revision: int) -> bool:
@@ -97,8 +105,7 @@ async def apply_progress(
     sent_at: dt.datetime,
 ) -> int:
     """Returns the visit's version. Progress that a submit or rejection overtook is ignored."""
-    visit = await fetch_own_visit(scope, caller, visit_id)
-    check_revision_exists(visit, progress.submission_revision)
+    visit = await fetch_or_create_visit(scope, caller, visit_id, progress)
     if not accepts_work(visit, progress.submission_revision):
         return int(visit.version)
 

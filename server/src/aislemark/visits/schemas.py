@@ -39,22 +39,29 @@ class VisitPlan(ApiModel):
     date: CalendarDate
 
 
-class VisitProgress(ApiModel):
-    """A rep's check-in, check-out or skip. Only a skip may lack a document."""
-
-    status: Literal["in_progress", "completed", "skipped"]
+class VisitWork(ApiModel):
     submission_revision: Ordinal
     date: CalendarDate
+    unplanned_store_id: UUID | None = Field(
+        default=None,
+        description="The store of an unplanned visit, which its first work creates. "
+        "It has no effect on a visit that exists.",
+    )
+
+
+class VisitProgress(VisitWork):
+    """A rep's check-in, check-out or skip. Only the skip of a planned visit may lack a document."""
+
+    status: Literal["in_progress", "completed", "skipped"]
     document: VisitDocument | None
     skip_reason: SkipReason | None
     skip_note: LongText | None
 
     @model_validator(mode="after")
     def check_status_details(self) -> Self:
-        if self.status == "skipped":
-            if self.skip_reason is None:
-                raise ValueError("Choose why you could not visit this store.")
-        elif self.document is None:
+        if self.status == "skipped" and self.skip_reason is None:
+            raise ValueError("Choose why you could not visit this store.")
+        if self.document is None and (self.status != "skipped" or self.unplanned_store_id):
             raise ValueError("Check in before you start this visit.")
         return self
 
@@ -63,10 +70,8 @@ class LostPhoto(ApiModel):
     visit_id: UUID
 
 
-class VisitSubmission(ApiModel):
+class VisitSubmission(VisitWork):
     sent_at: AwareDatetime = Field(description="The phone's clock when it sent the request.")
-    submission_revision: Ordinal
-    date: CalendarDate
     document: VisitDocument
 
 
@@ -83,6 +88,7 @@ class VisitRejection(ApiModel):
 class VisitRecord(VisitPlan, SyncedRecord):
     date: dt.date
     status: VisitStatus
+    is_unplanned: bool
     submission_revision: int
     rejection_note: str | None = Field(description="Set from a rejection until the next submit.")
     skip_reason: SkipReason | None

@@ -20,8 +20,7 @@ from aislemark.visits.models import Visit, VisitEvent, VisitStatus
 from aislemark.visits.progress import (
     accepts_work,
     build_work_values,
-    check_revision_exists,
-    fetch_own_visit,
+    fetch_or_create_visit,
     keep_original_attendance,
     was_rejected,
 )
@@ -87,8 +86,7 @@ async def store_submission(
     """The first submit of the current revision wins. An older revision changes nothing."""
     revision = submission.submission_revision
     await lock_delivery(scope, visit_id)
-    visit = await fetch_own_visit(scope, caller, visit_id)
-    check_revision_exists(visit, revision)
+    visit = await fetch_or_create_visit(scope, caller, visit_id, submission)
     if accepts_work(visit, revision):
         await store_first_submission(scope, visit, submission)
     elif revision == visit.submission_revision:
