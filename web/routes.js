@@ -1,9 +1,11 @@
+import { PHANTOM_STOCK_ICON } from '../src/domain/phantomStock';
 import { AddOnsPage } from './pages/addOns/AddOnsPage';
 import { DashboardPage } from './pages/dashboard/DashboardPage';
 import { FormsPage } from './pages/forms/FormsPage';
 import { ImportResultPage } from './pages/imports/ImportResultPage';
 import { ImportsPage } from './pages/imports/ImportsPage';
 import { MissionsPage } from './pages/missions/MissionsPage';
+import { PhantomStockPage } from './pages/phantomStock/PhantomStockPage';
 import { PhotosPage } from './pages/photos/PhotosPage';
 import { ProductsPage } from './pages/products/ProductsPage';
 import { SettingsPage } from './pages/settings/SettingsPage';
@@ -41,6 +43,12 @@ export const ROUTES = [
     Component: ProductsPage,
     label: 'Products',
     icon: 'package-variant-closed',
+  },
+  {
+    path: '/phantom-stock',
+    Component: PhantomStockPage,
+    label: 'Phantom stock',
+    icon: PHANTOM_STOCK_ICON,
   },
   {
     path: '/photos',

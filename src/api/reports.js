@@ -8,25 +8,15 @@ import {
   zVisitPage,
   zVisitRecord,
 } from './generated/schemas';
-import { defineReport, LIVE_TAG, serverApi } from './serverApi';
+import {
+  definePagedQuery,
+  defineReport,
+  LIVE_TAG,
+  serverApi,
+} from './serverApi';
 
 function defineLiveQuery(build, query) {
   return build.query({ query, providesTags: [LIVE_TAG] });
-}
-
-function definePagedQuery(build, url, schema) {
-  return build.infiniteQuery({
-    query: ({ queryArg, pageParam }) => ({
-      url,
-      params: { ...queryArg, offset: pageParam },
-      schema,
-    }),
-    infiniteQueryOptions: {
-      initialPageParam: 0,
-      getNextPageParam: lastPage => lastPage.nextOffset,
-    },
-    providesTags: [LIVE_TAG],
-  });
 }
 
 /** A report's `params` are `{ from, to, storeId, groupId, repId }`; null ones are not sent. */

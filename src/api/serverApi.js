@@ -34,3 +34,19 @@ export function defineReport(build, name, schema) {
     providesTags: [LIVE_TAG],
   });
 }
+
+/** Defines a live infinite query of the paged list at `url`. */
+export function definePagedQuery(build, url, schema) {
+  return build.infiniteQuery({
+    query: ({ queryArg, pageParam }) => ({
+      url,
+      params: { ...queryArg, offset: pageParam },
+      schema,
+    }),
+    infiniteQueryOptions: {
+      initialPageParam: 0,
+      getNextPageParam: lastPage => lastPage.nextOffset,
+    },
+    providesTags: [LIVE_TAG],
+  });
+}

@@ -93,7 +93,7 @@ export { QueryFallback } from './sync/QueryFallback';
 export { SaveFailureBanner } from './sync/SaveFailureBanner';
 export { showSaveFailure } from './sync/showSaveFailure';
 export { SyncBanner } from './sync/SyncBanner';
-export { useCsvDownload } from './sync/useCsvDownload';
+export { useFileDownload } from './sync/useFileDownload';
 export { useSyncRefresh } from './sync/useSyncRefresh';
 export { FlagChips } from './visits/FlagChips';
 export { RemovedVisitScreen } from './visits/RemovedVisitScreen';

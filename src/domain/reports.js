@@ -105,10 +105,14 @@ export function listPercentTicks(values) {
 }
 
 /** Returns a file name of ASCII letters, digits and hyphens, whatever `subjectName` holds. */
-export function createExportFileName({ from, to }, subjectName) {
+export function createExportFileName(
+  { from, to },
+  subjectName,
+  extension = 'csv',
+) {
   const slug = normalizeText(subjectName)
     .slice(0, MAXIMUM_SLUG_LENGTH)
     .match(/[a-z0-9]+/g)
     ?.join('-');
-  return `aislemark-${slug ?? 'visits'}-${from}-to-${to}.csv`;
+  return `aislemark-${slug ?? 'visits'}-${from}-to-${to}.${extension}`;
 }

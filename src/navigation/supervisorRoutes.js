@@ -15,6 +15,8 @@ import { ImportScreen } from '../screens/imports/ImportScreen';
 import { OrganizationSettingsScreen } from '../screens/organization/OrganizationSettingsScreen';
 import { MissionDetailScreen } from '../screens/missions/MissionDetailScreen';
 import { MissionsScreen } from '../screens/missions/MissionsScreen';
+import { PhantomStockCaseScreen } from '../screens/phantomStock/PhantomStockCaseScreen';
+import { PhantomStockScreen } from '../screens/phantomStock/PhantomStockScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { PlanVisitsScreen } from '../screens/plan/PlanVisitsScreen';
@@ -61,6 +63,8 @@ export const supervisorRoutes = {
     StoreReport: () => StoreReportScreen,
     VisitReport: () => VisitReportScreen,
     UnscoredAnswers: () => UnscoredAnswersScreen,
+    PhantomStock: () => PhantomStockScreen,
+    PhantomStockCase: () => PhantomStockCaseScreen,
     Import: () => ImportScreen,
     ImportResult: () => ImportResultScreen,
     ImportHistory: () => ImportHistoryScreen,

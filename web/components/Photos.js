@@ -39,11 +39,18 @@ function Picture({ url, state, alt }) {
   );
 }
 
-export function PhotoThumbnail({ photo, onClick }) {
+/** With `isCompact` it fits a table row, and only screen readers get its label. */
+export function PhotoThumbnail({ photo, isCompact = false, onClick }) {
   return (
-    <button type="button" className={styles.thumbnail} onClick={onClick}>
+    <button
+      type="button"
+      className={isCompact ? styles.compactThumbnail : styles.thumbnail}
+      onClick={onClick}
+    >
       <Picture url={photo.urls?.thumbnailUrl} state={photo.state} alt="" />
-      <span className={styles.label}>{photo.label}</span>
+      <span className={isCompact ? 'visually-hidden' : styles.label}>
+        {photo.label}
+      </span>
       {photo.caption && <span className="secondary">{photo.caption}</span>}
     </button>
   );

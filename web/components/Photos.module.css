@@ -27,6 +27,18 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.compactThumbnail {
+  composes: thumbnail;
+  position: relative;
+  width: 4rem;
+}
+.compactThumbnail > :first-child {
+  margin: 0;
+}
+/* A placeholder shows only its icon. */
+.compactThumbnail > span {
+  font-size: 0;
+}
 .label {
   font: var(--font-caption-strong);
 }

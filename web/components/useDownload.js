@@ -14,8 +14,8 @@ function decodeReply(bytes, headers) {
     : bytes;
 }
 
-function saveFile(bytes, fileName) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+function saveFile(bytes, fileName, type) {
+  const href = URL.createObjectURL(new Blob([bytes], { type }));
   Object.assign(document.createElement('a'), {
     href,
     download: fileName,
@@ -23,12 +23,12 @@ function saveFile(bytes, fileName) {
   setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
 }
 
-/** Returns `[download, isDownloading]`. `download({ url, params, fileName })` saves a CSV route. */
+/** Returns `[download, isDownloading]`. `download({ url, params, fileName, type })` saves a file. */
 export function useDownload() {
   const { apiClient } = useSession();
   const [isDownloading, setIsDownloading] = useState(false);
 
-  async function download({ url, params, fileName }) {
+  async function download({ url, params, fileName, type = 'text/csv' }) {
     setIsDownloading(true);
     try {
       const bytes = await apiClient.request({
@@ -39,7 +39,7 @@ export function useDownload() {
         schema: z.instanceof(ArrayBuffer),
         timeoutMs: DOWNLOAD_TIMEOUT_MS,
       });
-      saveFile(bytes, fileName);
+      saveFile(bytes, fileName, type);
     } catch (error) {
       if (!(error instanceof RequestError)) {
         throw error;

@@ -1,6 +1,7 @@
 export { KpiOverview, KpiSkeleton } from './KpiOverview';
 export { PagedList } from './PagedList';
 export { PeriodPill } from './PeriodPill';
+export { PhantomStockRow } from './PhantomStockRow';
 export { ScoreTrailing } from './ScoreTrailing';
 export { StaleNotice } from './StaleNotice';
 export { VisitRow } from './VisitRow';

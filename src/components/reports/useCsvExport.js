@@ -1,5 +1,5 @@
 import { getExportDownload } from '../../api/reports';
-import { useCsvDownload } from '../sync/useCsvDownload';
+import { useFileDownload } from '../sync/useFileDownload';
 
 const EXPORT_TITLES = {
   share: 'Export visits',
@@ -10,6 +10,6 @@ const EXPORT_TITLES = {
 /** Returns `{ exportCsv, isExporting }` for the visits of `params`; `subjectName` names the file. */
 export function useCsvExport(params, subjectName) {
   const download = getExportDownload(params, subjectName);
-  const [exportCsv, isExporting] = useCsvDownload(download, EXPORT_TITLES);
+  const [exportCsv, isExporting] = useFileDownload(download, EXPORT_TITLES);
   return { exportCsv, isExporting };
 }

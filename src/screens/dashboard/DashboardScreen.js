@@ -11,6 +11,7 @@ import {
 import {
   KpiOverview,
   KpiSkeleton,
+  PhantomStockRow,
   StaleNotice,
   useQueryRefresh,
   VisitsDoneCard,
@@ -63,6 +64,7 @@ export function DashboardScreen({ navigation }) {
             }
           />
         )}
+        {hasScores && <PhantomStockRow filter={filter} />}
         <StoreSection report={report} filter={filter} />
         <VisitSection report={report} filter={filter} />
       </>

@@ -19,6 +19,7 @@ import {
   KpiOverview,
   KpiSkeleton,
   PagedList,
+  PhantomStockRow,
   StaleNotice,
   useCsvExport,
   usePagedItems,
@@ -75,6 +76,7 @@ export function StoreReportScreen({ route }) {
             message={formatDateRange(params)}
           />
         )}
+        {doneCount > 0 && <PhantomStockRow filter={{ period, storeId }} />}
         <RecentPhotos visits={visits} />
       </View>
       <SectionTitle isInList title="Past visits" />

@@ -1,6 +1,7 @@
 import { useParams } from 'react-router';
 import { useGetStoreReportQuery } from '../../../src/api/reports';
 import { useGetVisitPageQuery } from '../../../src/api/review';
+import { PHANTOM_STOCK_ICON } from '../../../src/domain/phantomStock';
 import { Button, Notice, PageHeader, QueryState } from '../../components';
 import { FilterBar } from '../../filter/FilterBar';
 import { useReportFilter } from '../../filter/useReportFilter';
@@ -56,6 +57,14 @@ export function StoreReportPage() {
               to={getFilteredPath('/photos', storeSelection)}
             >
               Photos
+            </Button>
+          </span>
+          <span className="screen-only">
+            <Button
+              icon={PHANTOM_STOCK_ICON}
+              to={getFilteredPath('/phantom-stock', storeSelection)}
+            >
+              Phantom stock
             </Button>
           </span>
         </FilterBar>

@@ -13,7 +13,7 @@ import {
   ScrollBody,
   SectionTitle,
   Text,
-  useCsvDownload,
+  useFileDownload,
 } from '../../../components';
 import { FILE_LIMIT_TEXT, IMPORT_KINDS } from '../../../domain/importKinds';
 import { selectIsOffline } from '../../../store/deviceSlice';
@@ -34,7 +34,7 @@ function ColumnChips({ title, labels = [], tone }) {
 /** Explains the columns of `kind`, and offers its template and the file picker. */
 export function FileStep({ kind, header, chooseFile }) {
   const isOffline = useSelector(selectIsOffline);
-  const [downloadTemplate, isDownloading] = useCsvDownload(
+  const [downloadTemplate, isDownloading] = useFileDownload(
     getTemplateDownload(kind),
   );
   const definition = IMPORT_KINDS[kind];

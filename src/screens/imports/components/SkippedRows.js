@@ -1,11 +1,11 @@
 import { getSkippedRowsDownload } from '../../../api/imports';
-import { Button, Icon, ListRow, useCsvDownload } from '../../../components';
+import { Button, Icon, ListRow, useFileDownload } from '../../../components';
 import { describeSkippedCell } from '../../../domain/importResults';
 import { SampleList } from './SampleList';
 
 /** The first skipped rows of `source`, a preview or a finished import, and the download of all. */
 export function SkippedRows({ source }) {
-  const [downloadRows, isDownloading] = useCsvDownload(
+  const [downloadRows, isDownloading] = useFileDownload(
     getSkippedRowsDownload(source),
   );
   const { skippedCount, skippedRows } = source.result;

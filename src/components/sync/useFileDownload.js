@@ -12,14 +12,17 @@ const DOWNLOAD_TITLES = {
   failure: 'The download didn’t finish',
 };
 
-/** Returns `[downloadCsv, isDownloading]`, which saves `{ url, params, fileName }` and shares it. */
-export function useCsvDownload(download, titles = DOWNLOAD_TITLES) {
+/**
+ * Returns `[shareDownload, isDownloading]`, which saves `{ url, params, fileName, type }` and
+ * shares it. The MIME `type` is CSV by default.
+ */
+export function useFileDownload(download, titles = DOWNLOAD_TITLES) {
   const dispatch = useDispatch();
   const { share } = useServices();
   const isOffline = useSelector(selectIsOffline);
   const [isDownloading, setIsDownloading] = useState(false);
 
-  const downloadCsv = useExclusiveAction(async () => {
+  const shareDownload = useExclusiveAction(async () => {
     if (isOffline) {
       showToast({
         tone: 'warning',
@@ -31,9 +34,10 @@ export function useCsvDownload(download, titles = DOWNLOAD_TITLES) {
     setIsDownloading(true);
     try {
       const path = await dispatch(downloadFile(download));
-      await share.shareFile(path, { type: 'text/csv', title: titles.share });
+      const { type = 'text/csv' } = download;
+      await share.shareFile(path, { type, title: titles.share });
     } catch (error) {
-      console.warn('The CSV download failed.', error);
+      console.warn('The download failed.', error);
       showToast({
         tone: 'danger',
         title: titles.failure,
@@ -44,5 +48,5 @@ export function useCsvDownload(download, titles = DOWNLOAD_TITLES) {
     }
   });
 
-  return [downloadCsv, isDownloading];
+  return [shareDownload, isDownloading];
 }
