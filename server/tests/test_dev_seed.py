@@ -11,6 +11,10 @@ from zoneinfo import ZoneInfo
 import asyncpg
 import pytest
 
+from aislemark.database import create_engine
+from aislemark.phantom_stock.cases import fetch_cases
+from aislemark.reports.filters import PeriodFilter
+from aislemark.scope import open_scope
 from tests.support.databases import SERVER_DIRECTORY, create_temporary_database
 
 ROOT_DIRECTORY = SERVER_DIRECTORY.parent
@@ -74,6 +78,20 @@ async def test_the_history_has_each_kind_of_visit_and_mission(database):
 
     assert {"synced", "planned", "in_progress"} <= set(visit_statuses)
     assert {"suggested", "assigned", "done"} <= set(mission_statuses)
+
+
+async def test_each_store_group_has_phantom_stock(database):
+    org_id, end_date = await database.connection.fetchrow(
+        "SELECT org_id, period_end FROM sales_row ORDER BY period_end DESC LIMIT 1"
+    )
+    period = PeriodFilter(start_date=end_date - dt.timedelta(28), end_date=end_date)
+    engine = create_engine(database.environment["DATABASE_URL"], command_timeout_seconds=60)
+
+    async with open_scope(engine, org_id) as scope:
+        cases = await fetch_cases(scope, period)
+    await engine.dispose()
+
+    assert len({case.discrepancy.group_id for case in cases if case.lost_sales} - {None}) == 3
 
 
 async def test_a_later_day_gets_a_route_with_missions_on_the_local_date(database):

@@ -48,8 +48,9 @@ class Figures(NamedTuple):
 
     def compute_out_of_stock_units(self) -> int | None:
         """Returns the units that an empty shelf fails to sell in one period."""
-        sales = (self.units_sold, self.previous_units_sold)
-        return max((max(units, 0) for units in sales if units is not None), default=None)
+        if self.units_sold is None and self.previous_units_sold is None:
+            return None
+        return max(self.units_sold or 0, self.previous_units_sold or 0, 0)
 
 
 class Finding(NamedTuple):

@@ -86,7 +86,7 @@ async def fetch_excluded_discrepancies(
             scope, ReportFilter(start_date=start_date, end_date=period.end_date)
         ).where(is_excluded, match_ids(Visit.store_id, {item.store_id for item in matches}))
     )
-    return list(map(Discrepancy._make, result))
+    return list(map(Discrepancy._make, result.all()))
 
 
 async def fetch_cases(scope: OrganizationScope, period: PeriodFilter) -> list[Case]:
@@ -95,7 +95,7 @@ async def fetch_cases(scope: OrganizationScope, period: PeriodFilter) -> list[Ca
     The first visit does not depend on the filter, so adjacent periods never share a case.
     """
     result = await scope.connection.execute(select_discrepancies(scope, period))
-    matches = list(map(Discrepancy._make, result))
+    matches = list(map(Discrepancy._make, result.all()))
     if not matches:
         return []
     discrepancies = matches + await fetch_excluded_discrepancies(scope, period, matches)

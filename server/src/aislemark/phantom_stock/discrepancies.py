@@ -5,9 +5,10 @@ statistics are stale, as they are after an organization's first import.
 """
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Exists, FromClause, Select, and_, any_, func, or_, true
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from aislemark.catalog.models import AssortmentItem, Product, Store
 from aislemark.missions.models import SalesRow
@@ -22,6 +23,7 @@ WINDOW_DAYS = 7
 # Sales of a period that ended longer before the stock figure are too old for an estimate.
 SALES_LOOKBACK_DAYS = 31
 
+WINDOW_VISIT, WINDOW_SHELF_ENTRY = aliased(Visit), aliased(ShelfEntryRow)
 IS_SAME_ITEM = and_(
     SalesRow.store_id == Visit.store_id, SalesRow.product_id == ShelfEntryRow.product_id
 )
@@ -59,11 +61,13 @@ def select_previous_period(scope: OrganizationScope, period_end: ColumnElement[A
     )
 
 
-def select_counted_units(scope: OrganizationScope, visit: type[Visit]) -> ColumnElement[Any]:
+def select_counted_units(
+    scope: OrganizationScope, visit_id: InstrumentedAttribute[UUID]
+) -> ColumnElement[Any]:
     return (
         scope.select(StockEntryRow, StockEntryRow.units)
         .where(
-            StockEntryRow.visit_id == visit.id,
+            StockEntryRow.visit_id == visit_id,
             StockEntryRow.product_id == ShelfEntryRow.product_id,
         )
         .correlate_except(StockEntryRow)
@@ -73,7 +77,7 @@ def select_counted_units(scope: OrganizationScope, visit: type[Visit]) -> Column
 
 def match_sighting(scope: OrganizationScope, period_end: ColumnElement[Any]) -> Exists:
     """Matches when any visit from period_end to this visit's date saw the product in the store."""
-    visit, shelf = aliased(Visit), aliased(ShelfEntryRow)
+    visit, shelf = WINDOW_VISIT, WINDOW_SHELF_ENTRY
     is_on_shelf = (
         scope.select(shelf, shelf.available | (shelf.facings > 0))
         .where(shelf.visit_id == visit.id, shelf.product_id == ShelfEntryRow.product_id)
@@ -96,7 +100,12 @@ def match_sighting(scope: OrganizationScope, period_end: ColumnElement[Any]) -> 
             visit.date.between(period_end, Visit.date),
             visit.status.in_(DONE_STATUSES),
             visit.deleted_at.is_(None),
-            or_(is_on_shelf, select_counted_units(scope, visit) > 0, is_placed),
+            # The outer statement has already read this visit's shelf entry.
+            or_(
+                and_(visit.id != Visit.id, is_on_shelf),
+                select_counted_units(scope, visit.id) > 0,
+                is_placed,
+            ),
         )
         .correlate_except(visit)
         .exists()
@@ -115,7 +124,7 @@ def select_discrepancies(
         .correlate_except(SalesRow)
         .scalar_subquery()
     )
-    counted_units = select_counted_units(scope, Visit)
+    counted_units = select_counted_units(scope, ShelfEntryRow.visit_id)
     is_group_price = and_(
         scope.match_rows(AssortmentItem),
         AssortmentItem.group_id == Store.group_id,
@@ -151,7 +160,10 @@ def select_discrepancies(
         .where(
             ~ShelfEntryRow.available,
             # An unanswered product is also stored as unavailable, but with null facings.
-            or_(ShelfEntryRow.facings == 0, counted_units == 0),
+            or_(
+                ShelfEntryRow.facings == 0,
+                and_(ShelfEntryRow.facings.is_(None), counted_units == 0),
+            ),
             ~match_sighting(scope, stock.c.period_end),
             Store.deleted_at.is_(None),
             Product.deleted_at.is_(None),
