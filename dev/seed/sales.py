@@ -17,16 +17,19 @@ from aislemark.imports.importer import ImportRequest
 from aislemark.imports.models import ImportKind
 from aislemark.imports.schemas import ImportOptions
 from aislemark.missions.assignment import assign_selection
-from aislemark.missions.models import Mission, MissionStatus, SalesRow
+from aislemark.missions.models import Mission, MissionRule, MissionStatus, SalesRow
 from aislemark.missions.review import accept_selection
 from aislemark.missions.schemas import MissionAssignment, MissionSelection
-from aislemark.scope import OrganizationScope
+from aislemark.scope import OrganizationScope, open_scope
 from aislemark.visits.document import ListedProduct
+from aislemark.visits.models import Visit
 
-PERIOD_COUNT = 4
+PERIOD_COUNT = 8
 WEEK = dt.timedelta(weeks=1)
 DAY = dt.timedelta(days=1)
-PROBLEM_RATE = 0.22
+PROBLEM_RATE = 0.26
+# What a done out-of-stock mission does to the sales of the first whole week after its visit.
+RESTOCK_LIFT = 1.35
 
 # The figures of a product with a problem: its sales as a share of the usual, and its stock.
 OUT_OF_STOCK, SOLD_OUT_EARLY, LOW_STOCK, SALES_DROP = (1, 0), (0.4, 0), (1, 3), (0.4, 60)
@@ -54,14 +57,36 @@ async def list_new_period_ends(scope: OrganizationScope, today: dt.date) -> list
     return [date for date in period_ends if date > (last_period_end or dt.date.min)]
 
 
+async def fetch_restocked_keys(
+    scope: OrganizationScope, period_end: dt.date
+) -> set[tuple[UUID, UUID]]:
+    """Returns the store and product of each out-of-stock mission done in the previous week."""
+    missions = await scope.connection.execute(
+        scope.select(Mission, Mission.store_id, Mission.product_id)
+        .join(Visit)
+        .where(
+            Mission.rule == MissionRule.OOS,
+            Mission.status == MissionStatus.DONE,
+            Visit.date.between(period_end - 2 * WEEK + DAY, period_end - WEEK),
+        )
+    )
+    return {(store_id, product_id) for store_id, product_id in missions}
+
+
 def build_sales_line(
-    store: DemoStore, product: ListedProduct, period_end: dt.date, is_newest: bool
+    store: DemoStore,
+    product: ListedProduct,
+    period_end: dt.date,
+    is_newest: bool,
+    is_restocked: bool,
 ) -> str:
     random = Random(f"sales/{store.id}/{product.id}/{period_end}")
     sales_factor, stock = random.uniform(0.92, 1.08), random.randint(50, 140)
     if (store.id, product.id) in ROUTE_PROBLEMS:
         if is_newest:
             sales_factor, stock = ROUTE_PROBLEMS[store.id, product.id]
+    elif is_restocked:
+        sales_factor *= RESTOCK_LIFT
     elif random.random() < PROBLEM_RATE:
         sales_factor, stock = random.choice([OUT_OF_STOCK, SOLD_OUT_EARLY, LOW_STOCK, SALES_DROP])
     usual_sales = product.min_stock * Random(f"sales/{store.id}/{product.id}").uniform(3, 8)
@@ -70,8 +95,12 @@ def build_sales_line(
 
 
 async def import_sales(engine: AsyncEngine, period_end: dt.date, is_newest: bool) -> None:
+    async with open_scope(engine, DEMO_ORG_ID) as scope:
+        restocked_keys = await fetch_restocked_keys(scope, period_end)
     lines = ["storeCode,sku,periodEnd,unitsSold,stockOnHand"] + [
-        build_sales_line(store, product, period_end, is_newest)
+        build_sales_line(
+            store, product, period_end, is_newest, (store.id, product.id) in restocked_keys
+        )
         for store in STORES.values()
         for product in store.group.products
         if product.is_own_brand
@@ -100,7 +129,7 @@ async def review_missions(scope: OrganizationScope, period_end: dt.date, is_newe
         if is_newest and STORES[mission.store_id].rep_email == DEMO_REP_EMAIL:
             is_assigned = key in ROUTE_PROBLEMS
         else:
-            is_assigned = sample < (0.2 if is_newest else 0.3)
+            is_assigned = sample < (0.2 if is_newest else 0.5)
         if is_assigned:
             assigned_ids[mission.store_id].append(mission.id)
         elif is_newest and sample > 0.88:
