@@ -23,7 +23,7 @@ function Controls({ device, onRestart }) {
       </aside>
       <aside>
         <DeviceControls device={device} values={values} onRestart={onRestart} />
-        <PositionControls services={services} values={values} />
+        <PositionControls device={device} values={values} />
         <ClockControls clock={services.clock} />
       </aside>
     </>

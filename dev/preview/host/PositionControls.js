@@ -30,8 +30,8 @@ function CoordinatesForm({ position, onChange }) {
   );
 }
 
-export function PositionControls({ services, values }) {
-  const { clock, location } = services;
+export function PositionControls({ device, values }) {
+  const { clock, location } = device.services;
   const { authorization, position } = values;
   const [{ stores, error }, setResult] = useState({ stores: [] });
   const [storeId, setStoreId] = useState(null);
@@ -61,6 +61,11 @@ export function PositionControls({ services, values }) {
   useEffect(() => {
     startAtFirstStore();
   }, [authorization]);
+
+  // Route reads the position only on focus and on a return from the background.
+  useEffect(() => {
+    device.foregroundApp();
+  }, [device, position]);
 
   function selectStore({ target }) {
     setStoreId(target.value);

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
 /**
- * Returns `{ position, refreshPosition }`, refreshed whenever the screen gains focus. It never
- * prompts: `position` is null without the location permission or a fix.
+ * Returns `{ position, refreshPosition }`, refreshed whenever the screen gains focus or returns from
+ * the background. It never prompts: `position` is null without the location permission or a fix.
  */
 export function useGrantedPosition() {
   const { location, permissions } = useServices();
@@ -24,6 +25,12 @@ export function useGrantedPosition() {
   useFocusEffect(
     useCallback(() => {
       refreshPosition();
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState === 'active') {
+          refreshPosition();
+        }
+      });
+      return () => subscription.remove();
     }, [refreshPosition]),
   );
 
