@@ -1,25 +1,27 @@
 /** Finds and deletes the visits that the server holds in full and that ended before a date. */
 
-// ?1 is the expiry date. A draft or a queue item means that the server lacks a part of the visit.
+// ?1 is the expiry date and ?2 the user's id. A missed visit expires only on its rep's phone, since a
+// supervisor can still move it. A draft or a queue item means that the server lacks a part of the visit.
 const EXPIRED_VISIT_IDS = `SELECT id FROM record
   WHERE table_name = 'visits'
-    AND (json ->> 'status' IN ('synced', 'skipped') OR json ->> 'deletedAt' IS NOT NULL)
+    AND (json ->> 'status' IN ('synced', 'skipped') OR json ->> 'deletedAt' IS NOT NULL
+      OR (json ->> 'status' = 'planned' AND json ->> 'repId' = ?2))
     AND json ->> 'date' < ?1 AND json ->> 'updatedAt' < ?1
     AND id NOT IN (SELECT visit_id FROM visit_draft)
     AND id NOT IN (SELECT coalesce(data_json ->> 'visitId', record_id) FROM queue_item)`;
 
-// ?2 is the user's id. With max(), SQLite takes the other columns from the row that holds it.
+// With max(), SQLite takes the other columns from the row that holds it.
 const LAST_OWN_VISIT_IDS = `SELECT id FROM (
   SELECT id, max(json ->> 'date') FROM record
   WHERE table_name = 'visits' AND json ->> 'repId' = ?2 AND json ->> 'status' = 'synced'
   GROUP BY json ->> 'storeId')`;
 
 /** Returns `{ visitId, photos }` of an expired visit that has photo files, or null. */
-export async function findExpiredPhotos(tx, expiryDate) {
+export async function findExpiredPhotos(tx, expiryDate, userId) {
   const [row] = await tx.execute(
     `SELECT visit_id, json -> 'photos' AS photos_json FROM visit_document
      WHERE has_photo_files AND visit_id IN (${EXPIRED_VISIT_IDS}) LIMIT 1`,
-    [expiryDate],
+    [expiryDate, userId],
   );
   return row
     ? { visitId: row.visit_id, photos: JSON.parse(row.photos_json) }

@@ -10,7 +10,7 @@ import { getPhotoPath } from '../domain/filePaths';
 const RETENTION_DAY_COUNT = 30;
 
 /**
- * A finished visit expires once its date and its last change are both before the returned date.
+ * A finished or missed visit expires once its date and its last change are both before the returned date.
  * The days count up to the last pull, which showed that the server still holds the visit.
  */
 export function getExpiryDate({ pulledAt }) {
@@ -32,7 +32,7 @@ export async function removeNextExpiredData(context, retryState) {
     return false;
   }
 
-  const expired = await findExpiredPhotos(database, expiryDate);
+  const expired = await findExpiredPhotos(database, expiryDate, userId);
   if (expired) {
     for (const { id } of expired.photos) {
       await files.remove(getPhotoPath(userId, id));

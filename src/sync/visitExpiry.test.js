@@ -115,6 +115,20 @@ test('an old visit that was synced only now stays', async () => {
   expect(listVisitIds(app)).toHaveLength(2);
 });
 
+test.each([
+  ['rep', 0],
+  ['supervisor', 1],
+])(
+  '31 days after a missed visit, a %s’s phone holds %i visits',
+  async (role, expectedCount) => {
+    const app = await startWithVisits(role, [buildVisit()]);
+
+    await syncAfterDays(app, 31);
+
+    expect(listVisitIds(app)).toHaveLength(expectedCount);
+  },
+);
+
 test('a supervisor’s phone keeps only the old visits that are unfinished', async () => {
   const visits = ['in_progress', 'synced', 'skipped'].map(status =>
     buildVisit({ status }),
