@@ -80,8 +80,8 @@ export function Stepper({ isDanger = false, ...props }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -2 },
-  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 2 },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -4 },
+  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 4 },
   disabled: { opacity: 0.45 },
   circle: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getVisitDurationS } from '../../domain/flags';
 import {
   formatCount,
@@ -16,10 +16,13 @@ import { Card } from '../layout/Card';
 import { FlagChips } from './FlagChips';
 import { ScoreBars } from './ScoreBars';
 
-function describeTimes({ checkIn, checkOutAt }) {
+// Below this window width, the full-size ring makes each line beside it wrap.
+const COMPACT_WIDTH = 360;
+
+function describeTimes({ checkIn, checkOutAt }, separator) {
   return checkOutAt === null
     ? `Checked in at ${formatTime(checkIn.at)}`
-    : `${formatTime(checkIn.at)} to ${formatTime(checkOutAt)} · ${formatDuration(getVisitDurationS(checkIn, checkOutAt))}`;
+    : `${formatTime(checkIn.at)} to ${formatTime(checkOutAt)}${separator}${formatDuration(getVisitDurationS(checkIn, checkOutAt))}`;
 }
 
 /** A visit's `scores` against the targets in its document, and its overall `previousScore`. */
@@ -32,14 +35,15 @@ export function Scorecard({
   const { scoreTargets } = visitDocument.configSnapshot;
   const { metCount, applicableCount } = countTargets(scores, scoreTargets);
   const { overallScorePct } = scores;
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
 
   return (
     <>
       <Card>
-        <View style={styles.overview}>
+        <View style={[styles.overview, isCompact && styles.compact]}>
           <ProgressRing
             label="Overall score"
-            size={112}
+            size={isCompact ? 88 : 112}
             value={overallScorePct}
             text={formatPercent(overallScorePct)}
             caption="Overall"
@@ -50,7 +54,9 @@ export function Scorecard({
                 ? 'No targets apply'
                 : `${metCount} of ${formatCount(applicableCount, 'target')} met`}
             </Text>
-            <Text variant="caption">{describeTimes(visitDocument)}</Text>
+            <Text variant="caption">
+              {describeTimes(visitDocument, isCompact ? '\n' : ' · ')}
+            </Text>
             {overallScorePct !== null && previousScore !== null && (
               <PointChange
                 change={overallScorePct - previousScore}
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
   },
+  compact: { gap: spacing.sm },
   texts: { flex: 1, gap: 6 },
 });

@@ -12,6 +12,7 @@ import {
   VisitNotices,
 } from '../../components';
 import { formatShortDate } from '../../domain/formatting';
+import { listTasks } from '../../domain/tasks';
 import { isVisitDone } from '../../domain/visitStatus';
 import { selectToday } from '../../store/deviceSlice';
 import { useVisitDocument } from '../../store/useVisitDocument';
@@ -67,6 +68,10 @@ export function VisitSummaryScreen({ route }) {
       {renderResults()}
     </>
   );
+  const areAnswersShown =
+    visitDocument &&
+    (visit.status !== 'skipped' ||
+      listTasks(visitDocument).some(task => task.isStarted));
   const isReadOnly = isVisitDone(initialVisit) && isVisitDone(visit);
   const subtitle =
     visit.date === today
@@ -84,7 +89,7 @@ export function VisitSummaryScreen({ route }) {
     >
       {isVisitDone(visit) && <SubmissionStatus visit={visit} />}
       <SaveFailureBanner visitId={visitId} />
-      {visitDocument ? (
+      {areAnswersShown ? (
         <VisitAnswers visitDocument={visitDocument} header={summary} />
       ) : (
         <ScrollBody>{summary}</ScrollBody>

@@ -114,7 +114,7 @@ export function StartedVisit({ visit, store }) {
       </ScrollBody>
       <BottomSheet
         isOpen={openSheet === 'details'}
-        title={store.name}
+        title="Store details"
         onClose={closeSheet}
       >
         <StoreDetails store={store} visit={visit} />

@@ -1,5 +1,5 @@
 import { ListRow, RowGroup } from '../../../components';
-import { formatDateTime, formatLongDate } from '../../../domain/formatting';
+import { formatLongDate, formatTime } from '../../../domain/formatting';
 
 /** What is known of a skipped visit. `visitDocument` is null unless the rep had checked in. */
 export function SkippedVisit({ visit, store, visitDocument }) {
@@ -15,7 +15,7 @@ export function SkippedVisit({ visit, store, visitDocument }) {
         title={formatLongDate(visit.date)}
         subtitle={
           visitDocument
-            ? `Checked in ${formatDateTime(visitDocument.checkIn.at)}`
+            ? `Checked in at ${formatTime(visitDocument.checkIn.at)}`
             : 'No check-in'
         }
       />
