@@ -20,7 +20,7 @@ function refusePush(route) {
 }
 
 test('sign-in', async ({ rep, openPhone }) => {
-  const { page } = await openPhone();
+  const { page, device } = await openPhone();
   await captureScreen(page, 'sign-in');
   await captureNarrowScreen(page, 'sign-in');
 
@@ -30,9 +30,15 @@ test('sign-in', async ({ rep, openPhone }) => {
   await captureScreen(page, 'sign-in-unknown-email');
 
   await page.getByLabel('Work email').fill(rep.email);
+  await device.setAirplaneMode(true);
+  await getButton(page, 'Email me a link').click();
+  await captureScreen(page, 'sign-in-offline');
+  await device.setAirplaneMode(false);
   await getButton(page, 'Email me a link').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
   await captureScreen(page, 'sign-in-code');
+  await page.getByLabel('6-digit code').fill('000000');
+  await captureScreen(page, 'sign-in-wrong-code');
 });
 
 test('start failure', async ({ openPhone, consoleGuard }) => {
@@ -65,7 +71,7 @@ test('settings', async ({ supervisor, organization, openPhone }) => {
   await captureScreen(page, 'settings-sign-out');
   await getButton(page, 'Cancel').click();
 
-  await page.route(/\/sync\/push$/, refusePush);
+  await page.route(/\/sync\/push/, refusePush);
   await device.setAirplaneMode(false);
   await expect(
     page.getByText('Couldn’t be uploaded', { exact: true }),

@@ -1,5 +1,8 @@
 import { createApiClient } from '../support/apiClient.mjs';
-import { captureScreen } from '../support/captureScreen.mjs';
+import {
+  captureNarrowScreen,
+  captureScreen,
+} from '../support/captureScreen.mjs';
 import {
   enterNumber,
   getNumberInput,
@@ -8,8 +11,6 @@ import {
 import { expect, test } from '../support/fixtures.mjs';
 import { getToday } from '../support/seedVisit.mjs';
 import { checkIn, getButton, openTask } from '../support/visitSteps.mjs';
-
-const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 /** Checks the demo rep in to a supermarket, in airplane mode, and opens the task `title`. */
 async function openDemoTask({ stack, openPhone }, title) {
@@ -30,11 +31,6 @@ async function openDemoTask({ stack, openPhone }, title) {
   await checkIn(phone, store);
   await openTask(phone.page, title);
   return phone;
-}
-
-async function captureNarrowScreen(page, name) {
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureScreen(page, `${name}-narrow`);
 }
 
 test('Shelf Share & Availability', async ({ stack, openPhone }) => {

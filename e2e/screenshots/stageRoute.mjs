@@ -53,6 +53,25 @@ function createVisitChanges({ stores, visits }) {
   };
 }
 
+/** Stores the server's copy of each of `photos` on the phone, as if its camera had taken them. */
+async function copyPhotosToPhone(stack, rep, { page }, photos) {
+  for (const { id } of photos) {
+    const { url } = await rep.request('GET', `/photos/${id}`);
+    const response = await page.request.get(`${stack.apiUrl}${url}`);
+    await page.evaluate(
+      ({ path, bytes }) =>
+        window.device.services.files.writeBlob(
+          path,
+          new Blob([bytes], { type: 'image/jpeg' }),
+        ),
+      {
+        path: `users/${rep.id}/photos/${id}.jpg`,
+        bytes: new Uint8Array(await response.body()),
+      },
+    );
+  }
+}
+
 /**
  * Signs the demo rep in on a signed-out `phone`, whose pulls then show a started, a done, a
  * rejected and a missed visit. The server's data stays as it is.
@@ -60,6 +79,8 @@ function createVisitChanges({ stores, visits }) {
 export async function stageRoute(stack, phone) {
   const rep = await createApiClient(stack, DEMO_REP_EMAIL);
   const changes = createVisitChanges(await rep.pull());
+  const [startedVisit] = Object.values(changes);
+  await copyPhotosToPhone(stack, rep, phone, startedVisit.document.photos);
   await phone.page.route(SYNC_URL_PATTERN, async route => {
     const response = await route.fetch();
     const json = await response.json();

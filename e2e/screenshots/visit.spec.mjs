@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   captureNarrowScreen,
   captureScreen,
@@ -15,7 +16,7 @@ import {
   openVisit,
   submitVisit,
 } from '../support/visitSteps.mjs';
-import { stageRoute, SYNC_URL_PATTERN } from './stageRoute.mjs';
+import { DEMO_REP_EMAIL, stageRoute, SYNC_URL_PATTERN } from './stageRoute.mjs';
 
 const STARTED_STORE = {
   name: 'Northgate Market',
@@ -23,6 +24,7 @@ const STARTED_STORE = {
   lng: -122.6555,
 };
 const PLANNED_STORE = { name: 'Harbor Foods', lat: 45.5268, lng: -122.664 };
+const REJECTED_STORE = { name: 'Corner Pantry' };
 
 async function openStagedPhone(stack, openPhone) {
   const phone = await openPhone();
@@ -67,6 +69,8 @@ test('route, started visit and summary', async ({ stack, openPhone }) => {
   await captureScreen(page, 'visit-summary-queued');
   await getButton(page, 'Back to route').click();
   await captureScreen(page, 'route-offline');
+  await openVisit(page, REJECTED_STORE);
+  await captureScreen(page, 'store-visit-rejected');
 });
 
 test('check-in and skipping', async ({ stack, openPhone }) => {
@@ -99,8 +103,8 @@ test('check-in and skipping', async ({ stack, openPhone }) => {
   await captureScreen(page, 'visit-summary-skipped');
 });
 
-test('history', async ({ stack, openPhone }) => {
-  const { page } = await openStagedPhone(stack, openPhone);
+test('history', async ({ stack, openPhone, consoleGuard }) => {
+  const { page, device } = await openStagedPhone(stack, openPhone);
   await openTab(page, 'History');
   await captureScreen(page, 'history');
   await captureNarrowScreen(page, 'history');
@@ -109,6 +113,14 @@ test('history', async ({ stack, openPhone }) => {
   await scrollDown(page, 600);
   await showAnswers(page, 'Stock');
   await captureScreen(page, 'visit-summary-answers');
+  await goBack(page);
+  await device.setAirplaneMode(true);
+  await captureScreen(page, 'history-offline');
+  consoleGuard.allowMessage(/database or disk is full/);
+  await device.failStatements(/visit_document/);
+  await openVisit(page, PLANNED_STORE);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'visit-summary-error');
   await goBack(page);
   await page.getByRole('searchbox').fill('Airport');
   await captureScreen(page, 'history-no-match');
@@ -163,4 +175,35 @@ test('locating, and a removed visit', async ({
   ]);
   await expect(page.getByText('This visit was removed')).toBeVisible();
   await captureScreen(page, 'store-visit-removed');
+});
+
+test('a visit that is too large', async ({ stack, openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const options = Array(100).fill('😀'.repeat(200));
+  const inflateForm = form => ({
+    ...form,
+    id: randomUUID(),
+    fields: Array.from({ length: 100 }, () => ({
+      ...form.fields.find(field => field.type === 'single_choice'),
+      id: randomUUID(),
+      options,
+    })),
+  });
+  await page.route(SYNC_URL_PATTERN, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const form = json.records.forms?.find(
+      ({ title }) => title === 'Cooler check',
+    );
+    if (form) {
+      json.records.forms = [form, form].map(inflateForm);
+    }
+    await route.fulfill({ response, json });
+  });
+  await signInByLink(stack, phone, DEMO_REP_EMAIL);
+  await openVisit(page, STARTED_STORE);
+  await getButton(page, 'Check in').click();
+  await expect(page.getByText(/too large to upload/)).toBeVisible();
+  await captureScreen(page, 'store-visit-too-large');
 });
