@@ -5,6 +5,7 @@ import {
   zFormInput,
   zMissionFilter,
   zPushRequest,
+  zVisitDocument,
   zWebhookInput,
 } from './generated/schemas';
 
@@ -19,6 +20,9 @@ export const MAXIMUM_BATCH_SIZE = getMaximumItemCount(zPushRequest.shape.items);
 export const MAXIMUM_FIELD_COUNT = getMaximumItemCount(zFormInput.shape.fields);
 export const MAXIMUM_CHOICE_COUNT = getMaximumItemCount(
   zFormField.shape.options,
+);
+export const MAXIMUM_MARKER_COUNT = getMaximumItemCount(
+  zVisitDocument.shape.facingMarkers.unwrap(),
 );
 export const MAXIMUM_SEARCH_LENGTH = zMissionFilter.shape.search
   .unwrap()

@@ -72,8 +72,9 @@ DOCUMENT = documents.build_product_document(
         documents.build_photo(
             id="{mission_photo_id}", ownerType="mission", ownerId="{done_mission_id}"
         ),
-        documents.build_photo(id="{pending_photo_id}"),
+        documents.build_photo(id="{pending_photo_id}", ownerType="shelf", ownerKey="Soft drinks"),
     ],
+    facingMarkers=[documents.build_marker("{pending_photo_id}", "{product_id}")],
 )
 
 

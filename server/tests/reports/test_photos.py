@@ -5,7 +5,7 @@ import pytest
 from aislemark.catalog.models import PlanogramItem, PopMaterial
 from aislemark.photos.models import PhotoFile
 from tests.support.csv_files import download_rows
-from tests.support.documents import build_document, build_photo, build_snapshot
+from tests.support.documents import build_document, build_marker, build_photo, build_snapshot
 from tests.support.sync import reject_visit
 
 SHELF_KEY, POSTER_KEY, STRIP_KEY = (str(uuid4()) for _ in range(3))
@@ -30,7 +30,10 @@ async def photographed_visit_id(tenant, submit_document):
         build_photo(ownerType="pop", ownerId=materials[0]["id"], takenAt="2026-03-10T09:03:00Z"),
     ]
     snapshot = build_snapshot(planogramItems=items, popMaterials=materials)
-    return await submit_document(build_document(configSnapshot=snapshot, photos=photos))
+    markers = [build_marker(photos[0]["id"], x=x) for x in (0.2, 0.4)]
+    return await submit_document(
+        build_document(configSnapshot=snapshot, photos=photos, facingMarkers=markers)
+    )
 
 
 async def test_photos_are_newest_first_with_the_names_and_references_that_the_rep_saw(
@@ -44,6 +47,12 @@ async def test_photos_are_newest_first_with_the_names_and_references_that_the_re
         ("Water", []),
     ]
     assert photos[0]["visit"]["storeName"] == "Northgate Market"
+
+
+async def test_a_photo_counts_its_own_markers(photographed_visit_id, fetch_report):
+    photos = (await fetch_report("photos"))["items"]
+
+    assert [photo["markerCount"] for photo in photos] == [0, 0, 2]
 
 
 async def test_a_page_counts_all_matching_photos(photographed_visit_id, fetch_report):

@@ -68,6 +68,10 @@ def build_photo(**fields):
     }
 
 
+def build_marker(photo_id, product_id=None, **fields):
+    return {"photoId": photo_id, "productId": product_id, "x": 0.25, "y": 0.5, **fields}
+
+
 def build_check_in(**fields):
     return {
         "at": CHECK_IN_AT.isoformat(),

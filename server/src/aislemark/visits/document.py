@@ -25,6 +25,9 @@ from aislemark.schemas import (
 )
 from aislemark.visits.entry_models import PhotoOwnerType, PlacementType
 
+MAXIMUM_MARKER_COUNT = 2000
+
+Fraction = Annotated[float, Field(ge=0, le=1)]
 # A phone's clock can be far off, but a conversion to UTC must not overflow.
 PhoneTime = Annotated[
     AwareDatetime,
@@ -158,6 +161,15 @@ class VisitPhoto(ApiModel):
     lng: Longitude | None
 
 
+class FacingMarker(ApiModel):
+    """One facing on a shelf photo. It counts in that photo's category."""
+
+    photo_id: UUID
+    product_id: UUID | None = Field(description="Null for a brand that is not listed.")
+    x: Fraction = Field(description="From the photo's left edge, as a fraction of its width.")
+    y: Fraction = Field(description="From the photo's top edge, as a fraction of its height.")
+
+
 class VisitDocument(ApiModel):
     config_snapshot: ConfigSnapshot
     check_in: CheckIn
@@ -172,3 +184,10 @@ class VisitDocument(ApiModel):
     form_responses: list[FormResponse]
     mission_answers: list[MissionAnswer]
     photos: list[VisitPhoto]
+    # A phone compares documents as text, so a document without markers has only one form.
+    facing_markers: list[FacingMarker] = Field(
+        default_factory=list,
+        max_length=MAXIMUM_MARKER_COUNT,
+        exclude_if=lambda markers: not markers,
+        description="In the order in which they were placed. Omitted when there are none.",
+    )

@@ -100,6 +100,28 @@ def check_photo_owners(document: VisitDocument) -> None:
             )
 
 
+def check_markers(document: VisitDocument) -> None:
+    """The counts may differ from the markers, because a rep can change them by hand."""
+    products = document.config_snapshot.products_by_id
+    categories = {
+        photo.id: photo.owner_key
+        for photo in document.photos
+        if photo.owner_type is PhotoOwnerType.SHELF
+    }
+    for marker in document.facing_markers:
+        category = categories.get(marker.photo_id)
+        product_id = marker.product_id
+        is_in_category = product_id is None or (
+            product_id in products and products[product_id].category == category
+        )
+        if category is None or not is_in_category:
+            raise InvalidInputError(
+                "unlisted_entry",
+                "A facing is marked for a photo or product that is not part of its category. "
+                "Check your shelf photos and submit again.",
+            )
+
+
 def check_facings(document: VisitDocument) -> None:
     own_facings = count_own_facings(document)
     for total in document.shelf_totals:
@@ -134,5 +156,6 @@ def check_document(document: VisitDocument) -> None:
     check_entry_keys(document)
     check_form_responses(document)
     check_photo_owners(document)
+    check_markers(document)
     check_facings(document)
     check_prices(document)

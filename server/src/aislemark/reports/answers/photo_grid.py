@@ -51,12 +51,14 @@ def list_reference_image_keys(snapshot: JsonObject, photo: JsonObject) -> list[s
 def build_grid_photo(visit: AnyRow, photo: ReportPhoto) -> GridPhoto:
     photo_json = photo.model_dump(mode="json", by_alias=True)
     snapshot = visit.document["configSnapshot"]
+    markers = visit.document.get("facingMarkers", [])
     return GridPhoto.model_validate(
         {
             **dict(photo),
             "visit": visit,
             "owner_name": get_owner_name(visit.document, photo_json),
             "reference_image_keys": list_reference_image_keys(snapshot, photo_json),
+            "marker_count": sum(marker["photoId"] == photo_json["id"] for marker in markers),
         }
     )
 

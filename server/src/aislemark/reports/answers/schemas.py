@@ -38,6 +38,7 @@ class GridPhoto(ReportPhoto):
         description="The shelf category, POP material, placement type, mission or form field."
     )
     reference_image_keys: list[UUID] = Field(description="The images that the rep was shown.")
+    marker_count: int = Field(description="The facings marked on it, in the visit's document.")
 
 
 class PhotoPage(Page):
