@@ -1,6 +1,7 @@
 /**
- * A visit's answers as rows: `{ id, title, details?, text?, value?, verdict?, photoOwner? }`.
- * `details` is a caption, `text` is what the rep wrote, and `isHeading` marks a shelf category.
+ * A visit's answers as rows: `{ id, title, details?, text?, value?, verdict?, overrideChip?, photoOwner? }`.
+ * `details` is a caption, `text` is what the rep wrote, `verdict` and `overrideChip` are chips, and
+ * `isHeading` marks a shelf category.
  */
 import { indexBy } from './collections';
 import {
@@ -8,6 +9,7 @@ import {
   listMustStockProducts,
   listPricedProducts,
 } from './configSnapshot';
+import { countMarkers, findOverriddenCount } from './facingMarkers';
 import {
   formatAnswer,
   getAnswersWithPhotos,
@@ -21,6 +23,7 @@ import {
   formatPercent,
 } from './formatting';
 import { formatCategory, PLACEMENT_TYPE_LABELS } from './labels';
+import { createOverrideChip, describeShare } from './markerOverlay';
 import { listPlacementProducts } from './placements';
 import { comparePrice } from './prices';
 import { getCategoryShare } from './shelf';
@@ -47,20 +50,21 @@ function listProductRows(products, entries, describeEntry) {
   });
 }
 
+function getOverrideChip(visitDocument, category, productId) {
+  const markedCount = findOverriddenCount(visitDocument, category, productId);
+  return markedCount === null ? undefined : createOverrideChip(markedCount);
+}
+
 function createCategoryRow(visitDocument, category) {
-  const { ownFacings, totalFacings, sharePct } = getCategoryShare(
-    visitDocument,
-    category,
-  );
+  const share = getCategoryShare(visitDocument, category);
+  const isMarked = countMarkers(visitDocument, category).totalCount > 0;
   return {
     id: `category ${category}`,
     isHeading: true,
     title: formatCategory(category),
-    details:
-      totalFacings === null
-        ? 'No total entered'
-        : `${formatNumber(ownFacings)} own of ${formatCount(totalFacings, 'facing')}`,
-    value: formatPercent(sharePct),
+    details: `${describeShare(share)}${isMarked ? ' · Counted on the photo' : ''}`,
+    value: formatPercent(share.sharePct),
+    overrideChip: getOverrideChip(visitDocument, category),
     photoOwner: { ownerType: 'shelf', ownerKey: category },
   };
 }
@@ -81,7 +85,10 @@ export function listShelfRows(visitDocument) {
       configSnapshot.products.filter(product => product.category === category),
       shelfEntries,
       describeShelfEntry,
-    ),
+    ).map(row => ({
+      ...row,
+      overrideChip: getOverrideChip(visitDocument, category, row.id),
+    })),
   ]);
 }
 

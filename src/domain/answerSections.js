@@ -10,6 +10,7 @@ import {
   listStockRows,
 } from './answerRows';
 import { countWhere } from './collections';
+import { formatCount } from './formatting';
 import { describeTask } from './taskResults';
 import { listTasks } from './tasks';
 
@@ -40,18 +41,19 @@ function createMissionSection(visitDocument) {
 function createTaskSection(visitDocument, task, currency) {
   const { id, type, title, isRequired, isStarted } = task;
   const form = visitDocument.configSnapshot.forms.find(item => item.id === id);
-  return {
-    id,
-    type,
-    title,
-    summary:
-      isRequired || isStarted
-        ? describeTask(visitDocument, task)
-        : 'Not filled in',
-    rows: form
-      ? listFormRows(visitDocument, form)
-      : ROW_LISTERS[type](visitDocument, currency),
-  };
+  const rows = form
+    ? listFormRows(visitDocument, form)
+    : ROW_LISTERS[type](visitDocument, currency);
+  const result =
+    isRequired || isStarted
+      ? describeTask(visitDocument, task)
+      : 'Not filled in';
+  const overrideCount = countWhere(rows, row => row.overrideChip);
+  const summary =
+    overrideCount === 0
+      ? result
+      : `${result} · ${formatCount(overrideCount, 'count')} changed by hand`;
+  return { id, type, title, summary, rows };
 }
 
 /** Returns a visit's answers as `{ id, type, title, summary, rows }`, in the order of its tasks. */

@@ -1,4 +1,5 @@
 import { formatCategory, PLACEMENT_TYPE_LABELS } from './labels';
+import { getMarkerOverlay } from './markerOverlay';
 
 export const OWNER_TYPE_LABELS = {
   shelf: 'Shelf',
@@ -48,11 +49,12 @@ export function describePhotoOwner(owner, visitDocument) {
   return formatPhotoLabel(owner.ownerType, getOwnerName(owner, visitDocument));
 }
 
-/** Returns `photos`, each with the `label` that thumbnails and the viewer show. */
+/** Returns `photos`, each with the `label` and marker `overlay` that thumbnails and the viewer show. */
 export function labelPhotos(photos, visitDocument) {
   return photos.map(photo => ({
     ...photo,
     label: describePhotoOwner(photo, visitDocument),
+    overlay: visitDocument ? getMarkerOverlay(visitDocument, photo) : null,
   }));
 }
 

@@ -1,6 +1,6 @@
 /** Keeps what the phone sends below the server's limit of 16 MB for a request body. */
 
-// The remainder is for a visit's photo records, placements and form answers.
+// The remainder is for a visit's photo records, facing markers, placements and form answers.
 export const REQUEST_BUDGET_BYTES = 14 * 1024 * 1024;
 // The longest shelf, stock and price entries of one product.
 const PRODUCT_ENTRY_BYTES = 230;

@@ -117,6 +117,29 @@ export function addPhoto(visitDocument, photoId, photo) {
     : editedDocument;
 }
 
+const NO_MARKERS = [];
+
+export function listMarkers(visitDocument) {
+  return visitDocument.facingMarkers ?? NO_MARKERS;
+}
+
+/** A document without markers omits the list, as the server's copy does. */
+export function setMarkers(visitDocument, markers) {
+  const editedDocument = { ...visitDocument, facingMarkers: markers };
+  if (markers.length === 0) {
+    delete editedDocument.facingMarkers;
+  }
+  return editedDocument;
+}
+
+/** Removes a photo with its facing markers, and keeps the counts. */
+export function removePhoto(visitDocument, photoId) {
+  return setMarkers(
+    setEntry(visitDocument, 'photos', photoId, null),
+    listMarkers(visitDocument).filter(marker => marker.photoId !== photoId),
+  );
+}
+
 /** Returns the photos that match each given field of `{ ownerType, ownerId, ownerKey }`. */
 export function listPhotos(visitDocument, owner) {
   const conditions = Object.entries(owner);

@@ -1,4 +1,5 @@
 import { CameraScreen } from '../screens/camera/CameraScreen';
+import { FacingMarkersScreen } from '../screens/facingMarkers/FacingMarkersScreen';
 import { FormFillScreen } from '../screens/formFill/FormFillScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MissionScreen } from '../screens/mission/MissionScreen';
@@ -31,6 +32,7 @@ export const repRoutes = {
     Camera: () => CameraScreen,
     PhotoViewer: () => PhotoViewerScreen,
     Shelf: () => ShelfScreen,
+    FacingMarkers: () => FacingMarkersScreen,
     Stock: () => StockScreen,
     PriceCheck: () => PriceCheckScreen,
   },

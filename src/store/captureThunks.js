@@ -2,9 +2,10 @@ import { deleteRecordItems } from '../database/queueItems';
 import { findVisitDocuments } from '../database/visitDocuments';
 import { saveDraftAnswers } from '../database/visitDrafts';
 import { indexBy } from '../domain/collections';
+import { removePhotoAndRecount } from '../domain/facingMarkers';
 import { getPhotoPath } from '../domain/filePaths';
 import { LOST_PHOTO_TABLE, PHOTO_TABLE } from '../domain/queue';
-import { addPhoto, setEntry } from '../domain/visitDocument';
+import { addPhoto, removePhoto } from '../domain/visitDocument';
 import { isVisitEditable } from '../domain/visitStatus';
 import { enqueueEdit } from '../sync/enqueue';
 import { selectUser } from './sessionSlice';
@@ -134,7 +135,7 @@ export const addVisitPhoto =
 
 export const removeVisitPhoto = (visitId, photoId) =>
   editVisit(visitId, visitDocument =>
-    setEntry(visitDocument, 'photos', photoId, null),
+    removePhotoAndRecount(visitDocument, photoId),
   );
 
 /**
@@ -146,7 +147,12 @@ export const giveUpPhoto =
   async (dispatch, getState, { getWorkspace }) => {
     const visit = visitId && selectVisit(getState(), visitId);
     if (visit && isVisitEditable(visit)) {
-      await dispatch(removeVisitPhoto(visitId, photoId));
+      // The facings on the photo are still on the shelf, so the counts stay.
+      await dispatch(
+        editVisit(visitId, visitDocument =>
+          removePhoto(visitDocument, photoId),
+        ),
+      );
     }
     await getWorkspace().commitEdit(async tx => {
       await deleteRecordItems(tx, photoId);

@@ -9,6 +9,10 @@ const sharedColors = {
   photoBackground: '#000000',
   onPhoto: '#FFFFFF',
   onPhotoSecondary: '#C3CAD4',
+  ownMarker: '#085CA7',
+  onOwnMarker: '#FFFFFF',
+  otherMarker: '#F5C451',
+  onOtherMarker: '#14181F',
 };
 
 export const lightColors = {

@@ -10,13 +10,22 @@ import {
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { ThumbnailMarkers } from '../photos/ThumbnailMarkers';
 
 const FAILURE_NOTICE = { icon: 'image-off-outline', title: 'Unavailable' };
 
-/** A photo tile named `label`; it shows a placeholder while `uri` is null or loading, or a `notice` (`{ icon, title }`). */
-export function PhotoThumbnail({ uri, notice, label, onPress, style }) {
+/** A photo tile named `label`, under its overlay `markers`; it shows a placeholder while `uri` is null or loading, or a `notice` (`{ icon, title }`). */
+export function PhotoThumbnail({
+  uri,
+  notice,
+  label,
+  markers,
+  onPress,
+  style,
+}) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState();
+  const [imageSize, setImageSize] = useState(null);
   const hasFailed = Boolean(uri) && failedUri === uri;
   const shownNotice = hasFailed ? FAILURE_NOTICE : notice;
   const Container = onPress ? Touchable : View;
@@ -42,13 +51,21 @@ export function PhotoThumbnail({ uri, notice, label, onPress, style }) {
         </Text>
       )}
       {uri && !hasFailed ? (
-        <Image
-          key={uri}
-          source={{ uri }}
-          resizeMethod="resize"
-          onError={() => setFailedUri(uri)}
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <Image
+            key={uri}
+            source={{ uri }}
+            resizeMethod="resize"
+            onError={() => setFailedUri(uri)}
+            onLoad={({ nativeEvent: { source } }) =>
+              setImageSize({ width: source.width, height: source.height })
+            }
+            style={StyleSheet.absoluteFill}
+          />
+          {markers && imageSize && (
+            <ThumbnailMarkers markers={markers} imageSize={imageSize} />
+          )}
+        </>
       ) : null}
     </Container>
   );

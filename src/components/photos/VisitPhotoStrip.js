@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { getMarkerOverlay } from '../../domain/markerOverlay';
 import { describePhotoOwner } from '../../domain/photos';
 import { listPhotos } from '../../domain/visitDocument';
+import { useFocusedSelector } from '../../store/useFocusedSelector';
 import {
   selectIsVisitEditable,
   selectVisitDocument,
@@ -26,6 +28,13 @@ export function VisitPhotoStrip({ visitId, owner, instruction, isDanger }) {
     const visitDocument = selectVisitDocument(state, visitId);
     return visitDocument ? listPhotos(visitDocument, owner) : [];
   }, shallowEqual);
+  const overlays = useFocusedSelector(
+    state =>
+      photos.map(photo =>
+        getMarkerOverlay(selectVisitDocument(state, visitId), photo),
+      ),
+    shallowEqual,
+  );
 
   const openCamera = () => {
     Keyboard.dismiss();
@@ -39,7 +48,11 @@ export function VisitPhotoStrip({ visitId, owner, instruction, isDanger }) {
 
   return (
     <PhotoStrip
-      photos={photos.map(photo => ({ ...photo, label }))}
+      photos={photos.map((photo, index) => ({
+        ...photo,
+        label,
+        overlay: overlays[index],
+      }))}
       visitId={visitId}
     >
       {isEditable && (

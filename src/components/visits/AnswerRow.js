@@ -3,12 +3,22 @@ import { listPhotos } from '../../domain/visitDocument';
 import { createThemedStyles, spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { Chip } from '../display/Chip';
+import { ChipRow } from '../display/ChipRow';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
 /** One `row` of `listAnswerSections`, with those of the labelled `photos` that belong to it. */
 export function AnswerRow({ row, photos }) {
   const styles = useStyles();
-  const { title, details, text, value, verdict, photoOwner, isHeading } = row;
+  const {
+    title,
+    details,
+    text,
+    value,
+    verdict,
+    overrideChip,
+    photoOwner,
+    isHeading,
+  } = row;
   const rowPhotos = photoOwner ? listPhotos({ photos }, photoOwner) : [];
   return (
     <View style={[styles.row, isHeading && styles.heading]}>
@@ -22,6 +32,11 @@ export function AnswerRow({ row, photos }) {
           {verdict && <Chip {...verdict} />}
         </View>
       </View>
+      {overrideChip && (
+        <ChipRow>
+          <Chip {...overrideChip} />
+        </ChipRow>
+      )}
       {text ? (
         <Text selectable style={styles.text}>
           {text}

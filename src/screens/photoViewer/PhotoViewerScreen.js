@@ -1,25 +1,48 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { IconButton, showSaveFailure, useConfirm } from '../../components';
+import {
+  Button,
+  IconButton,
+  showSaveFailure,
+  useConfirm,
+} from '../../components';
 import { PhotoScreen } from '../../components/photos/PhotoScreen';
+import {
+  describeMarkerRemoval,
+  getMarkerOverlay,
+} from '../../domain/markerOverlay';
 import { removeVisitPhoto } from '../../store/captureThunks';
-import { selectIsVisitEditable } from '../../store/visitSelectors';
+import {
+  selectIsVisitEditable,
+  selectVisitDocument,
+} from '../../store/visitSelectors';
 import { createThemedStyles, spacing } from '../../theme';
-import { FullPhoto } from './components/FullPhoto';
+import { MarkerLegend } from './components/MarkerLegend';
 import { PhotoCaption } from './components/PhotoCaption';
-import { ZoomView } from './components/ZoomView';
+import { ZoomablePhoto } from './components/ZoomablePhoto';
 
 /**
  * Shows `photos[index]`. A photo has an `id` and a `label`; a visit's also has `takenAt`, `lat` and
- * `lng`, and a report's `state` and `urls`. With `visitId` of an editable visit, it can be deleted.
+ * `lng`, and a report's `state` and `urls`. One with markers has an `overlay`. With `visitId` of an
+ * editable visit, it can be deleted, and a shelf photo can be marked.
  */
 export function PhotoViewerScreen({ navigation, route }) {
   const { photos, index, visitId } = route.params;
   const styles = useStyles();
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const canDelete = useSelector(state => selectIsVisitEditable(state, visitId));
+  const editableDocument = useSelector(state =>
+    selectIsVisitEditable(state, visitId)
+      ? selectVisitDocument(state, visitId)
+      : null,
+  );
+  const [areMarkersShown, setAreMarkersShown] = useState(true);
   const photo = photos[index];
+  // Deleting a photo can change the counts of the others.
+  const overlay = editableDocument
+    ? getMarkerOverlay(editableDocument, photo)
+    : photo.overlay;
 
   function movePhotoIndex(step) {
     if (photos[index + step]) {
@@ -30,7 +53,8 @@ export function PhotoViewerScreen({ navigation, route }) {
   async function deletePhoto() {
     const isConfirmed = await confirm({
       title: 'Delete this photo?',
-      message: `“${photo.label}” will be removed from this visit.`,
+      message:
+        `“${photo.label}” will be removed from this visit. ${describeMarkerRemoval(editableDocument, photo)}`.trim(),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -69,23 +93,48 @@ export function PhotoViewerScreen({ navigation, route }) {
           : 'Reference image'
       }
       action={
-        canDelete && {
+        editableDocument && {
           icon: 'trash-can-outline',
           label: 'Delete photo',
           onPress: deletePhoto,
         }
       }
       footer={
-        <View style={styles.footer}>
-          {renderStepButton(-1, 'chevron-left', 'Previous photo')}
-          <PhotoCaption photo={photo} />
-          {renderStepButton(1, 'chevron-right', 'Next photo')}
-        </View>
+        <>
+          {overlay && (
+            <MarkerLegend
+              overlay={overlay}
+              areMarkersShown={areMarkersShown}
+              onToggleMarkers={() => setAreMarkersShown(!areMarkersShown)}
+            />
+          )}
+          <View style={styles.footer}>
+            {renderStepButton(-1, 'chevron-left', 'Previous photo')}
+            <PhotoCaption photo={photo} />
+            {renderStepButton(1, 'chevron-right', 'Next photo')}
+          </View>
+          {editableDocument && photo.ownerType === 'shelf' && (
+            <Button
+              icon="gesture-tap"
+              title={overlay ? 'Edit markers' : 'Count on this photo'}
+              onPress={() =>
+                navigation.replace('FacingMarkers', {
+                  visitId,
+                  category: photo.ownerKey,
+                  photoId: photo.id,
+                })
+              }
+            />
+          )}
+        </>
       }
     >
-      <ZoomView key={photo.id} onSwipe={movePhotoIndex}>
-        <FullPhoto photo={photo} />
-      </ZoomView>
+      <ZoomablePhoto
+        key={photo.id}
+        photo={photo}
+        markers={areMarkersShown ? overlay?.markers : undefined}
+        onSwipe={movePhotoIndex}
+      />
     </PhotoScreen>
   );
 }

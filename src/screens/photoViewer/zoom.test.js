@@ -1,4 +1,11 @@
-import { NO_ZOOM, panZoom, scaleZoom } from './zoom';
+import {
+  fitImage,
+  locateOnImage,
+  NO_ZOOM,
+  panZoom,
+  scaleZoom,
+  unzoomPoint,
+} from './zoom';
 
 const SIZE = { width: 400, height: 600 };
 const CENTER = { x: 200, y: 300 };
@@ -21,5 +28,39 @@ test('panning stops at the edges', () => {
     scale: 2,
     x: 200,
     y: -300,
+  });
+});
+
+test.each([
+  [
+    'wide',
+    { width: 1600, height: 1200 },
+    { left: 0, top: 150, width: 400, height: 300 },
+  ],
+  [
+    'tall',
+    { width: 600, height: 1200 },
+    { left: 50, top: 0, width: 300, height: 600 },
+  ],
+])('a %s image is centered in the view', (_name, imageSize, expectedFrame) => {
+  expect(fitImage(imageSize, SIZE)).toEqual(expectedFrame);
+});
+
+test.each([
+  [NO_ZOOM, { x: 100, y: 375 }],
+  [
+    { scale: 2, x: 0, y: 0 },
+    { x: 0, y: 450 },
+  ],
+  [
+    { scale: 4, x: 500, y: -400 },
+    { x: 300, y: 200 },
+  ],
+])('at %j, a tap on one facing gives the same position', (zoom, point) => {
+  const frame = { left: 0, top: 150, width: 400, height: 300 };
+
+  expect(locateOnImage(unzoomPoint(zoom, point, SIZE), frame)).toEqual({
+    x: 0.25,
+    y: 0.75,
   });
 });

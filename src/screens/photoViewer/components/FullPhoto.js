@@ -9,8 +9,8 @@ import {
 import { selectIsOffline } from '../../../store/deviceSlice';
 import { spacing, useTheme } from '../../../theme';
 
-/** `photo` at the size of its parent, or the reason that it cannot be shown. */
-export function FullPhoto({ photo }) {
+/** `photo` at the size of its parent under `children`, or why it cannot be shown. `onLoad` gets its size. */
+export function FullPhoto({ photo, onLoad, children }) {
   const { colors } = useTheme();
   const isOffline = useSelector(selectIsOffline);
   const { uri, notice: sourceNotice, retry } = usePhotoSource(photo);
@@ -53,11 +53,15 @@ export function FullPhoto({ photo }) {
           aria-label={photo.label}
           source={{ uri }}
           resizeMode="contain"
-          onLoad={() => setLoadedUri(uri)}
+          onLoad={({ nativeEvent: { source } }) => {
+            setLoadedUri(uri);
+            onLoad({ width: source.width, height: source.height });
+          }}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -21,6 +21,8 @@ import {
 import { createTotalField } from '../../../domain/numberFields';
 import { getCategoryShare } from '../../../domain/shelf';
 import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
+import { CountOnPhotoButton } from './CountOnPhotoButton';
+import { OverrideFlag } from './OverrideFlag';
 
 const MINIMUM_TEXT_WIDTH = 96;
 const NARROW_WINDOW_WIDTH = 360;
@@ -83,12 +85,15 @@ export function ShareCard({ category }) {
         </View>
       </View>
       <FieldError message={error} />
+      <OverrideFlag category={category} style={styles.flag} />
+      <CountOnPhotoButton category={category} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14 },
+  card: { paddingHorizontal: 14, paddingBottom: 0 },
+  flag: { justifyContent: 'flex-end', marginTop: spacing.xs },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -12,6 +12,7 @@ import { createFacingsField } from '../../../domain/numberFields';
 import { findEntry } from '../../../domain/visitDocument';
 import { answerAvailability } from '../../../store/numberEntryThunks';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { OverrideFlag } from './OverrideFlag';
 
 // A switch that is off would read as "not available", so an unanswered product has this instead.
 function AbsentButton({ name, onPress }) {
@@ -54,6 +55,7 @@ export function ShelfRow({ product }) {
       name={product.name}
       caption={product.isOwnBrand ? 'Own' : 'Competitor'}
       previousText={previousValue !== null && formatNumber(previousValue)}
+      flag={<OverrideFlag category={product.category} productId={product.id} />}
       error={error}
     >
       <View style={styles.controls}>
