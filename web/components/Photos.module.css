@@ -3,7 +3,19 @@
   grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
   gap: var(--space-md);
 }
+.picture {
+  position: relative;
+  display: block;
+  overflow: hidden;
+}
+.picture img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: inherit;
+}
 .thumbnail {
+  position: relative;
   display: flex;
   flex-direction: column;
   min-width: 0;
@@ -29,7 +41,6 @@
 }
 .compactThumbnail {
   composes: thumbnail;
-  position: relative;
   width: 4rem;
 }
 .compactThumbnail > :first-child {
@@ -41,6 +52,16 @@
 }
 .label {
   font: var(--font-caption-strong);
+}
+.badge {
+  position: absolute;
+  top: 6px;
+  left: 6px;
+  padding: 2px var(--space-sm);
+  border-radius: var(--radius-pill);
+  background: var(--color-photo-background);
+  color: var(--color-on-photo);
+  font: var(--font-chip);
 }
 .placeholder {
   display: grid;
@@ -76,6 +97,20 @@
   min-height: 52px;
   padding: 6px var(--space-md);
   font: var(--font-caption);
+}
+.markerPanel {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-start;
+  gap: var(--space-md);
+  max-height: calc(62vh + 52px);
+  padding: var(--space-xs);
+  overflow-y: auto;
+}
+@media (min-width: 56rem) {
+  .comparison:has(.markerPanel) {
+    grid-template-columns: 1fr 20rem;
+  }
 }
 .details {
   flex: 1;

@@ -24,7 +24,16 @@ export function VisitPhotos({ visitDocument, photos }) {
 }
 
 function AnswerRow({ row, visitDocument }) {
-  const { title, details, text, value, verdict, photoOwner, isHeading } = row;
+  const {
+    title,
+    details,
+    text,
+    value,
+    verdict,
+    overrideChip,
+    photoOwner,
+    isHeading,
+  } = row;
   const isPhotoAnswer = photoOwner && !text && !value && !verdict;
   const result = isPhotoAnswer
     ? formatCount(listPhotos(visitDocument, photoOwner).length, 'photo')
@@ -34,6 +43,11 @@ function AnswerRow({ row, visitDocument }) {
       <div>
         {title} <span className="secondary">{details}</span>
         {text && <p className={styles.quote}>{text}</p>}
+        {overrideChip && (
+          <p>
+            <Chip {...overrideChip} />
+          </p>
+        )}
       </div>
       {verdict && <Chip {...verdict} />}
       {result && <span className={styles.value}>{result}</span>}
