@@ -1,5 +1,6 @@
 """Draws shelf photos and reference images."""
 
+import math
 from functools import cache
 from random import Random
 
@@ -12,6 +13,9 @@ WIDTH, HEIGHT = 1200, 900
 SHELF_HEIGHT, RAIL_HEIGHT = 300, 40
 BOTTLE_WIDTH, BOTTLE_HEIGHT, FACING_WIDTH = 88, 228, 100
 FACINGS_PER_BLOCK = 3
+# Bottles in a row for each row of a counted shelf, which makes its photo upright.
+COLUMNS_PER_ROW = 2.6
+BACK_PANEL_COLOR = "#3A414B"
 GAP_RATE = 0.08
 BOTTLE_COLORS = ["#D9452B", "#F2A71B", "#2E9150", "#1F6FC0", "#8A3A96", "#EDE8DC"]
 BRAND_COLOR = "#D9452B"
@@ -41,7 +45,7 @@ def draw_shelf_row(image: Image.Image, top: int, colors: list[str | None]) -> No
     """Draws one bottle for each of colors, where None is a gap."""
     draw = ImageDraw.Draw(image)
     rail_top = top + SHELF_HEIGHT - RAIL_HEIGHT
-    draw.rectangle((0, rail_top, WIDTH, top + SHELF_HEIGHT), "#C3C8CF")
+    draw.rectangle((0, rail_top, image.width, top + SHELF_HEIGHT), "#C3C8CF")
     for index, color in enumerate(colors):
         left = index * FACING_WIDTH + (FACING_WIDTH - BOTTLE_WIDTH) // 2
         if color:
@@ -56,7 +60,7 @@ def draw_shelf_row(image: Image.Image, top: int, colors: list[str | None]) -> No
 
 def draw_shelf(variant: int) -> Image.Image:
     random = Random(variant)
-    image = Image.new("RGB", (WIDTH, HEIGHT), "#3A414B")
+    image = Image.new("RGB", (WIDTH, HEIGHT), BACK_PANEL_COLOR)
     for top in range(0, HEIGHT, SHELF_HEIGHT):
         block_colors = random.sample(BOTTLE_COLORS, WIDTH // FACING_WIDTH // FACINGS_PER_BLOCK)
         colors = [
@@ -65,6 +69,36 @@ def draw_shelf(variant: int) -> Image.Image:
             for _ in range(FACINGS_PER_BLOCK)
         ]
         draw_shelf_row(image, top, colors)
+    return image
+
+
+def measure_counted_shelf(bottle_count: int) -> tuple[int, int]:
+    """Returns the column count and the row count of a shelf that holds bottle_count."""
+    row_count = math.ceil(math.sqrt(bottle_count / COLUMNS_PER_ROW))
+    return math.ceil(bottle_count / row_count), row_count
+
+
+def locate_bottles(bottle_count: int) -> list[tuple[float, float]]:
+    """Returns the shoulder of each bottle of draw_counted_shelf(), as fractions of the image."""
+    column_count, row_count = measure_counted_shelf(bottle_count)
+    shoulder = (SHELF_HEIGHT - RAIL_HEIGHT - 0.6 * BOTTLE_HEIGHT) / SHELF_HEIGHT
+    return [
+        (
+            round((index % column_count + 0.5) / column_count, 4),
+            round((index // column_count + shoulder) / row_count, 4),
+        )
+        for index in range(bottle_count)
+    ]
+
+
+def draw_counted_shelf(colors: tuple[str, ...]) -> Image.Image:
+    """Draws exactly one bottle for each of colors, row by row."""
+    column_count, row_count = measure_counted_shelf(len(colors))
+    size = (column_count * FACING_WIDTH, row_count * SHELF_HEIGHT)
+    image = Image.new("RGB", size, BACK_PANEL_COLOR)
+    for row in range(row_count):
+        row_colors = colors[row * column_count : (row + 1) * column_count]
+        draw_shelf_row(image, row * SHELF_HEIGHT, list(row_colors))
     return image
 
 

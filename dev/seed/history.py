@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from dev.seed.answers import AuditSimulator
 from dev.seed.ids import DEMO_ORG_ID
+from dev.seed.markers import mark_shelf_photos, raise_one_count
 from dev.seed.organizations import DEMO_SUPERVISOR_EMAIL
 from dev.seed.photos import PhotoWriter
 from dev.seed.plans import HISTORY_DAY_COUNT, fetch_planned_visits
@@ -27,6 +28,8 @@ from aislemark.visits.schemas import VisitProgress, VisitRejection, VisitSubmiss
 from aislemark.visits.submission import store_submission
 
 MISS_RATE, SKIP_RATE = 0.04, 0.03
+# Each marked photo is drawn separately, so only one rep's last week has markers.
+MARKED_DAY_COUNT = 7
 SUBMIT_DELAY = dt.timedelta(minutes=2)
 WEAK_STORE_NAMES = {"Corner Pantry", "Harbor Foods", "Eastside Mart", "Night Owl Mart"}
 SKIP_NOTES = {
@@ -72,9 +75,14 @@ async def simulate_visit(
         return
 
     store = STORES[visit.store_id]
-    fault_rate = get_fault_rate(store, (today - visit.date).days)
+    age_in_days = (today - visit.date).days
+    fault_rate = get_fault_rate(store, age_in_days)
     simulator = AuditSimulator(visit.id, store, start, fault_rate)
     document = simulator.build_document(missions)
+    if store.rep_email == DEMO_REP_EMAIL and age_in_days <= MARKED_DAY_COUNT:
+        mark_shelf_photos(document, simulator.scenes)
+        if store.record.name in WEAK_STORE_NAMES:
+            raise_one_count(document)
     await photo_writer.store_photos(scope, visit.id, simulator.scenes)
     submission = VisitSubmission(
         sent_at=now, submission_revision=0, date=visit.date, document=document

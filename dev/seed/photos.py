@@ -4,7 +4,13 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
 
-from dev.seed.drawing import draw_planogram, draw_pop_material, draw_reference_shelf, draw_shelf
+from dev.seed.drawing import (
+    draw_counted_shelf,
+    draw_planogram,
+    draw_pop_material,
+    draw_reference_shelf,
+    draw_shelf,
+)
 from dev.seed.groups import PLANOGRAM_AREAS, POP_DESIGNS
 from PIL import Image
 
@@ -23,8 +29,11 @@ class Scene:
     shelf_variant: int | None = None
     material_name: str | None = None
     planogram_text: str | None = None
+    bottle_colors: tuple[str, ...] = ()
 
     def draw_image(self) -> Image.Image:
+        if self.bottle_colors:
+            return draw_counted_shelf(self.bottle_colors)
         if self.planogram_text:
             return draw_planogram(PLANOGRAM_AREAS[self.planogram_text])
         variant = self.shelf_variant
