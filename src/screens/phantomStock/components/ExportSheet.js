@@ -81,7 +81,7 @@ export function ExportSheet({ groups, params, onClose }) {
       ))}
       <ExportButton
         variant="text"
-        title="CSV of all cases, for your own use"
+        title="One CSV of all groups, for your own use"
         extension="csv"
         params={params}
       />
