@@ -13,7 +13,19 @@ import datetime as dt
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CTE, ColumnElement, Float, Select, and_, case, cast, false, func, select
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Float,
+    Select,
+    Subquery,
+    and_,
+    case,
+    cast,
+    false,
+    func,
+    select,
+)
 
 from aislemark.mission_outcomes.schemas import OutcomeFilter
 from aislemark.missions.listing import select_missions
@@ -29,6 +41,7 @@ DEFAULT_DELAY_DAYS = 7
 # Admits months of 28 to 31 days and retail months of 4 and 5 weeks, but not a skipped file.
 MAXIMUM_LENGTH_RATIO = 1.3
 DAYS_PER_WEEK = 7
+MISSION_COLUMN_NAMES = ("product_id", "done_date", "unsubmitted_date")
 UNSUBMITTED_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED)
 
 
@@ -61,21 +74,30 @@ def select_raised_missions(scope: OrganizationScope, outcome_filter: OutcomeFilt
     )
 
 
-def select_periods(scope: OrganizationScope, missions: CTE) -> CTE:
-    """Selects the sales periods to compare for each rule, store and raising period."""
+def select_cohorts(missions: CTE) -> Subquery:
+    """Groups the missions that share their periods, with their MISSION_COLUMN_NAMES as arrays.
+
+    Arrays spare a join back to the missions, which stale statistics could make quadratic.
+    """
     mission = missions.c
     median_delay = func.percentile_disc(0.5).within_group(
         mission.done_date - mission.raised_period_end
     )
     delay_days = func.greatest(func.coalesce(median_delay, DEFAULT_DELAY_DAYS), 0)
-    delays = select(mission.rule, delay_days.label("days")).group_by(mission.rule).subquery()
-    cohort = (
-        select(mission.rule, mission.store_id, mission.raised_period_end, delays.c.days)
-        .join(delays, delays.c.rule == mission.rule)
-        .distinct()
-        .subquery()
-        .c
+    delays = materialize(
+        select(mission.rule, delay_days.label("delay_days")).group_by(mission.rule), "delay"
     )
+    keys = (mission.store_id, mission.raised_period_end, mission.rule, delays.c.delay_days)
+    return (
+        select(*keys, *(func.array_agg(mission[name]).label(name) for name in MISSION_COLUMN_NAMES))
+        .join_from(missions, delays, delays.c.rule == mission.rule)
+        .group_by(*keys)
+        .subquery()
+    )
+
+
+def select_periods(scope: OrganizationScope, cohorts: Subquery) -> CTE:
+    """Gives each cohort the bounds of the two sales periods to compare."""
 
     def select_period_end(
         aggregate: Any, store_id: ColumnElement[Any], condition: ColumnElement[bool]
@@ -86,11 +108,11 @@ def select_periods(scope: OrganizationScope, missions: CTE) -> CTE:
             .scalar_subquery()
         )
 
-    end = SalesRow.period_end
+    cohort, end = cohorts.c, SalesRow.period_end
     # A stock file may be dated between two sales periods.
     before_end = select_period_end(func.max, cohort.store_id, end <= cohort.raised_period_end)
     cutoff = select_period_end(
-        func.min, cohort.store_id, end >= cohort.raised_period_end + cohort.days
+        func.min, cohort.store_id, end >= cohort.raised_period_end + cohort.delay_days
     )
     bounds = materialize(
         select(*cohort, before_end.label("before_end"), cutoff.label("cutoff")), "bound"
@@ -102,10 +124,13 @@ def select_periods(scope: OrganizationScope, missions: CTE) -> CTE:
     )
 
 
-def select_figures(scope: OrganizationScope, missions: CTE) -> CTE:
+def select_figures(scope: OrganizationScope, periods: CTE) -> CTE:
     """Gives each mission its units sold in both periods, and their lengths in days."""
-    periods = select_periods(scope, missions)
-    mission, period = missions.c, periods.c
+    columns = (
+        func.unnest(column).label(name) if name in MISSION_COLUMN_NAMES else column
+        for name, column in periods.c.items()
+    )
+    mission = select(*columns).subquery().c
 
     def select_units(period_end: ColumnElement[dt.date]) -> ColumnElement[int]:
         return (
@@ -118,21 +143,16 @@ def select_figures(scope: OrganizationScope, missions: CTE) -> CTE:
             .scalar_subquery()
         )
 
-    after_days = period.after_end - period.cutoff
+    after_days = mission.after_end - mission.cutoff
     # Files state no start date, so the length of a store's first period is unknown.
-    before_days = func.coalesce(period.before_end - period.previous_end, after_days)
+    before_days = func.coalesce(mission.before_end - mission.previous_end, after_days)
     statement = select(
         *mission,
-        period.cutoff,
-        (mission.raised_period_end - period.before_end).label("before_age_days"),
-        select_units(period.before_end).label("before_units"),
-        select_units(period.after_end).label("after_units"),
+        (mission.raised_period_end - mission.before_end).label("before_age_days"),
+        select_units(mission.before_end).label("before_units"),
+        select_units(mission.after_end).label("after_units"),
         before_days.label("before_days"),
         after_days.label("after_days"),
-    ).join_from(
-        missions,
-        periods,
-        and_(*(period[key] == mission[key] for key in ("rule", "store_id", "raised_period_end"))),
     )
     return materialize(statement, "figure")
 
@@ -146,7 +166,8 @@ def select_observations(
     scope: OrganizationScope, outcome_filter: OutcomeFilter
 ) -> Select[*tuple[Any, ...]]:
     """Selects one row for each rule, group and ObservationStatus, with its missions as arrays."""
-    figure = select_figures(scope, select_raised_missions(scope, outcome_filter)).c
+    cohorts = select_cohorts(select_raised_missions(scope, outcome_filter))
+    figure = select_figures(scope, select_periods(scope, cohorts)).c
     shorter_days = func.least(figure.before_days, figure.after_days)
     longer_days = func.greatest(figure.before_days, figure.after_days)
     is_length_unequal = longer_days > cast(shorter_days, Float) * MAXIMUM_LENGTH_RATIO
