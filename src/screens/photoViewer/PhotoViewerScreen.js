@@ -54,7 +54,7 @@ export function PhotoViewerScreen({ navigation, route }) {
     const isConfirmed = await confirm({
       title: 'Delete this photo?',
       message:
-        `“${photo.label}” will be removed from this visit. ${describeMarkerRemoval(editableDocument, photo)}`.trim(),
+        `This “${photo.label}” photo will be removed from this visit. ${describeMarkerRemoval(editableDocument, photo)}`.trim(),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -76,3 +76,13 @@ test('an open question closes when the session ends', async () => {
   await screen.findByLabelText('Work email', { includeHiddenElements: true });
   expect(screen.queryByText(/^Sign out with/)).toBeNull();
 });
+
+test('Sync now says so when there is no connection', async () => {
+  const { services } = await renderRoute();
+  await act(() => services.network.setOnline(false));
+  await userEvent.press(screen.getByRole('tab', { name: /^Settings/ }));
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('Still no connection')).toBeOnTheScreen();
+});

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import {
   Button,
   Card,
   Icon,
   ListRow,
+  showToast,
   useSyncRefresh,
 } from '../../../components';
 import { formatCount, formatDateTime } from '../../../domain/formatting';
@@ -45,6 +46,7 @@ function describeSyncStatus({ isOffline, errorMessage, pendingCount }) {
 }
 
 export function SyncStatusCard() {
+  const store = useStore();
   const pulledAt = useSelector(selectPulledAt);
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const { icon, color, title, detail } = describeSyncStatus({
@@ -55,6 +57,17 @@ export function SyncStatusCard() {
   const lastSyncText = pulledAt
     ? `Last synced ${formatDateTime(pulledAt)}`
     : 'Not synced yet';
+
+  async function requestSync() {
+    await onRefresh();
+    if (selectIsOffline(store.getState())) {
+      showToast({
+        tone: 'warning',
+        title: 'Still no connection',
+        message: 'Syncing starts by itself when you’re back online.',
+      });
+    }
+  }
 
   return (
     <Card style={styles.card}>
@@ -69,7 +82,7 @@ export function SyncStatusCard() {
         icon="sync"
         title="Sync now"
         isLoading={isRefreshing}
-        onPress={onRefresh}
+        onPress={requestSync}
       />
     </Card>
   );
