@@ -11,6 +11,7 @@ from dev.seed.organizations import create_demo_organization, create_empty_organi
 from dev.seed.photos import PhotoWriter
 from dev.seed.plans import plan_visits
 from dev.seed.sales import DAY, import_sales, list_new_period_ends, review_missions
+from dev.seed.unplanned import simulate_unplanned_visits
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.commands import load_settings, run_with_database
@@ -38,9 +39,10 @@ async def seed_database(engine: AsyncEngine, settings: Settings, today: dt.date)
             await review_missions(scope, period_end, is_newest)
 
     async with open_scope(engine, DEMO_ORG_ID) as scope:
-        await record_last_syncs(scope)
         if is_first_run:
             await reject_latest_visit(scope)
+        await simulate_unplanned_visits(scope, photo_writer, today)
+        await record_last_syncs(scope)
 
 
 def run_command() -> None:

@@ -24,6 +24,7 @@ const EVENT_KINDS = [
   'storeDeletion',
   'productDeletion',
   'missionAnswer',
+  'unplannedVisit',
   'skip',
   'resumedSkip',
   'retakenPhoto',

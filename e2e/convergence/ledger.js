@@ -13,10 +13,11 @@ export function createLedger() {
     /** The supervisor's records by id: `{ table, values, isDeleted }`. */
     records: new Map(),
 
-    addVisit(id, repId) {
+    addVisit(id, repId, isUnplanned = false) {
       const visit = {
         id,
         repId,
+        isUnplanned,
         submissionCount: 0,
         // Set while the visit is skipped.
         skipNote: null,

@@ -89,6 +89,7 @@ function describeSavedVisit(visit) {
   return {
     id,
     repId,
+    isUnplanned: visit.isUnplanned,
     skipNote,
     status: isSkipped ? 'skipped' : 'synced',
     deletedAt: null,
@@ -120,6 +121,7 @@ function checkVisits(ledger, tables, media) {
     expect({
       id,
       repId,
+      isUnplanned: row.isUnplanned,
       skipNote,
       status,
       deletedAt,

@@ -1,4 +1,8 @@
+import uuid from 'react-native-uuid';
+import { createUnsavedVisit } from '../../src/domain/unplannedVisits';
 import { isVisitEditable } from '../../src/domain/visitStatus';
+import { selectStores } from '../../src/store/catalogSelectors';
+import { selectToday } from '../../src/store/deviceSlice';
 import { selectOwnVisits, selectVisit } from '../../src/store/visitSelectors';
 import {
   checkIn,
@@ -11,17 +15,21 @@ import { createAnswerSteps } from './answers';
 
 const POSITION = { lat: 45.5, lng: -122.6, accuracyM: 8, isMocked: false };
 const SKIP_PROBABILITY = 0.1;
+const UNPLANNED_PROBABILITY = 0.25;
 
 /** Returns a rep who corrects rejected visits, and starts others while `context.isStartingWork()`. */
 export function createRep(context, phone) {
   const { random, ledger, countEvent, isStartingWork } = context;
   const getVisit = ({ id }) => phone.select(selectVisit, id);
-  const hasStatus = (visit, status) => () => getVisit(visit).status === status;
+  const hasStatus = (visit, status) => () => getVisit(visit)?.status === status;
 
-  function* checkInTo(visit) {
-    yield* save(checkIn(visit.id, POSITION), hasStatus(visit, 'in_progress'));
+  function* checkInTo(visit, unsavedVisit) {
+    yield* save(
+      checkIn(visit.id, POSITION, unsavedVisit),
+      hasStatus(visit, 'in_progress'),
+    );
     visit.skipNote = null;
-    if (ledger.records.get(visit.id).isDeleted) {
+    if (ledger.records.get(visit.id)?.isDeleted) {
       countEvent('workOnDeletedVisit');
     }
   }
@@ -60,11 +68,15 @@ export function createRep(context, phone) {
     visit.submissionCount += 1;
   }
 
-  function* auditVisit(visit) {
-    if (random.drawBoolean(SKIP_PROBABILITY) && !(yield* skip(visit))) {
+  function* auditVisit(visit, unsavedVisit) {
+    if (
+      !unsavedVisit &&
+      random.drawBoolean(SKIP_PROBABILITY) &&
+      !(yield* skip(visit))
+    ) {
       return;
     }
-    yield* checkInTo(visit);
+    yield* checkInTo(visit, unsavedVisit);
     const steps = createAnswerSteps(context, phone, visit);
     yield* steps.countShelf();
     if (random.drawBoolean(SKIP_PROBABILITY)) {
@@ -75,6 +87,18 @@ export function createRep(context, phone) {
     }
     yield* steps.answerOtherTasks();
     yield* checkOutAndSubmit(visit, steps);
+  }
+
+  function auditUnplannedVisit() {
+    const unsavedVisit = createUnsavedVisit({
+      id: uuid.v4(),
+      storeId: random.drawItem(phone.select(selectStores)).id,
+      repId: phone.user.id,
+      date: phone.select(selectToday),
+    });
+    countEvent('unplannedVisit');
+    const visit = ledger.addVisit(unsavedVisit.id, phone.user.id, true);
+    return auditVisit(visit, unsavedVisit);
   }
 
   function* correctVisit(visit) {
@@ -97,8 +121,11 @@ export function createRep(context, phone) {
         ({ id, status }) => status === 'planned' && !ledger.visits.has(id),
       ),
     );
-    return plannedVisit && isStartingWork()
-      ? auditVisit(ledger.addVisit(plannedVisit.id, phone.user.id))
-      : null;
+    if (!plannedVisit || !isStartingWork()) {
+      return null;
+    }
+    return random.drawBoolean(UNPLANNED_PROBABILITY)
+      ? auditUnplannedVisit()
+      : auditVisit(ledger.addVisit(plannedVisit.id, phone.user.id));
   });
 }

@@ -94,6 +94,15 @@ async def test_each_store_group_has_phantom_stock(database):
     assert len({case.discrepancy.group_id for case in cases if case.lost_sales} - {None}) == 3
 
 
+async def test_the_last_week_has_unplanned_visits(database):
+    count = await database.connection.fetchval(
+        "SELECT count(*) FROM visit WHERE is_unplanned AND status = 'synced' AND date >= $1",
+        await database.fetch_seeded_date() - dt.timedelta(7),
+    )
+
+    assert count == 3
+
+
 async def test_a_later_day_gets_a_route_with_missions_on_the_local_date(database):
     start_date = dt.datetime.now(ZoneInfo(LATER_ZONE)).date()
 

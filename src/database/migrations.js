@@ -49,6 +49,7 @@ const MIGRATIONS = [
       json_remove(data_json, '$.document')
     )`,
   ],
+  ['ALTER TABLE sync_state ADD COLUMN receipt TEXT'],
 ];
 
 /** Upgrades the schema. A current database is only read, which spares each start a disk sync. */

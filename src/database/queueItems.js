@@ -35,11 +35,17 @@ export function listEditItems(tx) {
   ]);
 }
 
-/** Returns the photo item with the fewest attempts that is not among `skippedIds`, or undefined. */
+// The server would refuse the photo of an unplanned visit that it has not confirmed yet.
+const IS_VISIT_CONFIRMED = `coalesce(data_json ->> 'visitId', '') NOT IN (
+  SELECT visit_id FROM visit_draft WHERE NOT EXISTS (
+    SELECT 1 FROM record WHERE record.table_name = 'visits' AND record.id = visit_id))`;
+
+/** Returns the uploadable photo item with the fewest attempts, except `skippedIds`, or undefined. */
 export async function findNextPhotoItem(tx, skippedIds) {
   const [item] = await listSummaries(
     tx,
-    `WHERE table_name = ? AND NOT ${MATCH_IDS} ORDER BY attempts, position LIMIT 1`,
+    `WHERE table_name = ? AND NOT ${MATCH_IDS} AND ${IS_VISIT_CONFIRMED}
+     ORDER BY attempts, position LIMIT 1`,
     [PHOTO_TABLE, JSON.stringify([...skippedIds])],
   );
   return item;

@@ -26,6 +26,11 @@ export const TASK_ICONS = {
 /** By the result of `getDisplayStatus`. */
 export const VISIT_STATUS_LABELS = {
   planned: { label: 'Planned', tone: 'neutral' },
+  unplanned: {
+    label: 'Unplanned',
+    tone: 'neutral',
+    icon: 'map-marker-plus-outline',
+  },
   missed: { label: 'Missed', tone: 'danger', icon: 'calendar-alert' },
   in_progress: { label: 'In progress', tone: 'info', icon: 'progress-clock' },
   completed: { label: 'Ready to submit', tone: 'info', icon: 'check' },

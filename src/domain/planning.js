@@ -21,7 +21,11 @@ export function listDayVisits(visitsByDate, date, repId) {
   return repId ? visits.filter(visit => visit.repId === repId) : visits;
 }
 
-export function summarizeVisits(visits, today) {
+const omitUnplanned = visits => visits.filter(visit => !visit.isUnplanned);
+
+/** Only `unplannedCount` includes unplanned visits. */
+export function summarizeVisits(allVisits, today) {
+  const visits = omitUnplanned(allVisits);
   const countStatus = status =>
     countWhere(visits, visit => getDisplayStatus(visit, today) === status);
   return {
@@ -29,14 +33,18 @@ export function summarizeVisits(visits, today) {
     doneCount: countWhere(visits, isVisitDone),
     missedCount: countStatus('missed'),
     skippedCount: countStatus('skipped'),
+    unplannedCount: allVisits.length - visits.length,
   };
 }
 
-/** Returns a Map from the id of each rep with visits on `dates` to their count on each date. */
+/** Returns a Map from the id of each rep with planned visits on `dates` to their count on each date. */
 export function countRepLoads(visitsByDate, dates) {
   const loads = new Map();
   dates.forEach((date, dateIndex) => {
-    const visitsByRepId = groupBy(listDayVisits(visitsByDate, date), 'repId');
+    const visitsByRepId = groupBy(
+      omitUnplanned(listDayVisits(visitsByDate, date)),
+      'repId',
+    );
     for (const [repId, visits] of visitsByRepId) {
       const counts = loads.get(repId) ?? dates.map(() => 0);
       counts[dateIndex] = visits.length;

@@ -103,6 +103,20 @@ test('a summary counts a planned visit as missed only after its date', () => {
     doneCount: 1,
     missedCount: 1,
     skippedCount: 1,
+    unplannedCount: 0,
+  });
+});
+
+test('a summary counts unplanned visits apart, whatever their status', () => {
+  const visits = ['synced', 'skipped'].map(status =>
+    buildVisit({ status, isUnplanned: true }),
+  );
+
+  expect(summarizeVisits(visits, TODAY)).toMatchObject({
+    visitCount: 0,
+    doneCount: 0,
+    skippedCount: 0,
+    unplannedCount: 2,
   });
 });
 

@@ -17,6 +17,8 @@ export function buildDraftEdit(table, { progress, document: visitDocument }) {
     skipReason,
     skipNote,
     document: visitDocument,
+    // Edits merge, so each one must be able to create the visit.
+    ...(progress.isUnplanned && { unplannedStoreId: progress.storeId }),
   };
   return { table, recordId: id, data };
 }

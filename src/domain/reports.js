@@ -22,6 +22,11 @@ export function calculatePointChange(currentPct, previousPct) {
     : currentPct - previousPct;
 }
 
+/** Counts the visits behind a summary's scores: the done ones, planned or not. */
+export function countDoneVisits({ doneCount, unplannedCount }) {
+  return doneCount + unplannedCount;
+}
+
 export function calculateDonePct({ doneCount, plannedCount }) {
   return calculatePercentage(doneCount, plannedCount);
 }

@@ -32,12 +32,14 @@ export function listRouteSections(visits, today) {
   })).filter(section => section.visits.length > 0);
 }
 
-/** Counts the visits dated `today`. A skipped visit counts as planned and not done. */
+/** Counts the visits dated `today`, unplanned ones apart. A skipped visit is planned and not done. */
 export function countRouteProgress(visits, today) {
   const todayVisits = visits.filter(visit => visit.date === today);
+  const plannedVisits = todayVisits.filter(visit => !visit.isUnplanned);
   return {
-    visitCount: todayVisits.length,
-    doneCount: countWhere(todayVisits, isVisitDone),
+    visitCount: plannedVisits.length,
+    doneCount: countWhere(plannedVisits, isVisitDone),
+    unplannedCount: todayVisits.length - plannedVisits.length,
     missionCount: sumValues(todayVisits.map(visit => visit.missions.length)),
   };
 }

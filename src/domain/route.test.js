@@ -22,17 +22,19 @@ test.each([
   expect(sections.map(section => section.key)).toEqual(expectedKeys);
 });
 
-test('progress counts only today, and a skipped visit as not done', () => {
+test('progress counts only today, unplanned visits apart, and a skipped visit as not done', () => {
   const missions = [buildMission()];
   const visits = [
     buildVisit({ status: 'synced', missions }),
     buildVisit({ status: 'skipped' }),
+    buildVisit({ status: 'synced', isUnplanned: true }),
     buildVisit({ date: YESTERDAY, missions }),
   ];
 
   expect(countRouteProgress(visits, TODAY)).toEqual({
     visitCount: 2,
     doneCount: 1,
+    unplannedCount: 1,
     missionCount: 1,
   });
 });

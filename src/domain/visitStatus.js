@@ -19,13 +19,17 @@ export function createProgress(visit) {
     submissionRevision,
     skipReason: null,
     skipNote: null,
+    ...(visit.isUnplanned && { isUnplanned: true }),
   };
 }
 
-/** Returns the status to show: a visit's own, or 'rejected' or 'missed'. */
+/** Returns the status to show: a visit's own, 'rejected', 'missed' or, before check-in, 'unplanned'. */
 export function getDisplayStatus(visit, today) {
   if (isVisitEditable(visit) && visit.rejectionNote !== null) {
     return 'rejected';
+  }
+  if (visit.status === 'planned' && visit.isUnplanned) {
+    return 'unplanned';
   }
   if (visit.status === 'planned' && visit.date < today) {
     return 'missed';

@@ -1,4 +1,5 @@
 import { CameraScreen } from '../screens/camera/CameraScreen';
+import { ChooseStoreScreen } from '../screens/chooseStore/ChooseStoreScreen';
 import { FacingMarkersScreen } from '../screens/facingMarkers/FacingMarkersScreen';
 import { FormFillScreen } from '../screens/formFill/FormFillScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -27,6 +28,7 @@ export const repRoutes = {
     PlacementEditor: () => PlacementEditorScreen,
     Mission: () => MissionScreen,
     FormFill: () => FormFillScreen,
+    ChooseStore: () => ChooseStoreScreen,
     StoreVisit: () => StoreVisitScreen,
     VisitSummary: () => VisitSummaryScreen,
     Camera: () => CameraScreen,

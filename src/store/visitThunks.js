@@ -11,6 +11,7 @@ import {
 } from '../domain/queue';
 import { findBlockingTask } from '../domain/tasks';
 import { createVisitDocument } from '../domain/visitDocument';
+import { createProgress } from '../domain/visitStatus';
 import { enqueueEdit } from '../sync/enqueue';
 import {
   deletePhotos,
@@ -19,7 +20,11 @@ import {
 } from './captureThunks';
 import { selectRecord, selectRecords } from './recordSelectors';
 import { selectOrganization } from './sessionSlice';
-import { selectDraft, selectVisit } from './visitSelectors';
+import {
+  selectDraft,
+  selectVisit,
+  selectVisitDocument,
+} from './visitSelectors';
 import { draftEdited, draftSaved } from './visitsSlice';
 
 // Each exported thunk rejects, and leaves the visit as it was, when the phone cannot store the change.
@@ -51,12 +56,11 @@ const selectCatalog = createSelector(
   }),
 );
 
-/** Returns the lists that checking in to the visit now would store. */
+/** Returns the lists that checking in to `visit` now would store. */
 export const selectCurrentSnapshot = createSelector(
   [
-    (state, visitId) =>
-      selectRecord(state, 'stores', selectVisit(state, visitId).storeId),
-    (state, visitId) => selectVisit(state, visitId).missions,
+    (state, visit) => selectRecord(state, 'stores', visit.storeId),
+    (_state, visit) => visit.missions,
     state => selectOrganization(state).scoreTargets,
     selectCatalog,
   ],
@@ -67,30 +71,27 @@ export const selectCurrentSnapshot = createSelector(
 /**
  * Starts a planned or skipped visit at `position`, which is null when there was no fix. A visit
  * that was skipped after its check-in keeps its lists and answers, under the new check-in.
+ * `unsavedVisit` is the unplanned visit to create if `visitId` does not exist.
  */
 export const checkIn =
-  (visitId, position) =>
+  (visitId, position, unsavedVisit) =>
   async (dispatch, getState, { services }) => {
     await dispatch(loadVisitDocument(visitId));
     const state = getState();
     const now = services.clock.now();
-    const { progress, document: earlierDocument } = selectDraft(state, visitId);
-    const store = selectRecord(state, 'stores', progress.storeId);
+    const visit = selectVisit(state, visitId) ?? unsavedVisit;
+    const earlierDocument = selectVisitDocument(state, visitId);
+    const store = selectRecord(state, 'stores', visit.storeId);
     const newCheckIn = createCheckIn(store, position, now);
     const draft = {
       progress: {
-        ...progress,
+        ...createProgress(visit),
         status: 'in_progress',
         date: toCalendarDate(now),
-        skipReason: null,
-        skipNote: null,
       },
       document: earlierDocument
         ? { ...earlierDocument, checkIn: newCheckIn }
-        : createVisitDocument(
-            selectCurrentSnapshot(state, visitId),
-            newCheckIn,
-          ),
+        : createVisitDocument(selectCurrentSnapshot(state, visit), newCheckIn),
     };
     await dispatch(commitDraft(PROGRESS_TABLE, draft));
   };

@@ -5,7 +5,7 @@ import { listQueueItems } from '../database/queueItems';
 import { sumValues } from '../domain/collections';
 import { setShelfTotal } from '../domain/shelf';
 import { editVisit } from './captureThunks';
-import { selectOwnVisits } from './visitSelectors';
+import { selectOwnVisits, selectVisit } from './visitSelectors';
 import { checkIn, selectCurrentSnapshot } from './visitThunks';
 
 const enterTotal = (visitId, totalFacings) =>
@@ -53,11 +53,16 @@ test('an answer does not rebuild the list of visits', async () => {
 
 test('the lists of a planned visit are not rebuilt for an unrelated change', async () => {
   const app = await startRepStore({ products: [buildProduct()] });
-  const snapshot = app.select(selectCurrentSnapshot, app.visitId);
+  const snapshot = app.select(
+    selectCurrentSnapshot,
+    app.select(selectVisit, app.visitId),
+  );
 
   await app.setOnline(false);
 
-  expect(app.select(selectCurrentSnapshot, app.visitId)).toBe(snapshot);
+  expect(
+    app.select(selectCurrentSnapshot, app.select(selectVisit, app.visitId)),
+  ).toBe(snapshot);
 });
 
 test('the queue is listed from its index, without the visit documents', async () => {

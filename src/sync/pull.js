@@ -35,9 +35,15 @@ async function fetchNewChanges(apiClient, { cursor, syncEpoch, role }) {
 
 /** Stores the records and the cursor of `reply`, and returns the local changes. */
 async function applyPull(tx, clock, reply) {
-  const { since: cursor, syncEpoch, user, organization } = reply;
+  const { since: cursor, syncEpoch, receipt, user, organization } = reply;
   const pulledAt = clock.now().toISOString();
-  await saveSyncState(tx, { cursor, syncEpoch, role: user.role, pulledAt });
+  await saveSyncState(tx, {
+    cursor,
+    syncEpoch,
+    receipt,
+    role: user.role,
+    pulledAt,
+  });
   return {
     ...(await applyRecords(tx, reply.records)),
     pulledAt,

@@ -72,6 +72,7 @@ async function recoverVisit({ apiClient, database, clock }, { visit, draft }) {
       storeId,
       store: await findRecord(database, 'stores', storeId),
       date: visit.date,
+      isUnplanned: visit.isUnplanned,
       submissionRevision,
       rejectionNote,
       document: draft?.document ?? visit.document,
@@ -82,6 +83,22 @@ async function recoverVisit({ apiClient, database, clock }, { visit, draft }) {
       throw error;
     }
   }
+}
+
+/**
+ * Returns `{ visit, draft }` for each unplanned visit that the server has never confirmed. Its store
+ * and lists can be lost too, and the receipt of the last pull stands in for its own.
+ */
+function listUnconfirmedVisits({ receipt }, drafts, comparisons) {
+  const confirmedIds = new Set(comparisons.map(({ visit }) => visit.id));
+  return Object.values(drafts)
+    .filter(
+      ({ progress }) => progress.isUnplanned && !confirmedIds.has(progress.id),
+    )
+    .map(draft => ({
+      visit: { ...draft.progress, receipt, rejectionNote: null },
+      draft,
+    }));
 }
 
 /** Returns `{ id, visitId }` of each photo that the server lacks and should get from this phone. */
@@ -125,7 +142,12 @@ export async function prepareRecovery(context, syncState, serverRecords) {
     drafts,
     serverRecords,
   );
-  for (const comparison of comparisons) {
+  const unconfirmedVisits = listUnconfirmedVisits(
+    syncState,
+    drafts,
+    comparisons,
+  );
+  for (const comparison of [...comparisons, ...unconfirmedVisits]) {
     // A draft can list records that the server has lost, even if the visit itself is current.
     if (comparison.visit.receipt && (comparison.isBehind || comparison.draft)) {
       await recoverVisit(context, comparison);

@@ -23,6 +23,10 @@ export function FlagChips({ flags }) {
   );
 }
 
+export function UnplannedChip({ visit }) {
+  return visit.isUnplanned && <Chip {...VISIT_STATUS_LABELS.unplanned} />;
+}
+
 export function VisitStatusChip({ visit }) {
   const { today } = useSession();
   return <Chip {...VISIT_STATUS_LABELS[getDisplayStatus(visit, today)]} />;

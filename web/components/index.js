@@ -1,7 +1,7 @@
 export { BarList } from './BarList';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { Chip, FlagChips, VisitStatusChip } from './Chip';
+export { Chip, FlagChips, UnplannedChip, VisitStatusChip } from './Chip';
 export { ChoiceGroup } from './ChoiceGroup';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DataTable } from './DataTable';

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { formatCount, formatNumber } from '../../src/domain/formatting';
+import { countDoneVisits } from '../../src/domain/reports';
 import { Card, EmptyState, Skeleton, useUrlParams } from '../components';
 import { KpiTiles, TILE_KEYS } from './KpiTiles';
 import styles from './reports.module.css';
@@ -9,11 +10,19 @@ import {
   useUnavailableProducts,
 } from './UnavailableProducts';
 
-export function describeVisitCounts({ doneCount, plannedCount, skippedCount }) {
-  const done = `${formatNumber(doneCount)} of ${formatCount(plannedCount, 'planned visit')} done`;
-  return skippedCount > 0
-    ? `${done} · ${formatNumber(skippedCount)} skipped`
-    : done;
+export function describeVisitCounts({
+  doneCount,
+  plannedCount,
+  skippedCount,
+  unplannedCount,
+}) {
+  return [
+    `${formatNumber(doneCount)} of ${formatCount(plannedCount, 'planned visit')} done`,
+    skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
+    unplannedCount > 0 && formatCount(unplannedCount, 'unplanned visit'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Loads what KpiOverview needs for `filter` alongside the report, instead of after it. */
@@ -29,7 +38,7 @@ export function KpiOverview({ report, filter }) {
   const [{ score, page }, updateParams] = useUrlParams();
   const scoreKey = TILE_KEYS.includes(score) ? score : TILE_KEYS[0];
 
-  if (report.current.doneCount === 0) {
+  if (countDoneVisits(report.current) === 0) {
     return (
       <Card>
         <EmptyState

@@ -85,6 +85,18 @@ export const SUMMARY_COLUMNS = [
     renderCell: ({ doneCount, plannedCount }) =>
       `${formatNumber(doneCount)} of ${formatNumber(plannedCount)}`,
   },
+  {
+    id: 'unplannedCount',
+    header: 'Unplanned',
+    isNumeric: true,
+    isSortable: true,
+    isDescendingFirst: true,
+    renderCell: ({ unplannedCount }) => (
+      <span className={unplannedCount === 0 ? 'secondary' : undefined}>
+        {formatNumber(unplannedCount)}
+      </span>
+    ),
+  },
   ...SCORE_KEYS.map(scoreKey => ({
     id: scoreKey,
     header: SHORT_HEADERS[scoreKey] ?? SCORE_LABELS[scoreKey].label,

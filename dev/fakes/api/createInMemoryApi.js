@@ -28,7 +28,14 @@ function createAccountRoutes(tables, getOrganization, getSyncEpoch) {
     const organization = getOrganization();
     const syncEpoch = getSyncEpoch();
     return {
-      data: { ...changes, hasMore: false, syncEpoch, user, organization },
+      data: {
+        ...changes,
+        hasMore: false,
+        syncEpoch,
+        receipt: 'receipt',
+        user,
+        organization,
+      },
     };
   }
 

@@ -27,12 +27,20 @@ export function createSyncRoutes(tables) {
       : visit;
   }
 
-  function applyItem({ table, recordId: id, op, data }) {
+  function createUnplannedVisit(id, { unplannedStoreId: storeId }, user) {
+    if (storeId && !tables.getRecord('visits', id)) {
+      const visit = { id, storeId, repId: user.id, isUnplanned: true };
+      tables.saveRecord('visits', buildVisit(visit));
+    }
+  }
+
+  function applyItem({ table, recordId: id, op, data }, user) {
     if (table === 'lostPhotos') {
       photoPaths.set(id, null);
       return markSyncedIfComplete(data.visitId);
     }
     if (table === 'visitProgress') {
+      createUnplannedVisit(id, data, user);
       return tables.saveRecord('visits', { ...data, id, deletedAt: null });
     }
     const defaults = tables.getRecord(table, id)
@@ -42,21 +50,21 @@ export function createSyncRoutes(tables) {
     return tables.saveRecord(table, { ...defaults, ...data, id, deletedAt });
   }
 
-  function answerItem(item) {
+  function answerItem(item, user) {
     const { mutationId, recordId } = item;
     const scriptedResult = scriptedResults.get(recordId);
     if (scriptedResults.delete(recordId)) {
       return { mutationId, ...scriptedResult };
     }
     if (!resultsByMutationId.has(mutationId)) {
-      const { version } = applyItem(item);
+      const { version } = applyItem(item, user);
       resultsByMutationId.set(mutationId, { outcome: 'applied', version });
     }
     return { mutationId, ...resultsByMutationId.get(mutationId) };
   }
 
-  function pushItems({ body: { items } }) {
-    const results = items.map(answerItem);
+  function pushItems({ body: { items }, user }) {
+    const results = items.map(item => answerItem(item, user));
     const records = {};
     for (const { table, recordId, data } of items) {
       const name = ['visitProgress', 'lostPhotos'].includes(table)
@@ -68,7 +76,8 @@ export function createSyncRoutes(tables) {
     return { data: { results, records } };
   }
 
-  function submitVisit({ body, pathParameters: [id] }) {
+  function submitVisit({ body, user, pathParameters: [id] }) {
+    createUnplannedVisit(id, body, user);
     const { submissionRevision } = tables.getRecord('visits', id);
     if (body.submissionRevision === submissionRevision) {
       tables.saveRecord('visits', {
@@ -99,12 +108,12 @@ export function createSyncRoutes(tables) {
   }
 
   function recoverVisit({ body, user, pathParameters: [id] }) {
-    const { storeId, date, submissionRevision } = body;
+    const { storeId, date, isUnplanned = false, submissionRevision } = body;
     const visit =
       tables.getRecord('visits', id) ??
       tables.saveRecord(
         'visits',
-        buildVisit({ id, storeId, date, repId: user.id }),
+        buildVisit({ id, storeId, date, isUnplanned, repId: user.id }),
       );
     if (submissionRevision > visit.submissionRevision) {
       const { rejectionNote, document } = body;

@@ -22,7 +22,7 @@ const NO_FILTERS = [];
 const getRecordId = record => record.id;
 
 /**
- * A pushed screen that lists synced `records` of the kind `noun`, with search, filters and an add
+ * A pushed screen that lists synced `records` of the kind `noun`, with search, filters and any add
  * button. `getTexts(record)` and `filters` (FilterPill props with `getValue(record)`) must be stable.
  * `scope` precedes the count in the header, `pills` follow the filters, and `note` precedes the rows.
  * `addButton` and `importKind` also give `emptyState` its actions.
@@ -80,7 +80,7 @@ export function RecordListScreen({
     onPress: () => navigation.navigate('Import', { kind: importKind }),
   };
   const noRecordState = {
-    action: {
+    action: addButton && {
       icon: 'plus',
       title: addButton.label,
       onPress: addButton.onPress,
@@ -128,7 +128,7 @@ export function RecordListScreen({
         )}
         <ListBody
           ref={listRef}
-          hasAddButton
+          hasAddButton={Boolean(addButton)}
           data={matches}
           keyExtractor={getRecordId}
           renderItem={({ item, index }) => (
@@ -145,7 +145,7 @@ export function RecordListScreen({
           }
           {...refreshProps}
         />
-        {hasRecords && <FloatingAddButton {...addButton} />}
+        {hasRecords && addButton && <FloatingAddButton {...addButton} />}
       </FirstSyncGate>
       {children}
     </Screen>

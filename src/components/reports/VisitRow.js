@@ -4,6 +4,7 @@ import { SKIP_REASON_LABELS } from '../../domain/labels';
 import { ChipRow } from '../display/ChipRow';
 import { ListRow } from '../layout/ListRow';
 import { FlagChips } from '../visits/FlagChips';
+import { UnplannedChip } from '../visits/UnplannedChip';
 import { VisitStatusChip } from '../visits/VisitStatusChip';
 import { ScoreTrailing } from './ScoreTrailing';
 
@@ -28,6 +29,7 @@ export function VisitRow({ visit, isStoreShown = false }) {
     >
       <ChipRow>
         <VisitStatusChip visit={visit} />
+        <UnplannedChip visit={visit} />
         <FlagChips flags={visit.flags} />
       </ChipRow>
     </ListRow>

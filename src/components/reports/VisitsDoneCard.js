@@ -7,10 +7,27 @@ import { ProgressBar } from '../charts/ProgressBar';
 import { PointChange } from '../display/PointChange';
 import { Card } from '../layout/Card';
 
-/** A KPI `report`'s done and planned visits, against the previous period; nothing without a plan. */
+function CountRow({ title, count, caption }) {
+  return (
+    <View style={styles.row}>
+      <Text variant="rowTitle" style={styles.fill}>
+        {title}
+      </Text>
+      <Text variant="value">{formatNumber(count)}</Text>
+      <Text variant="caption">{caption}</Text>
+    </View>
+  );
+}
+
+/** A KPI `report`'s planned and unplanned visits, against the previous period; nothing without any. */
 export function VisitsDoneCard({ report: { current, previous }, onPress }) {
   const donePct = calculateDonePct(current);
   const previousDonePct = calculateDonePct(previous);
+  const hasPlan = donePct !== null;
+  const hasUnplanned = current.unplannedCount > 0;
+  if (!hasPlan && !hasUnplanned) {
+    return null;
+  }
   const details = [
     `${formatPercent(donePct)} done`,
     previousDonePct !== null && `was ${formatPercent(previousDonePct)}`,
@@ -18,32 +35,44 @@ export function VisitsDoneCard({ report: { current, previous }, onPress }) {
   ]
     .filter(Boolean)
     .join(' · ');
-  if (donePct === null) {
-    return null;
-  }
+  const unplannedCaption = `was ${formatNumber(previous.unplannedCount)}`;
+  const labels = [
+    hasPlan &&
+      `Visits done: ${current.doneCount} of ${current.plannedCount} planned, ${details}`,
+    hasUnplanned &&
+      `Unplanned visits: ${current.unplannedCount}, ${unplannedCaption}`,
+  ];
   return (
     <Card
-      label={`Visits done: ${current.doneCount} of ${current.plannedCount} planned, ${details}`}
+      label={labels.filter(Boolean).join('. ')}
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <Text variant="rowTitle" style={styles.fill}>
-          Visits done
-        </Text>
-        <Text variant="value">{formatNumber(current.doneCount)}</Text>
-        <Text variant="caption">
-          of {formatNumber(current.plannedCount)} planned
-        </Text>
-      </View>
-      <ProgressBar label="Visits done" value={donePct} />
-
-      <View style={styles.row}>
-        <Text variant="caption" style={styles.details}>
-          {details}
-        </Text>
-        <PointChange change={calculatePointChange(donePct, previousDonePct)} />
-      </View>
+      {hasPlan && (
+        <>
+          <CountRow
+            title="Visits done"
+            count={current.doneCount}
+            caption={`of ${formatNumber(current.plannedCount)} planned`}
+          />
+          <ProgressBar label="Visits done" value={donePct} />
+          <View style={styles.row}>
+            <Text variant="caption" style={styles.details}>
+              {details}
+            </Text>
+            <PointChange
+              change={calculatePointChange(donePct, previousDonePct)}
+            />
+          </View>
+        </>
+      )}
+      {hasUnplanned && (
+        <CountRow
+          title="Unplanned visits"
+          count={current.unplannedCount}
+          caption={`· ${unplannedCaption}`}
+        />
+      )}
     </Card>
   );
 }

@@ -6,12 +6,14 @@ import { useServices } from '../../services/ServicesContext';
 const POSITION_TIMEOUT_MS = 10_000;
 
 /**
- * Returns `{ position, refreshPosition }`, refreshed whenever the screen gains focus or returns from
- * the background. It never prompts: `position` is null without the location permission or a fix.
+ * Returns `{ position, status, refreshPosition }`, refreshed whenever the screen gains focus or
+ * returns from the background. It never prompts: `position` is null without the location permission
+ * or a fix. `status` is 'locating' at first, then 'finished' or, without the permission, 'forbidden'.
  */
 export function useGrantedPosition() {
   const { location, permissions } = useServices();
   const [position, setPosition] = useState(null);
+  const [status, setStatus] = useState('locating');
 
   const refreshPosition = useCallback(async () => {
     const isGranted = (await permissions.check('location')) === 'granted';
@@ -20,6 +22,7 @@ export function useGrantedPosition() {
         ? await location.getCurrentPosition({ timeoutMs: POSITION_TIMEOUT_MS })
         : null,
     );
+    setStatus(isGranted ? 'finished' : 'forbidden');
   }, [location, permissions]);
 
   useFocusEffect(
@@ -34,5 +37,5 @@ export function useGrantedPosition() {
     }, [refreshPosition]),
   );
 
-  return { position, refreshPosition };
+  return { position, status, refreshPosition };
 }

@@ -16,6 +16,7 @@ import {
   useQueryRefresh,
   VisitsDoneCard,
 } from '../../components/reports';
+import { countDoneVisits } from '../../domain/reports';
 import { DashboardHeader } from './components/DashboardHeader';
 import { SetupChecklist } from './components/SetupChecklist';
 import { StoreSection } from './components/StoreSection';
@@ -29,7 +30,7 @@ export function DashboardScreen({ navigation }) {
   const query = useGetDashboardQuery(params);
   const refreshProps = useQueryRefresh(query);
   const report = query.currentData;
-  const hasScores = report?.current.doneCount > 0;
+  const hasScores = report !== undefined && countDoneVisits(report.current) > 0;
 
   function renderReport() {
     if (!report) {

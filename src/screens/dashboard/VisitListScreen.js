@@ -9,11 +9,6 @@ import {
 } from '../../components/reports';
 import { useResolvedFilter } from './filter';
 
-const TABS = [
-  { value: false, label: 'All' },
-  { value: true, label: 'Flagged' },
-];
-
 const NO_VISITS = {
   icon: 'clipboard-text-clock-outline',
   title: 'No visits match',
@@ -25,14 +20,36 @@ const NO_FLAGGED_VISITS = {
   title: 'No flagged visits',
   message: 'No submitted visit that matches your filters has a flag.',
 };
+const NO_UNPLANNED_VISITS = {
+  icon: 'map-marker-plus-outline',
+  title: 'No unplanned visits',
+  message: 'A visit is listed here when a rep starts it without a plan.',
+};
+
+const VIEWS = {
+  all: { label: 'All', emptyState: NO_VISITS },
+  flagged: {
+    label: 'Flagged',
+    params: { flaggedOnly: true },
+    emptyState: NO_FLAGGED_VISITS,
+  },
+  unplanned: {
+    label: 'Unplanned',
+    params: { status: 'unplanned' },
+    emptyState: NO_UNPLANNED_VISITS,
+  },
+};
 
 const renderRow = visit => <VisitRow visit={visit} isStoreShown />;
 
-/** The started and skipped visits of the Dashboard's `filter`, or with `flaggedOnly` the flagged. */
+/** The started and skipped visits of the Dashboard's `filter`, narrowed by `view`, a key of VIEWS. */
 export function VisitListScreen({ navigation, route }) {
-  const { filter, flaggedOnly = false } = route.params;
+  const { filter, view = 'all' } = route.params;
   const { params, description } = useResolvedFilter(filter);
-  const query = useListReportVisitsInfiniteQuery({ ...params, flaggedOnly });
+  const query = useListReportVisitsInfiniteQuery({
+    ...params,
+    ...VIEWS[view].params,
+  });
   const visits = usePagedItems(query);
   const refreshProps = useQueryRefresh(query);
   const count = query.currentData?.pages[0].totalCount;
@@ -40,21 +57,21 @@ export function VisitListScreen({ navigation, route }) {
   return (
     <Screen header={<Header title="Visits" subtitle={description} />}>
       <Tabs
-        options={TABS.map(tab =>
-          tab.value === flaggedOnly ? { ...tab, count } : tab,
-        )}
-        value={flaggedOnly}
-        onChange={value => navigation.setParams({ flaggedOnly: value })}
+        options={Object.entries(VIEWS).map(([value, { label }]) => ({
+          value,
+          label,
+          count: value === view ? count : undefined,
+        }))}
+        value={view}
+        onChange={value => navigation.setParams({ view: value })}
       />
       <StaleNotice query={query} />
       <PagedList
-        key={flaggedOnly}
+        key={view}
         query={query}
         items={visits}
         renderRow={renderRow}
-        emptyState={
-          <EmptyState {...(flaggedOnly ? NO_FLAGGED_VISITS : NO_VISITS)} />
-        }
+        emptyState={<EmptyState {...VIEWS[view].emptyState} />}
         {...refreshProps}
       />
     </Screen>

@@ -3,12 +3,15 @@ import { countMissions } from '../../domain/planning';
 
 /** Words a result of `summarizeVisits`: "14 visits · 3 done · 2 missed". */
 export function describeSummary(summary) {
-  const { visitCount, doneCount, missedCount, skippedCount } = summary;
+  const { visitCount, doneCount, missedCount, skippedCount, unplannedCount } =
+    summary;
   return [
-    visitCount === 0 ? 'No visits' : formatCount(visitCount, 'visit'),
+    visitCount + unplannedCount === 0 && 'No visits',
+    visitCount > 0 && formatCount(visitCount, 'visit'),
     doneCount > 0 && `${formatNumber(doneCount)} done`,
     missedCount > 0 && `${formatNumber(missedCount)} missed`,
     skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
+    unplannedCount > 0 && `${formatNumber(unplannedCount)} unplanned`,
   ]
     .filter(Boolean)
     .join(' · ');

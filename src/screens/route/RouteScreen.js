@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import {
   EmptyState,
   FirstSyncGate,
+  FloatingAddButton,
   ListBody,
   Screen,
   ScrollBody,
@@ -36,13 +37,16 @@ function listRows(visits, today) {
   );
 }
 
-export function RouteScreen() {
+export function RouteScreen({ navigation }) {
   const today = useSelector(selectToday);
   const visits = useFocusedSelector(selectVisitsWithStores);
   const { position, refreshPosition } = useGrantedPosition();
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const rows = useMemo(() => listRows(visits, today), [visits, today]);
   const progress = countRouteProgress(visits, today);
+  const isTodayEmpty = progress.visitCount + progress.unplannedCount === 0;
+  const chooseStore = () =>
+    navigation.navigate('ChooseStore', { lastPosition: position });
 
   function refreshRoute() {
     refreshPosition();
@@ -61,10 +65,10 @@ export function RouteScreen() {
     <EmptyState
       icon="map-marker-path"
       title="No visits assigned today."
-      message="Visits appear here as soon as your supervisor plans them."
-      action={{
+      message="Visits appear here as soon as your supervisor plans them. You can also visit a store on your own."
+      action={{ title: 'Visit a store', icon: 'plus', onPress: chooseStore }}
+      secondaryAction={{
         title: 'Check again',
-        variant: 'secondary',
         icon: 'refresh',
         isLoading: isRefreshing,
         onPress: refreshRoute,
@@ -80,12 +84,19 @@ export function RouteScreen() {
           <ScrollBody {...refreshProps}>{emptyState}</ScrollBody>
         ) : (
           <ListBody
+            hasAddButton={!isTodayEmpty}
             data={rows}
             extraData={position}
             keyExtractor={row => row.visit.id}
             renderItem={renderRow}
-            ListHeaderComponent={progress.visitCount === 0 ? emptyState : null}
+            ListHeaderComponent={isTodayEmpty ? emptyState : null}
             {...refreshProps}
+          />
+        )}
+        {!isTodayEmpty && (
+          <FloatingAddButton
+            label="Visit another store"
+            onPress={chooseStore}
           />
         )}
       </FirstSyncGate>

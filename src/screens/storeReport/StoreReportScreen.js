@@ -30,6 +30,7 @@ import {
 } from '../../components/reports';
 import { formatCount } from '../../domain/formatting';
 import { DEFAULT_PERIOD, formatDateRange } from '../../domain/periods';
+import { countDoneVisits } from '../../domain/reports';
 import { selectRecord } from '../../store/recordSelectors';
 import { RecentPhotos } from './components/RecentPhotos';
 import { StoreHeader } from './components/StoreHeader';
@@ -57,7 +58,7 @@ export function StoreReportScreen({ route }) {
   const record = useSelector(state => selectRecord(state, 'stores', storeId));
   const report = reportQuery.currentData;
   const store = report?.store ?? record;
-  const doneCount = report?.current.doneCount;
+  const doneCount = report ? countDoneVisits(report.current) : 0;
   const { exportCsv, isExporting } = useCsvExport(params, store?.name);
 
   const renderSummary = () => (

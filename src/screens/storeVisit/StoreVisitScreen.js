@@ -12,10 +12,14 @@ import { selectVisitStore } from '../../store/repVisitSelectors';
 import { selectVisit } from '../../store/visitSelectors';
 import { PlannedVisit } from './components/PlannedVisit';
 import { StartedVisit } from './components/StartedVisit';
+import { useUnsavedVisit } from './useUnsavedVisit';
 
+/** With `unplannedStoreId`, the visit `visitId` exists only from its check-in. */
 export function StoreVisitScreen({ navigation, route }) {
-  const { visitId } = route.params;
-  const visit = useSelector(state => selectVisit(state, visitId));
+  const { visitId, unplannedStoreId } = route.params;
+  const unsavedVisit = useUnsavedVisit(visitId, unplannedStoreId);
+  const visit =
+    useSelector(state => selectVisit(state, visitId)) ?? unsavedVisit;
   const store = useSelector(state => selectVisitStore(state, visit));
   const hasStore = useSelector(
     state => selectRecord(state, 'stores', visit?.storeId) !== undefined,
@@ -23,6 +27,9 @@ export function StoreVisitScreen({ navigation, route }) {
 
   if (!visit || visit.deletedAt !== null) {
     return <RemovedVisitScreen title={store.name} />;
+  }
+  if (visit === unsavedVisit && store.deletedAt !== null) {
+    return <RemovedVisitScreen title={store.name} noun="store" />;
   }
   if (isVisitEditable(visit)) {
     return <StartedVisit visit={visit} store={store} />;

@@ -1,6 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { showSaveFailure, showToast, useConfirm } from '../../components';
+import {
+  showSaveFailure,
+  showToast,
+  useConfirm,
+  useLocationPermission,
+} from '../../components';
 import { getDocumentFlags } from '../../domain/flags';
 import { formatDistance } from '../../domain/formatting';
 import { createCheckIn } from '../../domain/geofence';
@@ -44,32 +49,16 @@ function createWarning(store, { lat, distanceM, accuracyM }, flags) {
 }
 
 /** Returns `{ startCheckIn, cancelCheckIn, isLocating }`. Leaving the screen cancels a check-in. */
-export function useCheckIn(visitId, store) {
+export function useCheckIn(visit, store) {
   const dispatch = useDispatch();
   const { getState } = useStore();
   const confirm = useConfirm();
-  const { clock, haptics, location, permissions } = useServices();
+  const { clock, haptics, location } = useServices();
+  const requestPermission = useLocationPermission('Allow location to check in');
   const [isLocating, setIsLocating] = useState(false);
   const attemptRef = useRef(null);
 
   useEffect(() => () => attemptRef.current?.abort(), []);
-
-  async function requestPermission() {
-    if ((await permissions.request('location')) === 'granted') {
-      return true;
-    }
-    const shouldOpenSettings = await confirm({
-      title: 'Allow location to check in',
-      message:
-        'Your location shows that you were at the store. Aislemark records it only at check-in and on photos, never in the background.',
-      confirmLabel: 'Open Settings',
-      cancelLabel: 'Not now',
-    });
-    if (shouldOpenSettings) {
-      await permissions.openSettings();
-    }
-    return false;
-  }
 
   async function checkInAt(position, signal) {
     const expectedCheckIn = createCheckIn(store, position, clock.now());
@@ -85,12 +74,12 @@ export function useCheckIn(visitId, store) {
     const isConfirmed =
       !warning || (await confirm({ ...warning, cancelLabel: 'Not now' }));
     if (isConfirmed && !signal.aborted) {
-      await dispatch(checkIn(visitId, position)).catch(showSaveFailure);
+      await dispatch(checkIn(visit.id, position, visit)).catch(showSaveFailure);
     }
   }
 
   async function runAttempt(signal) {
-    if (isSnapshotTooLarge(selectCurrentSnapshot(getState(), visitId))) {
+    if (isSnapshotTooLarge(selectCurrentSnapshot(getState(), visit))) {
       showToast({
         title: 'This visit is too large to upload',
         message:

@@ -57,7 +57,8 @@ export function DashboardPage() {
             <>
               <KpiOverview report={report} filter={filter} />
               <AttentionCard report={report} />
-              {report.current.plannedCount > 0 && <BreakdownCard />}
+              {report.current.plannedCount + report.current.unplannedCount >
+                0 && <BreakdownCard />}
             </>
           ) : (
             <Card>

@@ -10,6 +10,7 @@ import {
   PageHeader,
   QueryState,
   Skeleton,
+  UnplannedChip,
   VisitStatusChip,
 } from '../../components';
 import { useReportFilter } from '../../filter/useReportFilter';
@@ -33,6 +34,7 @@ function VisitReport({ visit }) {
     <>
       <div className={styles.status}>
         <VisitStatusChip visit={visit} />
+        <UnplannedChip visit={visit} />
         {visit.reviewedAt && (
           <Chip tone="info" icon="check-all" label="Reviewed" />
         )}

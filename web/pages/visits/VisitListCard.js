@@ -14,6 +14,7 @@ import {
   FlagChips,
   QueryState,
   SegmentedControl,
+  UnplannedChip,
   VisitStatusChip,
 } from '../../components';
 import { OVERALL_COLUMN } from '../../reports/summaryColumns';
@@ -31,6 +32,7 @@ const renderStatus = visit => (
     ) : (
       <VisitStatusChip visit={visit} />
     )}{' '}
+    <UnplannedChip visit={visit} />{' '}
     {visit.status === 'skipped' && (
       <span className="secondary">{SKIP_REASON_LABELS[visit.skipReason]}</span>
     )}

@@ -18,6 +18,12 @@ export const VISIT_VIEWS = [
     emptyTitle: 'No flagged visits',
   },
   {
+    value: 'unplanned',
+    label: 'Unplanned',
+    status: 'unplanned',
+    emptyTitle: 'No unplanned visits',
+  },
+  {
     value: 'missed',
     label: 'Missed',
     status: 'missed',

@@ -28,17 +28,23 @@ function listChips({ scores, flaggedCount, isDeleted }, targets) {
   ].filter(Boolean);
 }
 
+function describeVisits({ doneCount, plannedCount, unplannedCount }) {
+  const texts = [
+    plannedCount > 0 &&
+      `${formatNumber(doneCount)} of ${formatCount(plannedCount, 'visit')} done`,
+    unplannedCount > 0 && `${formatNumber(unplannedCount)} unplanned`,
+  ];
+  return texts.filter(Boolean).join(' · ') || 'No visits';
+}
+
 /** A report's store summary, which opens the Store Report. */
 export function StoreRow({ store, targets, period }) {
   const navigation = useNavigation();
   const chips = listChips(store, targets);
-  const visitsText = store.plannedCount
-    ? `${formatNumber(store.doneCount)} of ${formatCount(store.plannedCount, 'visit')} done`
-    : 'No visits';
   return (
     <ListRow
       title={store.name}
-      subtitle={`${store.code} · ${visitsText}`}
+      subtitle={`${store.code} · ${describeVisits(store)}`}
       trailing={<ScoreTrailing scores={store.scores} />}
       onPress={() =>
         navigation.navigate('StoreReport', { storeId: store.id, period })

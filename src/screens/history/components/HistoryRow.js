@@ -4,6 +4,7 @@ import {
   FlagChips,
   ListRow,
   Text,
+  UnplannedChip,
   useOpenVisit,
   VisitStatusChip,
 } from '../../../components';
@@ -33,6 +34,7 @@ export function HistoryRow({ visit }) {
     >
       <ChipRow>
         <VisitStatusChip visit={visit} />
+        <UnplannedChip visit={visit} />
         <FlagChips flags={visit.flags} />
       </ChipRow>
     </ListRow>

@@ -5,6 +5,7 @@ import {
   ChipRow,
   Icon,
   ListRow,
+  UnplannedChip,
   VisitStatusChip,
 } from '../../../components';
 import { ScoreTrailing } from '../../../components/reports';
@@ -45,6 +46,7 @@ export function PlannedVisitRow({ visit, store, storeName, onOpenActions }) {
       {(status !== 'planned' || missionCount > 0) && (
         <ChipRow>
           {status !== 'planned' && <VisitStatusChip visit={visit} />}
+          <UnplannedChip visit={visit} />
           {missionCount > 0 && (
             <Chip icon="target" label={formatCount(missionCount, 'mission')} />
           )}

@@ -1,9 +1,20 @@
 import { PageHeader, ProgressRing } from '../../../components';
-import { formatCount, formatLongDate } from '../../../domain/formatting';
+import {
+  formatCount,
+  formatLongDate,
+  formatNumber,
+} from '../../../domain/formatting';
 
-export function RouteHeader({ today, visitCount, doneCount, missionCount }) {
+export function RouteHeader({
+  today,
+  visitCount,
+  doneCount,
+  unplannedCount,
+  missionCount,
+}) {
   const counts = [
     visitCount > 0 && formatCount(visitCount, 'visit'),
+    unplannedCount > 0 && `${formatNumber(unplannedCount)} unplanned`,
     missionCount > 0 && formatCount(missionCount, 'mission'),
   ];
   return (

@@ -9,6 +9,7 @@ import {
   FlagChips,
   Text,
   Touchable,
+  UnplannedChip,
   useOpenVisit,
   VisitNotices,
   VisitStatusChip,
@@ -52,6 +53,7 @@ export function VisitCard({ visit, position }) {
         </View>
         <ChipRow style={styles.chips}>
           <VisitStatusChip visit={visit} />
+          <UnplannedChip visit={visit} />
           {visit.date !== today && (
             <Chip icon="calendar-outline" label={formatShortDate(visit.date)} />
           )}

@@ -8,6 +8,7 @@ import {
   FlagChips,
   ProgressCount,
   Text,
+  UnplannedChip,
   VisitStatusChip,
 } from '../../../components';
 import { toCalendarDate } from '../../../domain/dates';
@@ -71,8 +72,9 @@ export function CheckInCard({ visit, visitDocument, tasks }) {
         </View>
         <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
       </View>
-      {visit.flags.length > 0 && (
+      {(visit.isUnplanned || visit.flags.length > 0) && (
         <ChipRow>
+          <UnplannedChip visit={visit} />
           <FlagChips flags={visit.flags} />
         </ChipRow>
       )}

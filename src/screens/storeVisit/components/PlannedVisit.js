@@ -22,19 +22,20 @@ import { StoreDetails } from './StoreDetails';
 import { TaskSections } from './TaskSections';
 
 function CheckInFooter({ visit, store, onSkip }) {
-  const { startCheckIn, cancelCheckIn, isLocating } = useCheckIn(
-    visit.id,
-    store,
-  );
+  const { startCheckIn, cancelCheckIn, isLocating } = useCheckIn(visit, store);
   return isLocating ? (
     <Footer hint={`This can take up to ${POSITION_TIMEOUT_S} seconds indoors.`}>
       <Button title="Finding your location…" isLoading />
       <Button variant="text" title="Cancel" onPress={cancelCheckIn} />
     </Footer>
   ) : (
-    <Footer>
+    <Footer
+      hint={
+        visit.isUnplanned && 'Checking in adds this store to today’s route.'
+      }
+    >
       <Button title="Check in" icon="map-marker-check" onPress={startCheckIn} />
-      {visit.status === 'planned' && (
+      {visit.status === 'planned' && !visit.isUnplanned && (
         <Button variant="text" title="Can’t visit" onPress={onSkip} />
       )}
     </Footer>
@@ -53,11 +54,11 @@ function ResumeFooter({ visit }) {
   );
 }
 
-/** A visit that is planned or skipped: the store, a preview of the tasks, and check-in. */
+/** A visit that is planned, skipped or not yet saved: the store, a preview of the tasks, and check-in. */
 export function PlannedVisit({ visit, store }) {
   const [isSkipOpen, setIsSkipOpen] = useState(false);
   const { visitDocument } = useVisitDocument(visit.id);
-  const snapshot = useSelector(state => selectCurrentSnapshot(state, visit.id));
+  const snapshot = useSelector(state => selectCurrentSnapshot(state, visit));
   const rows = useMemo(
     () => listTaskRows(visitDocument ?? createVisitDocument(snapshot, null)),
     [visitDocument, snapshot],

@@ -4,6 +4,7 @@ import {
   FlagChips,
   ListRow,
   RowGroup,
+  UnplannedChip,
   VisitStatusChip,
 } from '../../../components';
 import { formatDateTime, formatLongDate } from '../../../domain/formatting';
@@ -24,6 +25,7 @@ export function VisitFacts({ visit }) {
       >
         <ChipRow>
           <VisitStatusChip visit={visit} />
+          <UnplannedChip visit={visit} />
           {!visit.scores && <FlagChips flags={visit.flags} />}
         </ChipRow>
       </ListRow>
