@@ -140,10 +140,10 @@ export function restoreMarkers(visitDocument, earlierDocument) {
 /** Returns whether the photo has markers, and so has another photo of its category. */
 export function isCountSharedWithOtherPhotos(visitDocument, photoId) {
   const markerCount = listPhotoMarkers(visitDocument, photoId).length;
-  const category = getCategory(visitDocument, photoId);
   return (
     markerCount > 0 &&
-    countMarkers(visitDocument, category).totalCount > markerCount
+    countMarkers(visitDocument, getCategory(visitDocument, photoId))
+      .totalCount > markerCount
   );
 }
 

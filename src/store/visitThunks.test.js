@@ -1,6 +1,6 @@
 import { startRepStore } from '../../dev/testing/startTestStore';
 import { setEntry } from '../domain/visitDocument';
-import { editVisit } from './captureThunks';
+import { editVisit, removeVisitPhoto } from './captureThunks';
 import { selectHasSaveFailure, selectVisitDocument } from './visitSelectors';
 import { checkIn, checkOut } from './visitThunks';
 
@@ -65,4 +65,15 @@ test('a check-out stores the answers whose write had failed', async () => {
   await app.run(checkOut(app.visitId));
 
   expect(app.select(selectHasSaveFailure, app.visitId)).toBe(false);
+});
+
+test('removing a photo a second time changes nothing', async () => {
+  const app = await startRepStore();
+  await app.run(checkIn(app.visitId, null));
+  const photo = await app.takePhoto();
+  await app.run(removeVisitPhoto(app.visitId, photo.id));
+
+  await app.run(removeVisitPhoto(app.visitId, photo.id));
+
+  expect(app.select(selectVisitDocument, app.visitId).photos).toEqual([]);
 });
