@@ -1,14 +1,18 @@
 import { fetchPhotoUrls } from '../api/photos';
-import { createUnreachableError } from '../api/RequestError';
+import { createUnreachableError, RequestError } from '../api/RequestError';
 import { listReferenceImageKeys } from '../database/records';
 import { getPhotoPath } from '../domain/filePaths';
+
+const NOT_FOUND = 404;
 
 async function downloadImage({ apiClient, files }, key, path) {
   const { url } = await fetchPhotoUrls(apiClient, key);
   try {
     await files.download(apiClient.getUrl(url), path);
   } catch (error) {
-    throw createUnreachableError(error);
+    throw error.status === NOT_FOUND
+      ? new RequestError('refused', error.message, { cause: error })
+      : createUnreachableError(error);
   }
 }
 
@@ -32,7 +36,7 @@ export async function storeNextReferenceImage(context, retryState) {
     if (error.kind !== 'refused') {
       throw error;
     }
-    // The supervisor's phone has not uploaded the image yet.
+    // The supervisor's phone has not uploaded the image yet, or not again since a restore.
     missingImageKeys.add(key);
     deferredIds.add(key);
   }
