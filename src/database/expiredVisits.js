@@ -16,6 +16,14 @@ const LAST_OWN_VISIT_IDS = `SELECT id FROM (
   WHERE table_name = 'visits' AND json ->> 'repId' = ?2 AND json ->> 'status' = 'synced'
   GROUP BY json ->> 'storeId')`;
 
+/** Returns the server's timestamp of the latest change of a visit, or null without visits. */
+export async function findLatestVisitChangeTime(tx) {
+  const [row] = await tx.execute(
+    `SELECT max(json ->> 'updatedAt') AS updated_at FROM record WHERE table_name = 'visits'`,
+  );
+  return row.updated_at;
+}
+
 /** Returns `{ visitId, photos }` of an expired visit that has photo files, or null. */
 export async function findExpiredPhotos(tx, expiryDate, userId) {
   const [row] = await tx.execute(

@@ -1,6 +1,7 @@
 import {
   deleteExpiredVisits,
   findExpiredPhotos,
+  findLatestVisitChangeTime,
   markPhotoFilesRemoved,
 } from '../database/expiredVisits';
 import { findSyncState } from '../database/syncState';
@@ -9,15 +10,27 @@ import { getPhotoPath } from '../domain/filePaths';
 
 const RETENTION_DAY_COUNT = 30;
 
+function subtractRetention(time) {
+  return addCalendarDays(toCalendarDate(new Date(time)), -RETENTION_DAY_COUNT);
+}
+
 /**
  * A finished or missed visit expires once its date and its last change are both before the returned date.
  * The days count up to the last pull, which showed that the server still holds the visit.
  */
 export function getExpiryDate({ pulledAt }) {
-  return addCalendarDays(
-    toCalendarDate(new Date(pulledAt)),
-    -RETENTION_DAY_COUNT,
-  );
+  return subtractRetention(pulledAt);
+}
+
+/**
+ * Limits `expiryDate` by the server's clock. A phone whose clock is ahead would otherwise remove
+ * current and upcoming visits, which no later pull returns.
+ */
+async function limitExpiryDate(database, expiryDate) {
+  const changeTime = await findLatestVisitChangeTime(database);
+  const limit =
+    changeTime === null ? expiryDate : subtractRetention(changeTime);
+  return limit < expiryDate ? limit : expiryDate;
 }
 
 /**
@@ -32,7 +45,8 @@ export async function removeNextExpiredData(context, retryState) {
     return false;
   }
 
-  const expired = await findExpiredPhotos(database, expiryDate, userId);
+  const limitedDate = await limitExpiryDate(database, expiryDate);
+  const expired = await findExpiredPhotos(database, limitedDate, userId);
   if (expired) {
     for (const { id } of expired.photos) {
       await files.remove(getPhotoPath(userId, id));
@@ -40,7 +54,7 @@ export async function removeNextExpiredData(context, retryState) {
     await markPhotoFilesRemoved(database, expired.visitId);
   } else {
     await commit(async tx => ({
-      removedVisitIds: await deleteExpiredVisits(tx, expiryDate, userId),
+      removedVisitIds: await deleteExpiredVisits(tx, limitedDate, userId),
     }));
     retryState.appliedExpiryDate = expiryDate;
   }

@@ -28,8 +28,18 @@ async function deliverVisit(app) {
   await app.run(submitVisit(app.visitId));
 }
 
+/** Advances both clocks, and pulls a change of that day: the deletion of another visit. */
 async function syncAfterDays(app, dayCount) {
   app.services.clock.advance(dayCount * DAY_MS);
+  app.api.advanceClock(dayCount * DAY_MS);
+  app.api.saveRecord(
+    'visits',
+    buildVisit({
+      storeId: buildStore().id,
+      repId: app.user.id,
+      deletedAt: app.services.clock.now().toISOString(),
+    }),
+  );
   await app.run(syncNow());
 }
 
@@ -128,6 +138,15 @@ test.each([
     expect(listVisitIds(app)).toHaveLength(expectedCount);
   },
 );
+
+test('fault 12: a phone whose clock is two months ahead keeps its planned visit', async () => {
+  const app = await startRepStore();
+  app.services.clock.advance(60 * DAY_MS);
+
+  await app.run(syncNow());
+
+  expect(listVisitIds(app)).toEqual([app.visitId]);
+});
 
 test('a supervisor’s phone keeps only the old visits that are unfinished', async () => {
   const visits = ['in_progress', 'synced', 'skipped'].map(status =>

@@ -8,6 +8,7 @@ const START_TIME_MS = Date.parse(`${TODAY}T12:00:00Z`);
 export function createTables() {
   const tables = Object.fromEntries(TABLE_NAMES.map(name => [name, new Map()]));
   let changeNumber = 0;
+  let clockTimeMs = START_TIME_MS;
 
   const getRecord = (table, id) => tables[table].get(id)?.record;
 
@@ -23,11 +24,15 @@ export function createTables() {
         ...previous,
         ...changes,
         version: (previous?.version ?? 0) + 1,
-        updatedAt: new Date(START_TIME_MS + changeNumber).toISOString(),
+        updatedAt: new Date(clockTimeMs + changeNumber).toISOString(),
       };
       changeNumber += 1;
       tables[table].set(record.id, { record, changeNumber });
       return record;
+    },
+
+    advanceClock(durationMs) {
+      clockTimeMs += durationMs;
     },
 
     /** Returns a function that puts every table back to its present state. */
