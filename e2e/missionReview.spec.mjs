@@ -173,7 +173,7 @@ test('missions go to each store’s next visit, and return when it is deleted', 
   await expect(getTab(page, 'Assigned 1')).toBeVisible();
 
   await openTab(page, 'Plan');
-  await page.getByRole('button', { name: 'Market 0 S0 1 mission' }).click();
+  await page.getByRole('button', { name: 'Market 0 #S0 1 mission' }).click();
   await page.getByRole('button', { name: 'Delete visit' }).click();
   await expect(
     page.getByText('Its 1 mission returns to Accepted.'),

@@ -94,7 +94,7 @@ export function describeStoreDeletion(plannedVisitCount) {
   return joinSentences([
     plannedVisitCount > 0 &&
       `Its ${formatCount(plannedVisitCount, 'planned visit')} will be deleted too.`,
-    'Any open missions there are dismissed. Past visits stay in your reports.',
+    'Any open missions there are deleted. Past visits stay in your reports.',
   ]);
 }
 
@@ -107,7 +107,7 @@ export function describeProductDeletion(assortments) {
     ...assortments
       .filter(({ productCount }) => productCount === 1)
       .map(({ groupName }) => `“${groupName}” will then list all products.`),
-    'Any open missions for it are dismissed. Past visits stay in your reports.',
+    'Any open missions for it are deleted. Past visits stay in your reports.',
   ]);
 }
 

@@ -71,6 +71,16 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Marks a store's `code`, which would otherwise read as a count or a house number: "#24". */
+export function formatStoreCode(code) {
+  return `#${code}`;
+}
+
+/** Joins a product's codes and names for a subtitle: "SKU 10010 · Solvera · Soft drinks". */
+export function formatProductDetails({ sku, brand, category }) {
+  return [`SKU ${sku}`, brand, category].filter(Boolean).join(' · ');
+}
+
 /**
  * Formats the decimal string `amount` in the ISO 4217 `currency`: "$21.50", "n/a" for null,
  * "+$1.50" with `isSigned`, and "$1,920" with `isRounded`.

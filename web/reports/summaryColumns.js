@@ -1,6 +1,10 @@
 // The columns of the tables whose rows summarize visits: stores, groups and reps.
 import { Link } from 'react-router';
-import { formatNumber, formatPercent } from '../../src/domain/formatting';
+import {
+  formatNumber,
+  formatPercent,
+  formatStoreCode,
+} from '../../src/domain/formatting';
 import { FLAG_LABELS, SCORE_LABELS } from '../../src/domain/labels';
 import { isBelowTarget } from '../../src/domain/reports';
 import { SCORE_KEYS } from '../../src/domain/scoring';
@@ -42,7 +46,11 @@ function StoreCell({ store }) {
     <div className={styles.name}>
       <Link to={getFilteredPath(`/stores/${store.id}`)}>{store.name}</Link>
       <p className="secondary">
-        {[store.code, store.groupName, store.isDeleted && 'Deleted']
+        {[
+          formatStoreCode(store.code),
+          store.groupName,
+          store.isDeleted && 'Deleted',
+        ]
           .filter(Boolean)
           .join(' · ')}
       </p>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { formatStoreCode } from '../../domain/formatting';
 import { selectRecord, selectSortedRecords } from '../../store/recordSelectors';
 import { SelectSheet } from '../overlays/SelectSheet';
 import { MenuPill } from './MenuPill';
@@ -10,7 +11,7 @@ const RECORD_FILTERS = {
     allLabel: 'All stores',
     icon: 'storefront-outline',
     nameKey: 'name',
-    getDescription: store => store.code,
+    getDescription: store => formatStoreCode(store.code),
   },
   storeGroups: {
     title: 'Group',

@@ -44,8 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: 40,
+    padding: spacing.xl,
   },
   circle: {
     width: 84,

@@ -37,7 +37,7 @@ export function ImportHistoryScreen({ navigation }) {
       footer={
         <Footer>
           <Button
-            icon="file-import-outline"
+            icon="file-upload-outline"
             title="Import a file"
             onPress={() => setIsSheetOpen(true)}
           />

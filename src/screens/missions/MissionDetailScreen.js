@@ -17,6 +17,7 @@ import {
   formatDate,
   formatLongDate,
   formatMoney,
+  formatStoreCode,
 } from '../../domain/formatting';
 import { MISSION_STATUS_LABELS } from '../../domain/labels';
 import { isOpenStatus } from '../../domain/missions';
@@ -45,7 +46,7 @@ function MissionFacts({ mission }) {
       <ListRow
         icon="storefront-outline"
         title={mission.storeName}
-        subtitle={mission.storeCode}
+        subtitle={formatStoreCode(mission.storeCode)}
         onPress={() => navigation.navigate('StoreReport', { storeId })}
       />
       <ListRow

@@ -82,7 +82,7 @@ export function MissionsScreen({ navigation }) {
           title="Missions"
           right={
             <HeaderPill
-              icon="file-import-outline"
+              icon="file-upload-outline"
               title="Import sales"
               onPress={importSales}
             />

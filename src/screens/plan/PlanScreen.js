@@ -66,7 +66,7 @@ export function PlanScreen({ navigation, route }) {
                 />
               </View>
               <IconButton
-                icon="file-import-outline"
+                icon="file-upload-outline"
                 label="Import visits"
                 color="onHeader"
                 onPress={() =>

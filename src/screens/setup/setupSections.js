@@ -60,7 +60,7 @@ export const SETUP_SECTIONS = [
     title: 'Files',
     rows: [
       {
-        icon: 'file-import-outline',
+        icon: 'file-upload-outline',
         title: 'Imports',
         subtitle: 'Import a file, or see earlier results',
         screenName: 'ImportHistory',

@@ -14,11 +14,14 @@ import {
   describeAssortmentRemoval,
   findPriceErrors,
 } from '../../domain/catalog';
-import { formatMoney, formatNumber } from '../../domain/formatting';
+import {
+  formatMoney,
+  formatNumber,
+  formatProductDetails,
+} from '../../domain/formatting';
 import { selectAssortment } from '../../store/catalogSelectors';
 import { selectRecord } from '../../store/recordSelectors';
 import { selectOrganization } from '../../store/sessionSlice';
-import { describeProduct } from '../products/components/ProductRow';
 
 /** Edits the overrides of an existing or refused assortment item. */
 export function AssortmentItemEditorScreen() {
@@ -56,7 +59,7 @@ export function AssortmentItemEditorScreen() {
         <ListRow
           icon="package-variant-closed"
           title={name}
-          subtitle={product && describeProduct(product)}
+          subtitle={product && formatProductDetails(product)}
         />
       </RowGroup>
       <SectionTitle title="In this group’s stores" />

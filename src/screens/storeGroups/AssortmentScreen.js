@@ -3,10 +3,9 @@ import uuid from 'react-native-uuid';
 import { useSelector } from 'react-redux';
 import { HeaderPill, ListNote, RecordListScreen } from '../../components';
 import { describeAssortmentRemoval } from '../../domain/catalog';
-import { formatCount } from '../../domain/formatting';
+import { formatCount, formatProductDetails } from '../../domain/formatting';
 import { selectAssortment, selectProducts } from '../../store/catalogSelectors';
 import {
-  describeProduct,
   getProductTexts,
   PRODUCT_SEARCH_LABEL,
   ProductRow,
@@ -21,7 +20,7 @@ const getItemTexts = item => getProductTexts(item.product);
 const createProductOption = (value, product) => ({
   value,
   label: product.name,
-  description: describeProduct(product),
+  description: formatProductDetails(product),
 });
 
 function AddProductsSheet({ group, items, onClose }) {

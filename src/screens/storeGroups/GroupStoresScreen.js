@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { HeaderPill, RecordListScreen } from '../../components';
 import { indexBy } from '../../domain/collections';
-import { formatCount } from '../../domain/formatting';
+import { formatCount, formatStoreCode } from '../../domain/formatting';
 import {
   selectGroups,
   selectGroupStores,
@@ -14,7 +14,11 @@ import { withGroup } from './components/withGroup';
 import { createGroupAssignment } from './createGroupAssignment';
 
 function createStoreOption({ id, name, code, address }, groupName) {
-  const details = [code, address, groupName && `Now in ${groupName}`];
+  const details = [
+    formatStoreCode(code),
+    address,
+    groupName && `Now in ${groupName}`,
+  ];
   return {
     value: id,
     label: name,

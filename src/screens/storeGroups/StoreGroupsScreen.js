@@ -22,10 +22,16 @@ function GroupRow({ group }) {
       {planogramItemCount + popMaterialCount > 0 && (
         <ChipRow>
           {planogramItemCount > 0 && (
-            <Chip icon="floor-plan" label={`${planogramItemCount} planogram`} />
+            <Chip
+              icon="floor-plan"
+              label={formatCount(planogramItemCount, 'planogram item')}
+            />
           )}
           {popMaterialCount > 0 && (
-            <Chip icon="sign-real-estate" label={`${popMaterialCount} POP`} />
+            <Chip
+              icon="sign-real-estate"
+              label={formatCount(popMaterialCount, 'POP material')}
+            />
           )}
         </ChipRow>
       )}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatMoney } from '../../../src/domain/formatting';
+import { formatMoney, formatStoreCode } from '../../../src/domain/formatting';
 import { MISSION_RULE_LABELS } from '../../../src/domain/labels';
 import {
   describeMissionProgress,
@@ -65,7 +65,7 @@ function listColumns(currency, onOpen) {
       renderCell: ({ storeName, storeCode }) => (
         <>
           {storeName}
-          <p className="secondary">{storeCode}</p>
+          <p className="secondary">{formatStoreCode(storeCode)}</p>
         </>
       ),
     },

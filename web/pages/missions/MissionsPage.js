@@ -72,7 +72,7 @@ function NoMissions({ filter, onClearFilters }) {
   const importButton = filter.status === 'suggested' && (
     <Button
       variant="primary"
-      icon="file-import-outline"
+      icon="file-upload-outline"
       to="/imports?kind=sales"
     >
       Import a sales file

@@ -2,18 +2,17 @@ import {
   formatMoney,
   formatNumber,
   formatPercent,
+  formatProductDetails,
 } from '../../../src/domain/formatting';
 import { Chip } from '../../components';
 import styles from './products.module.css';
 
 function ProductName({ product }) {
-  const { name, sku, brand, category, isDeleted } = product;
+  const { name, isDeleted } = product;
   return (
     <div className={styles.name}>
       <strong>{name}</strong> {isDeleted && <Chip label="Deleted" />}
-      <p className="secondary">
-        {[sku, brand, category].filter(Boolean).join(' · ')}
-      </p>
+      <p className="secondary">{formatProductDetails(product)}</p>
     </div>
   );
 }

@@ -1,6 +1,9 @@
 import { Link, useParams } from 'react-router';
 import { useGetVisitReportQuery } from '../../../src/api/reports';
-import { formatLongDate } from '../../../src/domain/formatting';
+import {
+  formatLongDate,
+  formatStoreCode,
+} from '../../../src/domain/formatting';
 import { getStatusNotice } from '../../../src/domain/visitReport';
 import {
   Card,
@@ -87,7 +90,7 @@ export function VisitPage() {
             [
               formatLongDate(visit.date),
               visit.repName,
-              visit.storeCode,
+              formatStoreCode(visit.storeCode),
               visit.groupName,
             ]
               .filter(Boolean)

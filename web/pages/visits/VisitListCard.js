@@ -3,6 +3,7 @@ import { useGetVisitPageQuery } from '../../../src/api/review';
 import {
   formatDate,
   formatNumber,
+  formatStoreCode,
   formatTime,
 } from '../../../src/domain/formatting';
 import { SKIP_REASON_LABELS } from '../../../src/domain/labels';
@@ -78,7 +79,9 @@ function listColumns(isOneStore, getVisitPath) {
     <>
       <Link to={getVisitPath(visit.id)}>{visit.storeName}</Link>
       <p className="secondary">
-        {[visit.storeCode, visit.groupName].filter(Boolean).join(' · ')}
+        {[formatStoreCode(visit.storeCode), visit.groupName]
+          .filter(Boolean)
+          .join(' · ')}
       </p>
     </>
   );

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatNumber,
   formatPercent,
+  formatStoreCode,
 } from '../../../domain/formatting';
 import { SCORE_LABELS } from '../../../domain/labels';
 import { listMissedTargets } from '../../../domain/reports';
@@ -44,7 +45,7 @@ export function StoreRow({ store, targets, period }) {
   return (
     <ListRow
       title={store.name}
-      subtitle={`${store.code} · ${describeVisits(store)}`}
+      subtitle={`${formatStoreCode(store.code)} · ${describeVisits(store)}`}
       trailing={<ScoreTrailing scores={store.scores} />}
       onPress={() =>
         navigation.navigate('StoreReport', { storeId: store.id, period })

@@ -9,7 +9,7 @@ export function NoMissions({ status, isFiltered, onClearFilters, onImport }) {
   };
   const importAction = status === 'suggested' && {
     title: 'Import a sales file',
-    icon: 'file-import-outline',
+    icon: 'file-upload-outline',
     onPress: onImport,
   };
   return (

@@ -9,7 +9,7 @@ import {
   VisitStatusChip,
 } from '../../../components';
 import { ScoreTrailing } from '../../../components/reports';
-import { formatCount } from '../../../domain/formatting';
+import { formatCount, formatStoreCode } from '../../../domain/formatting';
 import { SKIP_REASON_LABELS } from '../../../domain/labels';
 import { isVisitPlanned } from '../../../domain/planning';
 import { getDisplayStatus } from '../../../domain/visitStatus';
@@ -27,7 +27,7 @@ export function PlannedVisitRow({ visit, store, storeName, onOpenActions }) {
       ? [SKIP_REASON_LABELS[visit.skipReason], visit.skipNote]
           .filter(Boolean)
           .join(': ')
-      : store?.address || store?.code;
+      : store && (store.address || formatStoreCode(store.code));
   const rowProps = isVisitPlanned(visit)
     ? { trailing: <Icon name="dots-vertical" />, onPress: onOpenActions }
     : {

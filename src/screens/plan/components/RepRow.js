@@ -66,7 +66,7 @@ export function RepRow({ rep, visits, today, load, onPlan, onOpenActions }) {
     <View style={[styles.row, !action && styles.withoutAction]}>
       <Avatar name={name} size={36} />
       <View style={styles.texts}>
-        <Text role="heading" variant="value">
+        <Text role="heading" variant="value" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption">

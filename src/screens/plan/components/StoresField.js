@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, SelectField, SelectSheet } from '../../../components';
 import { groupBy, indexBy } from '../../../domain/collections';
-import { formatCount } from '../../../domain/formatting';
+import { formatCount, formatStoreCode } from '../../../domain/formatting';
 import { selectGroups, selectStores } from '../../../store/catalogSelectors';
 import { spacing } from '../../../theme';
 
@@ -21,7 +21,11 @@ export function StoresField({ value, onChange, error }) {
       storeOptions: stores.map(({ id, name, code, groupId, address }) => ({
         value: id,
         label: name,
-        description: [code, groupsById.get(groupId)?.name, address]
+        description: [
+          formatStoreCode(code),
+          groupsById.get(groupId)?.name,
+          address,
+        ]
           .filter(Boolean)
           .join(' · '),
       })),

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chip, ChipRow, ListRow, Text } from '../../../components';
-import { formatMoney, formatNumber } from '../../../domain/formatting';
+import {
+  formatMoney,
+  formatNumber,
+  formatProductDetails,
+} from '../../../domain/formatting';
 import { selectOrganization } from '../../../store/sessionSlice';
 
 export const PRODUCT_SEARCH_LABEL = 'Search by name, SKU or brand';
@@ -12,9 +16,6 @@ export const getProductTexts = ({ name, sku, brand, category }) => [
   brand,
   category,
 ];
-
-export const describeProduct = ({ sku, brand, category }) =>
-  [sku, brand, category].filter(Boolean).join(' · ');
 
 /** A product with its price and minimum stock, or with those of `overrides`, an assortment item. */
 export function ProductRow({ product, overrides, onPress }) {
@@ -31,7 +32,7 @@ export function ProductRow({ product, overrides, onPress }) {
   return (
     <ListRow
       title={product.name}
-      subtitle={describeProduct(product)}
+      subtitle={formatProductDetails(product)}
       onPress={onPress}
       trailing={
         <View style={styles.figures}>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Header, Text } from '../../../components';
 import { PeriodPill } from '../../../components/reports';
+import { formatStoreCode } from '../../../domain/formatting';
 import { selectRecord } from '../../../store/recordSelectors';
 import {
   COMPACT_FONT_SCALE,
@@ -15,7 +16,10 @@ export function StoreHeader({ store, period, onPeriodChange }) {
   const group = useSelector(state =>
     selectRecord(state, 'storeGroups', store?.groupId),
   );
-  const details = [store?.code, store?.deletedAt ? 'Deleted' : group?.name];
+  const details = [
+    store && formatStoreCode(store.code),
+    store?.deletedAt ? 'Deleted' : group?.name,
+  ];
   return (
     <>
       <Header title="Store Report" subtitle={store?.name} />

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar, Chip, ChipRow, ListRow } from '../../../components';
+import { formatStoreCode } from '../../../domain/formatting';
 import { selectRecord } from '../../../store/recordSelectors';
 
 export const STORE_SEARCH = {
-  searchLabel: 'Search by name, code or address',
+  searchLabel: 'Search name, code or address',
   getTexts: store => [store.name, store.code, store.address],
 };
 
@@ -20,7 +21,9 @@ function StoreRowContent({ store, isGroupShown = false }) {
     <ListRow
       leading={<Avatar name={store.name} />}
       title={store.name}
-      subtitle={[store.code, store.address].filter(Boolean).join(' · ')}
+      subtitle={[formatStoreCode(store.code), store.address]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => navigation.navigate('StoreEditor', { id: store.id })}
     >
       {(groupName || !hasPosition) && (
