@@ -15,6 +15,7 @@ import { formatShortDate } from '../../domain/formatting';
 import { isVisitDone } from '../../domain/visitStatus';
 import { RejectSheet } from './components/RejectSheet';
 import { StatusNotice } from './components/StatusNotice';
+import { StorePositionRow } from './components/StorePositionRow';
 import { VisitFacts } from './components/VisitFacts';
 import { VisitHistory } from './components/VisitHistory';
 
@@ -31,6 +32,7 @@ function VisitBody({ visit, ...refreshProps }) {
         />
       )}
       <VisitFacts visit={visit} />
+      {visitDocument && <StorePositionRow visit={visit} />}
     </>
   );
   const history = <VisitHistory visit={visit} />;

@@ -1,6 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import uuid from 'react-native-uuid';
-import { buildMission, buildVisitDocument } from '../../../dev/testing/records';
+import {
+  buildMission,
+  buildStore,
+  buildVisitDocument,
+} from '../../../dev/testing/records';
 import { renderDashboard } from '../../../dev/testing/renderDashboard';
 import { pressButton } from '../../../dev/testing/renderRoute';
 import { buildDashboard, buildReportVisit } from '../../../dev/testing/reports';
@@ -17,6 +21,22 @@ async function renderVisitReport(overrides) {
   await pressButton(/Northgate Market/);
   await screen.findByText('History');
   return { api, visit };
+}
+
+/** Renders the report of a visit with the `checkIn` overrides, to a store without a position. */
+async function renderUnlocatedStoreVisit(checkIn) {
+  const store = buildStore({ lat: null, lng: null });
+  const { document: visitDocument } = buildReportVisit();
+  const { api } = await renderVisitReport({
+    storeId: store.id,
+    document: {
+      ...visitDocument,
+      checkIn: { ...visitDocument.checkIn, distanceM: null, ...checkIn },
+    },
+  });
+  api.saveRecord('stores', store);
+  await act(() => api.announceChange());
+  return { api, store };
 }
 
 async function enterNote(note) {
@@ -59,6 +79,23 @@ test('a rejection names the reviewed revision, not one that arrived since', asyn
 
   expect(await screen.findByText('Submitted again.')).toBeOnTheScreen();
   expect(api.listRequests(REJECT_ROUTE)[0].body.submissionRevision).toBe(0);
+});
+
+test('a store without a position can take that of a check-in', async () => {
+  const { api, store } = await renderUnlocatedStoreVisit({
+    lat: 20.5,
+    lng: -100.3,
+  });
+
+  await pressButton(/Use as the store’s position/);
+  await pressButton('Set position');
+
+  await waitFor(() =>
+    expect(api.listRequests(/sync\/push/)[0].body.items).toMatchObject([
+      { recordId: store.id, data: { lat: 20.5, lng: -100.3 } },
+    ]),
+  );
+  expect(screen.queryByText('Use as the store’s position')).toBeNull();
 });
 
 test('a skipped visit shows its reason and cannot be rejected', async () => {
