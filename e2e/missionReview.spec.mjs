@@ -6,7 +6,7 @@ import {
   getMissionCards,
   openMissionStatus,
 } from './support/missionSteps.mjs';
-import { getDateAfter } from './support/planSteps.mjs';
+import { getDateAfter, savePlan } from './support/planSteps.mjs';
 import { chooseFilter } from './support/reportSteps.mjs';
 import { getToday, seedVisit } from './support/seedVisit.mjs';
 import {
@@ -144,6 +144,29 @@ test('an undone mission returns to Accepted with the reason', async ({
 
   await expect(page.getByText('Why not')).toBeVisible();
   await expect(page.getByText(note, { exact: true })).toBeVisible();
+});
+
+test('stores without a visit are planned from the mission list', async ({
+  organization,
+  supervisor,
+  rep,
+  openPhone,
+}) => {
+  await seedMissions(organization, 2, 2);
+  const page = await openMissions(openPhone, supervisor);
+  await changeAllMissions(page, 'Accept');
+  await getButton(page, 'Show accepted missions').click();
+  await changeAllMissions(page, 'Assign');
+  await page.getByRole('button', { name: 'Each store’s next visit' }).click();
+  await expect(page.getByText('2 stores need a visit.')).toBeVisible();
+
+  await getButton(page, 'Plan visits').click();
+  await savePlan(page, 2);
+
+  await expect.poll(async () => (await rep.pull()).visits).toHaveLength(2);
+  await getButton(page, 'Assign').click();
+  await page.getByRole('button', { name: 'Each store’s next visit' }).click();
+  await expect(getTab(page, 'Assigned 4')).toBeVisible();
 });
 
 test('missions go to each store’s next visit, and return when it is deleted', async ({

@@ -133,7 +133,7 @@ test('Plan and Missions without data', async ({
   consoleGuard.allowMessage(/status of 500/);
   const { page, device } = await openPhone(supervisor);
   await openTab(page, 'Plan');
-  await getButton(page, 'Plan visits').click();
+  await getButton(page, 'Add visits').click();
   await captureScreen(page, 'plan-visits-no-stores');
   await goBack(page);
 

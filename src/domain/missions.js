@@ -34,16 +34,37 @@ const EMPTY_LIST_MESSAGES = {
 
 export const isOpenStatus = status => status in MAIN_MISSION_ACTIONS;
 
-/** Returns the `icon`, `title` and `message` of an empty list of `status`. */
-export function describeEmptyList(status, isFiltered) {
+/**
+ * Returns the `icon`, `title` and `message` of an empty list of `status`, and its `nextStep`:
+ * 'clearFilters', 'showAccepted', 'importSales' or null. `statusCounts` is undefined while it loads.
+ */
+export function describeEmptyList(status, statusCounts, isFiltered) {
   const title = `No ${MISSION_STATUS_LABELS[status].label.toLowerCase()} missions`;
-  return isFiltered
-    ? {
-        icon: 'magnify',
-        title: `${title} match`,
-        message: 'Try another tab, or widen your search.',
-      }
-    : { icon: 'target', title, message: EMPTY_LIST_MESSAGES[status] };
+  if (isFiltered) {
+    return {
+      icon: 'magnify',
+      title: `${title} match`,
+      message: 'Try another tab, or widen your search.',
+      nextStep: 'clearFilters',
+    };
+  }
+  if (
+    ['suggested', 'assigned'].includes(status) &&
+    statusCounts?.accepted > 0
+  ) {
+    return {
+      icon: 'target',
+      title,
+      message: `${formatCount(statusCounts.accepted, 'accepted mission is', 'accepted missions are')} waiting for a visit.`,
+      nextStep: 'showAccepted',
+    };
+  }
+  return {
+    icon: 'target',
+    title,
+    message: EMPTY_LIST_MESSAGES[status],
+    nextStep: status === 'suggested' ? 'importSales' : null,
+  };
 }
 
 /** Returns the confirmation for deleting `count` missions of `status`. */

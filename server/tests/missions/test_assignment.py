@@ -107,6 +107,20 @@ async def test_each_store_gets_its_own_next_visit_or_is_reported(
         assert (await read_mission(mission_id))["visit"]["id"] == visit_id
 
 
+async def test_the_reply_names_each_store_without_a_visit_once(
+    tenant, supervisor, create_mission, plan_visit
+):
+    await create_mission()
+    await plan_visit(date=get_date(1))
+    store_id = await tenant.create_store()
+    await create_mission(store_id=store_id)
+    await create_mission(store_id=store_id)
+
+    response = await supervisor.post("/missions/assign", json={"filter": {}})
+
+    assert response.json()["storeIdsWithoutVisit"] == [str(store_id)]
+
+
 # At any moment, the date in at least one of these zones differs from the date in UTC.
 @pytest.mark.parametrize("time_zone", ["Pacific/Kiritimati", "Pacific/Pago_Pago"])
 async def test_today_is_the_date_in_the_organizations_time_zone(

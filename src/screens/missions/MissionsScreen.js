@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListMissionsQuery } from '../../api/missions';
 import {
+  Banner,
   FilterPill,
   HeaderPill,
   LatestImportBanner,
@@ -13,6 +14,7 @@ import {
   useDebouncedText,
 } from '../../components';
 import { StaleNotice, useQueryRefresh } from '../../components/reports';
+import { formatCount } from '../../domain/formatting';
 import { MISSION_STATUS_LABELS } from '../../domain/labels';
 import { isOpenStatus, MISSION_RULE_OPTIONS } from '../../domain/missions';
 import {
@@ -31,6 +33,7 @@ export function MissionsScreen({ navigation }) {
   const [status, setStatus] = useState('suggested');
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const [searchText, setSearchText] = useState('');
+  const [storeIdsWithoutVisit, setStoreIdsWithoutVisit] = useState([]);
   const search = useDebouncedText(searchText.trim());
   const filter = useMemo(
     () => ({ ...criteria, search, status }),
@@ -55,6 +58,11 @@ export function MissionsScreen({ navigation }) {
   function clearFilters() {
     setCriteria(NO_CRITERIA);
     setSearchText('');
+  }
+
+  function planMissingVisits() {
+    setStoreIdsWithoutVisit([]);
+    navigation.navigate('PlanVisits', { storeIds: storeIdsWithoutVisit });
   }
 
   const filters = (
@@ -97,6 +105,7 @@ export function MissionsScreen({ navigation }) {
             status={status}
             target={target}
             onChanged={() => setSelection(EMPTY_SELECTION)}
+            onStoresWithoutVisit={setStoreIdsWithoutVisit}
           />
         )
       }
@@ -113,6 +122,16 @@ export function MissionsScreen({ navigation }) {
         onChange={setStatus}
       />
       <StaleNotice query={query} />
+      {storeIdsWithoutVisit.length > 0 && (
+        <Banner
+          isStrip
+          tone="warning"
+          icon="calendar-alert"
+          title={`${formatCount(storeIdsWithoutVisit.length, 'store needs', 'stores need')} a visit.`}
+          trailing="Plan visits"
+          onPress={planMissingVisits}
+        />
+      )}
       <MissionList
         filter={filter}
         query={query}
@@ -121,7 +140,7 @@ export function MissionsScreen({ navigation }) {
         onSelect={setSelection}
         header={
           <View style={styles.listHeader}>
-            <LatestImportBanner kind="sales" />
+            {status === 'suggested' && <LatestImportBanner kind="sales" />}
             <SearchPill
               label="Search product or store"
               value={searchText}
@@ -132,7 +151,9 @@ export function MissionsScreen({ navigation }) {
         emptyState={
           <NoMissions
             status={status}
+            statusCounts={statusCounts}
             isFiltered={isFiltered}
+            onShowAccepted={() => setStatus('accepted')}
             onClearFilters={clearFilters}
             onImport={importSales}
           />

@@ -158,7 +158,7 @@ function PlanForm({ reps }) {
 }
 
 /**
- * Plans new visits. The route's params preset `date`, `repId` and `storeId`, or hold the `id` and
+ * Plans new visits. The route's params preset `date`, `repId` and `storeIds`, or hold the `id` and
  * `refusedData` of a refused visit to replace. With `isFromPlan`, the Plan tab then shows them.
  */
 export function PlanVisitsScreen({ navigation }) {

@@ -31,11 +31,11 @@ const planSchema = z.object({
   isDuplicateAdded: z.boolean(),
 });
 
-function buildDefaultValues({ repId, storeId, date }, reps, today) {
+function buildDefaultValues({ repId, storeIds = [], date }, reps, today) {
   const rep = reps.length === 1 ? reps[0] : reps.find(({ id }) => id === repId);
   return {
     repId: rep?.id ?? null,
-    storeIds: storeId ? [storeId] : [],
+    storeIds,
     date: date > today ? date : today,
     intervalWeeks: 0,
     endDate: null,
@@ -55,7 +55,13 @@ export function usePlanForm(reps) {
   );
   const form = useSchemaForm({
     schema: planSchema,
-    defaultValues: buildDefaultValues(refusedData ?? presets, reps, today),
+    defaultValues: buildDefaultValues(
+      refusedData
+        ? { ...refusedData, storeIds: [refusedData.storeId] }
+        : presets,
+      reps,
+      today,
+    ),
     findErrors: values => findPlanErrors(values, today, reps),
   });
   const allowLeave = useDiscardGuard(form.formState.isDirty);

@@ -67,29 +67,36 @@ function RuleFilter({ rule, onChange }) {
   );
 }
 
-function NoMissions({ filter, onClearFilters }) {
+function NoMissions({ filter, statusCounts, onChange }) {
   const isFiltered = Object.keys(NO_CRITERIA).some(name => filter[name]);
-  const importButton = filter.status === 'suggested' && (
-    <Button
-      variant="primary"
-      icon="file-upload-outline"
-      to="/imports?kind=sales"
-    >
-      Import a sales file
-    </Button>
+  const { nextStep, ...texts } = describeEmptyList(
+    filter.status,
+    statusCounts,
+    isFiltered,
   );
-  return (
-    <EmptyState
-      {...describeEmptyList(filter.status, isFiltered)}
-      action={
-        isFiltered ? (
-          <Button onClick={onClearFilters}>Clear filters</Button>
-        ) : (
-          importButton
-        )
-      }
-    />
-  );
+  const buttons = {
+    clearFilters: (
+      <Button onClick={() => onChange(NO_CRITERIA)}>Clear filters</Button>
+    ),
+    showAccepted: (
+      <Button
+        variant="primary"
+        onClick={() => onChange({ status: 'accepted' })}
+      >
+        Show accepted missions
+      </Button>
+    ),
+    importSales: (
+      <Button
+        variant="primary"
+        icon="file-upload-outline"
+        to="/imports?kind=sales"
+      >
+        Import a sales file
+      </Button>
+    ),
+  };
+  return <EmptyState {...texts} action={buttons[nextStep]} />;
 }
 
 export function MissionsPage() {
@@ -142,7 +149,8 @@ export function MissionsPage() {
           empty={
             <NoMissions
               filter={filter}
-              onClearFilters={() => updateParams(NO_CRITERIA)}
+              statusCounts={statusCounts}
+              onChange={updateParams}
             />
           }
         />

@@ -117,14 +117,18 @@ async def change_missions(
     if selection.ids is not None:
         reason_counts[UnchangedReason.NOT_FOUND] = len(set(selection.ids)) - len(missions)
     changes: dict[SelectedMission, UUID | None] = {}
+    store_ids_without_visit: set[UUID] = set()
     for mission in missions:
         decision = CLOSED_STATUS_REASONS.get(mission.status) or decide(mission)
         if isinstance(decision, UnchangedReason):
             reason_counts[decision] += 1
         else:
             changes[mission] = decision
+        if decision is UnchangedReason.NO_PLANNED_VISIT:
+            store_ids_without_visit.add(mission.store_id)
     await write_changes(scope, status, changes)
     return MissionBulkReply(
         changed_count=len(changes),
         unchanged=[describe_unchanged(*item) for item in reason_counts.most_common() if item[1]],
+        store_ids_without_visit=sorted(store_ids_without_visit),
     )

@@ -140,3 +140,6 @@ class UnchangedMissions(ApiModel):
 class MissionBulkReply(ApiModel):
     changed_count: int
     unchanged: list[UnchangedMissions] = Field(description="Largest count first.")
+    store_ids_without_visit: list[UUID] = Field(
+        description="The stores of the missions that are unchanged with no_planned_visit."
+    )

@@ -61,7 +61,7 @@ export function AssignSheet({ title, storeId, onAssign, onClose }) {
 
   function planVisit() {
     onClose();
-    navigation.navigate('PlanVisits', { storeId });
+    navigation.navigate('PlanVisits', { storeIds: [storeId] });
   }
 
   return (

@@ -23,12 +23,14 @@ import { AssignSheet } from './AssignSheet';
 /**
  * The footer that acts on `target`, from `resolveSelection`, whose missions have the open `status`.
  * `onChanged(action)` follows an action that changed any. A failed one keeps the selection.
+ * `onStoresWithoutVisit(storeIds)` follows every reply, with the stores whose missions found no visit.
  */
 export function MissionActions({
   status,
   target,
   isCountShown = false,
   onChanged,
+  onStoresWithoutVisit,
 }) {
   const confirm = useConfirm();
   const isOffline = useSelector(selectIsOffline);
@@ -40,7 +42,11 @@ export function MissionActions({
   const runAction = useExclusiveAction(async (action, options) => {
     const reply = await changeMissions({ action, ...target.body, ...options });
     showToast(describeMissionChange(action, target.count, reply));
-    if (reply.data?.changedCount > 0) {
+    if (reply.error) {
+      return;
+    }
+    onStoresWithoutVisit?.(reply.data.storeIdsWithoutVisit);
+    if (reply.data.changedCount > 0) {
       onChanged(action);
     }
   });

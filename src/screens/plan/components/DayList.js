@@ -105,17 +105,11 @@ export function DayList({ date, repId, onPlan, onOpenActions }) {
     <EmptyState
       icon="calendar-blank-outline"
       title="No visits on this day"
-      {...(date >= today
-        ? {
-            message:
-              'Send a rep to one store or many, once or every few weeks.',
-            action: {
-              title: 'Plan visits',
-              icon: 'plus',
-              onPress: () => onPlan(repId),
-            },
-          }
-        : { message: 'Choose another day above.' })}
+      message={
+        date >= today
+          ? 'Tap + to send a rep to one store or many, once or every few weeks.'
+          : 'Choose another day above.'
+      }
     />
   );
 
