@@ -9,6 +9,7 @@ import {
   buildForm,
   buildFormField,
   buildStore,
+  buildVisitDocument,
 } from '../../../dev/testing/records';
 import { pressButton, renderVisit } from '../../../dev/testing/renderRoute';
 
@@ -169,4 +170,24 @@ test('a skipped visit can be checked in to after all', async () => {
   await pressButton('Check in');
 
   expect(await findCheckInTime()).toBeOnTheScreen();
+});
+
+test('returning to a visit that was skipped after check-in takes a new position', async () => {
+  const { services, store } = await renderVisit({
+    visits: [
+      {
+        status: 'skipped',
+        skipReason: 'closed',
+        document: buildVisitDocument(),
+      },
+    ],
+  });
+  services.location.setPositionNear(store, 70);
+  await pressButton('Visit after all');
+  await screen.findByText('Your answers so far are kept.');
+
+  await pressButton('Check in');
+
+  expect(await screen.findByText(/70 m from the store/)).toBeOnTheScreen();
+  expect(screen.queryByText('Location unverified')).toBeNull();
 });

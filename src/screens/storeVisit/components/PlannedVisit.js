@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   Button,
   Card,
@@ -7,21 +7,19 @@ import {
   Header,
   Screen,
   ScrollBody,
-  showSaveFailure,
   SyncBanner,
-  useExclusiveAction,
   VisitNotices,
 } from '../../../components';
 import { createVisitDocument } from '../../../domain/visitDocument';
 import { useVisitDocument } from '../../../store/useVisitDocument';
-import { checkIn, selectCurrentSnapshot } from '../../../store/visitThunks';
+import { selectCurrentSnapshot } from '../../../store/visitThunks';
 import { listTaskRows } from '../taskRows';
 import { POSITION_TIMEOUT_S, useCheckIn } from '../useCheckIn';
 import { SkipSheet } from './SkipSheet';
 import { StoreDetails } from './StoreDetails';
 import { TaskSections } from './TaskSections';
 
-function CheckInFooter({ visit, store, onSkip }) {
+function CheckInFooter({ visit, store, hint, onSkip }) {
   const { startCheckIn, cancelCheckIn, isLocating } = useCheckIn(visit, store);
   return isLocating ? (
     <Footer hint={`This can take up to ${POSITION_TIMEOUT_S} seconds indoors.`}>
@@ -29,11 +27,7 @@ function CheckInFooter({ visit, store, onSkip }) {
       <Button variant="text" title="Cancel" onPress={cancelCheckIn} />
     </Footer>
   ) : (
-    <Footer
-      hint={
-        visit.isUnplanned && 'Checking in adds this store to today’s route.'
-      }
-    >
+    <Footer hint={hint}>
       <Button title="Check in" icon="map-marker-check" onPress={startCheckIn} />
       {visit.status === 'planned' && !visit.isUnplanned && (
         <Button variant="text" title="Can’t visit" onPress={onSkip} />
@@ -42,16 +36,13 @@ function CheckInFooter({ visit, store, onSkip }) {
   );
 }
 
-function ResumeFooter({ visit }) {
-  const dispatch = useDispatch();
-  const resumeVisit = useExclusiveAction(() =>
-    dispatch(checkIn(visit.id, null)).catch(showSaveFailure),
-  );
-  return (
-    <Footer hint="Your first check-in and your answers are kept.">
-      <Button title="Resume visit" onPress={resumeVisit} />
-    </Footer>
-  );
+function getCheckInHint(visit, visitDocument) {
+  if (visitDocument) {
+    return 'Your answers so far are kept.';
+  }
+  return visit.isUnplanned
+    ? 'Checking in adds this store to today’s route.'
+    : null;
 }
 
 /** A visit that is planned, skipped or not yet saved: the store, a preview of the tasks, and check-in. */
@@ -68,15 +59,12 @@ export function PlannedVisit({ visit, store }) {
     <Screen
       header={<Header title={store.name} subtitle={store.address} />}
       footer={
-        visitDocument ? (
-          <ResumeFooter visit={visit} />
-        ) : (
-          <CheckInFooter
-            visit={visit}
-            store={store}
-            onSkip={() => setIsSkipOpen(true)}
-          />
-        )
+        <CheckInFooter
+          visit={visit}
+          store={store}
+          hint={getCheckInHint(visit, visitDocument)}
+          onSkip={() => setIsSkipOpen(true)}
+        />
       }
     >
       <SyncBanner />
