@@ -4,6 +4,7 @@ import {
   getMarkers,
   locateMarkers,
   openMarkers,
+  openShelf,
   pickProduct,
   startMarking,
   tapPhoto,
@@ -15,14 +16,12 @@ import {
   openVisitReport,
   showAnswers,
 } from './support/reportSteps.mjs';
-import { seedVisit } from './support/seedVisit.mjs';
 import {
   capturePhoto,
   finishTask,
   getThumbnails,
 } from './support/taskSteps.mjs';
 import {
-  checkIn,
   checkOut,
   getButton,
   openTab,
@@ -69,15 +68,12 @@ test('facing markers: counted offline, then checked by a supervisor on phone and
   openPortal,
 }) => {
   test.slow();
-  const { store, visit } = await seedVisit(
-    { supervisor, rep },
-    { products: PRODUCTS },
+  const { phone, store, visit } = await openShelf(
+    { supervisor, rep, openPhone },
+    PRODUCTS,
   );
-  const phone = await openPhone(rep);
   const { page, device } = phone;
-  await checkIn(phone, store);
   await device.setAirplaneMode(true);
-  await openTask(page, SHELF_TITLE);
 
   await test.step('mark, zoom, undo and erase', async () => {
     await startMarking(page);
@@ -184,14 +180,8 @@ test('facing markers: two photos add up, and deleting one takes its facings', as
   rep,
   openPhone,
 }) => {
-  const { store } = await seedVisit(
-    { supervisor, rep },
-    { products: PRODUCTS },
-  );
-  const phone = await openPhone(rep);
+  const { phone } = await openShelf({ supervisor, rep, openPhone }, PRODUCTS);
   const { page } = phone;
-  await checkIn(phone, store);
-  await openTask(page, SHELF_TITLE);
   await startMarking(page);
   await tapPhoto(page, [
     [0.1, 0.2],
@@ -211,7 +201,7 @@ test('facing markers: two photos add up, and deleting one takes its facings', as
   );
   await getButton(page, 'Delete').click();
   await getButton(page, 'Edit markers').click();
-  await expect(page.getByText('1 own of 1 facing')).toBeVisible();
+  await expect(page.getByText('1 own, no other brands yet')).toBeVisible();
   await closeMarkers(page);
 
   await expect(getNumberInput(page, 'Cola facings')).toHaveValue('1');

@@ -1,9 +1,20 @@
 import { expect } from '@playwright/test';
+import { SHELF_TITLE } from './countSteps.mjs';
+import { seedVisit } from './seedVisit.mjs';
 import { capturePhoto } from './taskSteps.mjs';
-import { getButton } from './visitSteps.mjs';
+import { checkIn, getButton, openTask } from './visitSteps.mjs';
 
 export const getMarkers = page =>
   page.getByTestId('facing-markers').locator('> *');
+
+/** Opens Shelf in a new visit that lists `products`, and returns `{ phone, store, visit }`. */
+export async function openShelf({ supervisor, rep, openPhone }, products) {
+  const { store, visit } = await seedVisit({ supervisor, rep }, { products });
+  const phone = await openPhone(rep);
+  await checkIn(phone, store);
+  await openTask(phone.page, SHELF_TITLE);
+  return { phone, store, visit };
+}
 
 export function openMarkers(page) {
   return page.getByRole('button', { name: /^Count on a photo/ }).click();

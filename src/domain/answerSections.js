@@ -10,7 +10,7 @@ import {
   listStockRows,
 } from './answerRows';
 import { countWhere } from './collections';
-import { formatCount } from './formatting';
+import { describeChangeCount } from './markerOverlay';
 import { describeTask } from './taskResults';
 import { listTasks } from './tasks';
 
@@ -52,7 +52,7 @@ function createTaskSection(visitDocument, task, currency) {
   const summary =
     overrideCount === 0
       ? result
-      : `${result} · ${formatCount(overrideCount, 'count')} changed by hand`;
+      : `${result} · ${describeChangeCount(overrideCount)}`;
   return { id, type, title, summary, rows };
 }
 

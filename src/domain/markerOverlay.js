@@ -1,6 +1,6 @@
 /** What the app and the portal show of a photo's facing markers. */
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { getIndex, groupBy } from './collections';
+import { groupBy, indexBy } from './collections';
 import {
   countMarkers,
   isCountSharedWithOtherPhotos,
@@ -29,9 +29,9 @@ export function formatLetter(index) {
   return prefix + LETTERS[index % LETTERS.length];
 }
 
-/** Returns what a marker of `category` can stand for, in the form of OTHER_BRANDS, which is last. */
-export const listMarkerKinds = weakMapMemoize((configSnapshot, category) => [
-  ...listCategoryProducts(configSnapshot, category).map(
+/** Returns the kinds of marker for the products of `category`, in the form of OTHER_BRANDS. */
+export const listProductKinds = weakMapMemoize((configSnapshot, category) =>
+  listCategoryProducts(configSnapshot, category).map(
     ({ id, name, isOwnBrand }, index) => ({
       productId: id,
       name,
@@ -39,8 +39,7 @@ export const listMarkerKinds = weakMapMemoize((configSnapshot, category) => [
       isOwnBrand,
     }),
   ),
-  OTHER_BRANDS,
-]);
+);
 
 export function describeBrand({ productId, isOwnBrand }) {
   if (productId === null) {
@@ -65,6 +64,10 @@ export function describeMarkedPhoto(label, markerCount) {
   return markerCount
     ? `${label}, ${formatCount(markerCount, 'facing')} marked`
     : label;
+}
+
+export function describeChangeCount(changeCount) {
+  return `${formatCount(changeCount, 'count')} changed by hand`;
 }
 
 const createWarningChip = label => ({
@@ -112,31 +115,28 @@ export function describeMarkerRemoval(visitDocument, photo) {
     : `${removal} The markers on the other photos become the counts.`;
 }
 
-/** Returns the markers of `photo`, each as `{ x, y, kind }`. */
-function listOverlayMarkers(visitDocument, photo) {
-  const kinds = getIndex(
-    listMarkerKinds(visitDocument.configSnapshot, photo.ownerKey),
-    'productId',
-  );
-  // The server checks a marker's product at submit, and stores a check-out as it is.
-  return listPhotoMarkers(visitDocument, photo.id)
-    .map(({ x, y, productId }) => ({ x, y, kind: kinds.get(productId) }))
-    .filter(marker => marker.kind);
-}
-
 /**
  * Returns null for a photo without markers, or `{ markers, legend, title, details, changes }`.
- * `legend` has the photo's `{ kind, count }`, own brands first. The rest is about its category,
- * and `changes` are chips.
+ * A marker is `{ x, y, kind }`, and `legend` has the photo's `{ kind, count }`, own brands first.
+ * The rest is about its category, and `changes` are chips.
  */
 export const getMarkerOverlay = weakMapMemoize((visitDocument, photo) => {
-  if (listPhotoMarkers(visitDocument, photo.id).length === 0) {
+  const photoMarkers = listPhotoMarkers(visitDocument, photo.id);
+  if (photoMarkers.length === 0) {
     return null;
   }
   const category = photo.ownerKey;
-  const markers = listOverlayMarkers(visitDocument, photo);
+  const kinds = [
+    ...listProductKinds(visitDocument.configSnapshot, category),
+    OTHER_BRANDS,
+  ];
+  const kindsById = indexBy(kinds, 'productId');
+  // The server checks a marker's product at submit, and stores a check-out as it is.
+  const markers = photoMarkers
+    .map(({ x, y, productId }) => ({ x, y, kind: kindsById.get(productId) }))
+    .filter(marker => marker.kind);
   const markersByKind = groupBy(markers, 'kind');
-  const legend = listMarkerKinds(visitDocument.configSnapshot, category)
+  const legend = kinds
     .filter(kind => markersByKind.has(kind))
     .map(kind => ({ kind, count: markersByKind.get(kind).length }));
   const share = getCategoryShare(visitDocument, category);

@@ -44,7 +44,7 @@ function CategoryPhotos({ navigation, visitId, category, initialPhotoId }) {
           <EmptyState
             icon="gesture-tap"
             title={`Take a photo of ${formatCategory(category)}`}
-            message="Then pick a product and tap each of its facings. The markers fill in the facings and the total."
+            message="Then pick a product and tap each of its facings. The counts and the total fill in as you tap."
             action={{
               title: 'Take photo',
               icon: 'camera-plus-outline',

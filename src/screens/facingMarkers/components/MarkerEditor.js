@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../../components';
 import { PhotoScreen } from '../../../components/photos/PhotoScreen';
@@ -7,7 +7,8 @@ import { useDocumentSelector, useVisitId } from '../../../components/tasks';
 import { formatCategory } from '../../../domain/labels';
 import {
   getMarkerOverlay,
-  listMarkerKinds,
+  listProductKinds,
+  OTHER_BRANDS,
 } from '../../../domain/markerOverlay';
 import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { ZoomablePhoto } from '../../photoViewer/components/ZoomablePhoto';
@@ -42,9 +43,10 @@ function PhotoSwitcher({ photos, photo, onShowPhoto }) {
 export function MarkerEditor({ photos, photo, onShowPhoto, onAddPhoto }) {
   const category = photo.ownerKey;
   const visitId = useVisitId();
-  const kinds = useDocumentSelector(({ configSnapshot }) =>
-    listMarkerKinds(configSnapshot, category),
+  const productKinds = useDocumentSelector(({ configSnapshot }) =>
+    listProductKinds(configSnapshot, category),
   );
+  const kinds = useMemo(() => [OTHER_BRANDS, ...productKinds], [productKinds]);
   const overlay = useDocumentSelector(visitDocument =>
     getMarkerOverlay(visitDocument, photo),
   );

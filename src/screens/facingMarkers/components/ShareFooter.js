@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { Button, Text } from '../../../components';
 import { useDocumentSelector } from '../../../components/tasks';
 import { listDifferingCounts } from '../../../domain/facingMarkers';
-import { formatPercent } from '../../../domain/formatting';
+import { formatNumber, formatPercent } from '../../../domain/formatting';
 import { describeShare } from '../../../domain/markerOverlay';
 import { getCategoryShare } from '../../../domain/shelf';
 import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
@@ -14,6 +14,16 @@ const TEXT_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 };
+
+function describeProgress(share) {
+  if (!share.totalFacings) {
+    return 'Nothing marked yet';
+  }
+  // A count that stops at the own products would report 100%.
+  return share.ownFacings === share.totalFacings
+    ? `${formatNumber(share.ownFacings)} own, no other brands yet`
+    : describeShare(share);
+}
 
 /** The live share of shelf of `category`, beside Done. */
 export function ShareFooter({ category }) {
@@ -25,8 +35,6 @@ export function ShareFooter({ category }) {
   const hasManualCounts = useDocumentSelector(
     visitDocument => listDifferingCounts(visitDocument, category).length > 0,
   );
-  const details =
-    share.totalFacings === null ? 'Nothing marked yet' : describeShare(share);
 
   return (
     <View style={styles.footer}>
@@ -41,7 +49,9 @@ export function ShareFooter({ category }) {
           color={hasManualCounts ? 'warning' : undefined}
           {...TEXT_PROPS}
         >
-          {hasManualCounts ? 'Has counts entered by hand' : details}
+          {hasManualCounts
+            ? 'Has counts entered by hand'
+            : describeProgress(share)}
         </Text>
       </View>
       <Button title="Done" onPress={() => navigation.goBack()} />

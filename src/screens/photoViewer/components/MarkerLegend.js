@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip, IconButton, Text } from '../../../components';
 import { MarkerSymbol } from '../../../components/photos/MarkerSymbol';
 import { formatNumber } from '../../../domain/formatting';
-import { describeLegendItem } from '../../../domain/markerOverlay';
+import {
+  describeChangeCount,
+  describeLegendItem,
+} from '../../../domain/markerOverlay';
 import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
@@ -11,12 +15,16 @@ import {
 } from '../../../theme';
 
 const MAXIMUM_WINDOW_SHARE = 0.22;
+// In a shorter window the legend starts closed, which leaves room for the photo.
+const TALL_WINDOW_HEIGHT = 700;
 const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
-/** The share, the changes by hand and the legend of `overlay`, with the button that hides its markers. */
+/** The share, the changes by hand and the legend of `overlay`, with a button that hides its markers. */
 export function MarkerLegend({ overlay, areMarkersShown, onToggleMarkers }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const [isOpenByChoice, setIsOpenByChoice] = useState(null);
+  const isOpen = isOpenByChoice ?? height >= TALL_WINDOW_HEIGHT;
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
@@ -27,6 +35,11 @@ export function MarkerLegend({ overlay, areMarkersShown, onToggleMarkers }) {
           <Text variant="caption" {...TEXT_PROPS}>
             {overlay.details}
           </Text>
+          {!isOpen && overlay.changes.length > 0 && (
+            <Text variant="caption" color="warning" {...TEXT_PROPS}>
+              {describeChangeCount(overlay.changes.length)}
+            </Text>
+          )}
         </View>
         <IconButton
           icon={areMarkersShown ? 'eye-off-outline' : 'eye-outline'}
@@ -34,38 +47,46 @@ export function MarkerLegend({ overlay, areMarkersShown, onToggleMarkers }) {
           color="text"
           onPress={onToggleMarkers}
         />
+        <IconButton
+          icon={isOpen ? 'chevron-down' : 'chevron-up'}
+          label={isOpen ? 'Hide legend' : 'Show legend'}
+          color="text"
+          onPress={() => setIsOpenByChoice(!isOpen)}
+        />
       </View>
-      <ScrollView
-        persistentScrollbar
-        style={{ maxHeight: height * MAXIMUM_WINDOW_SHARE }}
-        contentContainerStyle={styles.items}
-      >
-        {overlay.changes.map((change, index) => (
-          <Chip key={index} {...change} />
-        ))}
-        {overlay.legend.map(item => (
-          <View
-            key={item.kind.productId}
-            accessible
-            role="img"
-            aria-label={describeLegendItem(item)}
-            style={styles.item}
-          >
-            <MarkerSymbol kind={item.kind} />
-            <Text
-              variant="caption"
-              color="text"
-              style={styles.name}
-              {...TEXT_PROPS}
+      {isOpen && (
+        <ScrollView
+          persistentScrollbar
+          style={{ maxHeight: height * MAXIMUM_WINDOW_SHARE }}
+          contentContainerStyle={styles.items}
+        >
+          {overlay.changes.map((change, index) => (
+            <Chip key={index} {...change} />
+          ))}
+          {overlay.legend.map(item => (
+            <View
+              key={item.kind.productId}
+              accessible
+              role="img"
+              aria-label={describeLegendItem(item)}
+              style={styles.item}
             >
-              {item.kind.name}
-            </Text>
-            <Text variant="captionStrong" {...TEXT_PROPS}>
-              {formatNumber(item.count)}
-            </Text>
-          </View>
-        ))}
-      </ScrollView>
+              <MarkerSymbol kind={item.kind} />
+              <Text
+                variant="caption"
+                color="text"
+                style={styles.name}
+                {...TEXT_PROPS}
+              >
+                {item.kind.name}
+              </Text>
+              <Text variant="captionStrong" {...TEXT_PROPS}>
+                {formatNumber(item.count)}
+              </Text>
+            </View>
+          ))}
+        </ScrollView>
+      )}
     </View>
   );
 }

@@ -8,6 +8,9 @@ import { fitImage, locateOnImage } from '../zoom';
 import { FullPhoto } from './FullPhoto';
 import { RoundedScaleContext, ZoomView } from './ZoomView';
 
+// Markers shrink on a photo whose long edge has fewer points.
+const FULL_MARKER_EDGE = 520;
+
 function MarkerContent({ left, top, kind, scale }) {
   return (
     <MarkerSymbol
@@ -20,8 +23,10 @@ function MarkerContent({ left, top, kind, scale }) {
 const Marker = memo(MarkerContent);
 
 function MarkerLayer({ markers, frame }) {
+  const longEdge = Math.max(frame.width, frame.height);
+  const unzoomedScale = Math.min(1, Math.sqrt(longEdge / FULL_MARKER_EDGE));
   // Markers grow more slowly than the photo, so that zooming uncovers the products.
-  const scale = 1 / Math.sqrt(useContext(RoundedScaleContext));
+  const scale = unzoomedScale / Math.sqrt(useContext(RoundedScaleContext));
   return (
     <View aria-hidden testID="facing-markers" style={[styles.layer, frame]}>
       {markers.map(({ x, y, kind }, index) => (
