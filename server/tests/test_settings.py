@@ -34,3 +34,14 @@ def test_32_random_characters_are_accepted(encode):
     keys = [encode(generator.randbytes(32)).decode()[:32] for _ in range(100)]
 
     assert list(map(load_key, keys)) == keys
+
+
+@pytest.mark.parametrize(
+    "secret_key",
+    [
+        "unbolted exchange gravy mollusk pampered secretary trombone",
+        f"aislemark-production-{random.Random(0).randbytes(16).hex()}",
+    ],
+)
+def test_a_strong_secret_key_may_contain_a_placeholder_word(secret_key):
+    assert load_key(secret_key) == secret_key

@@ -67,11 +67,12 @@ class Settings(DatabaseSettings):
     @field_validator("secret_key")
     @classmethod
     def check_secret_key_strength(cls, secret_key: SecretStr) -> SecretStr:
-        text = secret_key.get_secret_value()
+        """Placeholder words count for nothing, so the remainder must be strong by itself."""
+        text = PLACEHOLDER_PATTERN.sub("", secret_key.get_secret_value())
+        if len(text) < MINIMUM_SECRET_KEY_LENGTH:
+            raise ValueError("secret_key is too short without its placeholder words")
         if count_patterns(text) < MINIMUM_SECRET_KEY_PATTERN_COUNT:
             raise ValueError("secret_key is a repetition or a sequence")
-        if PLACEHOLDER_PATTERN.search(text):
-            raise ValueError("secret_key contains a placeholder word")
         return secret_key
 
     @field_validator("webhook_allowed_hosts", mode="before")
