@@ -15,7 +15,6 @@ from aislemark.commands import check_database, exit_with_error, load_settings, r
 from aislemark.errors import convert_validation_error
 from aislemark.imports.command import import_file
 from aislemark.logs import build_logging_config
-from aislemark.main import create_app
 from aislemark.organizations.schemas import DEFAULT_SCORE_TARGETS, OrganizationInput
 from aislemark.organizations.service import create_organization_with_supervisor
 from aislemark.settings import Settings
@@ -114,4 +113,7 @@ def create_organization(
 @app.command()
 def print_openapi() -> None:
     """Print the OpenAPI description of the HTTP API."""
+    # Building the routes would add a third to the start-up of every other command.
+    from aislemark.main import create_app
+
     typer.echo(json.dumps(create_app().openapi(), indent=2))

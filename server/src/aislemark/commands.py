@@ -9,6 +9,7 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+import aislemark.models  # noqa: F401  (a foreign key resolves only once its table is imported)
 from aislemark.database import CONNECT_TIMEOUT_SECONDS, create_engine
 from aislemark.errors import ApiError
 from aislemark.settings import DatabaseSettings
