@@ -204,8 +204,47 @@ async def test_updating_more_stores_takes_no_more_statements(app, supervisor):
     assert [await count_statements(2), await count_statements(300)] == [1, 1]
 
 
-async def test_a_file_with_names_reads_the_stored_stores_once(app, supervisor):
+async def test_a_preview_reads_the_stores_once_for_codes_and_once_for_values(app, supervisor):
     with record_statements(app) as statements:
         await preview_file(supervisor, "stores", STORES)
 
-    assert sum(statement.startswith("SELECT store.") for statement in statements) == 1
+    assert sum(statement.startswith("SELECT store.") for statement in statements) == 2
+
+
+@pytest.mark.parametrize(
+    ("stored_code", "imported_code"), [("1", "1.0"), ("1", "1,00"), ("1.0", "1")]
+)
+async def test_a_code_that_was_rewritten_as_a_decimal_updates_its_record(
+    tenant, supervisor, stored_code, imported_code
+):
+    await tenant.create_store(code=stored_code)
+
+    await import_file(supervisor, "stores", f'Code,Name\n"{imported_code}",Renamed\n')
+
+    [store] = await tenant.fetch_rows(Store)
+    assert (store.code, store.name) == (stored_code, "Renamed")
+
+
+async def test_a_code_with_a_zero_decimal_prefers_its_exact_record(tenant, supervisor):
+    await tenant.create_store(code="1")
+    store_id = await tenant.create_store(code="1.0")
+
+    await import_file(supervisor, "stores", "Code,Name\n1.0,Renamed\n")
+
+    assert [store.id for store in await tenant.fetch_rows(Store, Store.name == "Renamed")] == [
+        store_id
+    ]
+
+
+@pytest.mark.parametrize(
+    ("kind", "content"),
+    [
+        ("products", "SKU,Price\n1.0,2.50\n"),
+        ("sales", "Store,SKU,Date,Stock\n7.0,1.0,2026-03-01,4\n"),
+    ],
+)
+async def test_a_code_with_a_zero_decimal_is_not_unknown(tenant, supervisor, kind, content):
+    await tenant.create_store(code="7")
+    await tenant.create_product(sku="1")
+
+    assert (await import_file(supervisor, kind, content))["skippedRows"] == []

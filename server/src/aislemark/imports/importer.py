@@ -17,7 +17,6 @@ from aislemark.imports.references import (
     References,
     check_references_remain,
     fetch_references,
-    list_reference_fields,
 )
 from aislemark.imports.runs import (
     RunContext,
@@ -99,7 +98,7 @@ async def read_file(engine: AsyncEngine, request: ImportRequest) -> ImportReport
         digest = table.compute_header_digest()
         remembered_headers = await fetch_remembered_headers(scope, request.kind, digest)
         mapping = ColumnMapping(kind, table.headers, options, remembered_headers)
-        references = await fetch_references(scope, list_reference_fields(mapping))
+        references = await fetch_references(scope, kind.key_fields)
     parsed = await asyncio.to_thread(parse_table, table, mapping, options, references)
     return ImportReport(table, mapping, bool(remembered_headers), references, parsed)
 

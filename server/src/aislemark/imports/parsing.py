@@ -13,7 +13,7 @@ from aislemark.imports.columns import Reading, parse_column
 from aislemark.imports.dates import check_year
 from aislemark.imports.kinds import ImportField
 from aislemark.imports.mapping import ColumnMapping
-from aislemark.imports.references import UNKNOWN_REFERENCE_MESSAGES, References
+from aislemark.imports.references import UNKNOWN_REFERENCE_MESSAGES, References, find_reference
 from aislemark.imports.schemas import ImportOptions, ImportQuestion, QuestionType
 from aislemark.imports.summary_rows import SUMMARY_CODE
 from aislemark.imports.table import RowProblem, Table, TableBody, quote_cell, read_body
@@ -79,7 +79,9 @@ def is_update_without_names(
     if key_field is None or name_field in mapping.headers or key_field not in mapping.headers:
         return False
     cells = body.cells_by_header[mapping.headers[key_field]]
-    stored_count = sum(format_cell(cell).lower() in references[key_field] for cell in cells)
+    stored_count = sum(
+        bool(find_reference(references[key_field], format_cell(cell))) for cell in cells
+    )
     return len(mapping.headers) > 1 and stored_count * 2 > len(cells)
 
 
@@ -120,9 +122,9 @@ class RowParser:
             return
         header = self.headers[field]
         cells = self.body.cells_by_header[header]
-        if field in UNKNOWN_REFERENCE_MESSAGES:
+        if field in self.references:
             self.resolve_references(field, reading)
-        elif field is self.kind.code_field:
+        if field is self.kind.code_field:
             reject_report_text(reading, header)
         values = self.values[field] = list(map(reading.values.get, cells, repeat(default)))
         if reasons := {
@@ -137,11 +139,11 @@ class RowParser:
                 self.skip_row(index, field, f"{field.label} is missing.")
 
     def resolve_references(self, field: ImportField, reading: Reading) -> None:
-        """Replaces each key with its stored spelling, or reports it as unknown."""
+        """Replaces each key with its stored spelling, and reports an unknown reference."""
         for cell, key in reading.values.items():
-            if reference := self.references[field].get(key.lower()):
+            if reference := find_reference(self.references[field], key):
                 reading.values[cell] = reference.key
-            else:
+            elif field in UNKNOWN_REFERENCE_MESSAGES:
                 reading.errors[cell] = UNKNOWN_REFERENCE_MESSAGES[field]
 
     def check_rows(self) -> None:

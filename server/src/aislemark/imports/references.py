@@ -1,6 +1,7 @@
 """The stored records that a file's codes, names and email addresses refer to."""
 
-from collections.abc import Iterable, Sequence
+import re
+from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -8,7 +9,6 @@ from aislemark.catalog.models import Product, Store, StoreGroup
 from aislemark.errors import ConflictError
 from aislemark.imports import kinds
 from aislemark.imports.kinds import ImportField, KindDefinition
-from aislemark.imports.mapping import ColumnMapping
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import Role, User
 
@@ -21,6 +21,7 @@ class Reference(NamedTuple):
 # Field to lower-case key to record.
 References = dict[ImportField, dict[str, Reference]]
 
+WHOLE_NUMBER = re.compile(r"([0-9]+)(?:[.,]0+)?")
 UNKNOWN_REFERENCE_MESSAGES = {
     kinds.STORE_REFERENCE: "is unknown. Import or add the store first",
     kinds.PRODUCT_REFERENCE: "is unknown. Import or add the product first",
@@ -29,9 +30,12 @@ UNKNOWN_REFERENCE_MESSAGES = {
 }
 
 
-def list_reference_fields(mapping: ColumnMapping) -> Sequence[ImportField]:
-    """A file that defines its codes needs the stored ones only when it has no names."""
-    return () if mapping.kind.name_field in mapping.headers else mapping.kind.key_fields
+def find_reference(references: Mapping[str, Reference], key: str) -> Reference | None:
+    """Ignores case. Without an exact match, "1" and "1.0" match, as spreadsheets confuse them."""
+    reference = references.get(key.lower())
+    if reference is None and (number := WHOLE_NUMBER.fullmatch(key)):
+        return references.get(number[1]) or references.get(f"{number[1]}.0")
+    return reference
 
 
 async def fetch_references(scope: OrganizationScope, fields: Iterable[ImportField]) -> References:
