@@ -49,6 +49,9 @@ async def upsert_synced_rows(
     Unlike an UPDATE with a join, it uses the primary key even while statistics are stale.
     """
     constants = literal(scope.org_id), literal(await scope.lock_changes(), model.updated_at.type)
+    # Setting id would lock each row against foreign keys. A submit that holds such a key while it
+    # waits for the change lock would then deadlock with this transaction.
+    updated_names = [name for name in ("updated_at", *column_names) if name != "id"]
     for batch in iterate_batches(rows):
         columns = (
             func.unnest(literal(values, ARRAY(getattr(model, name).type)))
@@ -57,7 +60,7 @@ async def upsert_synced_rows(
         statement = insert(model).from_select(
             ["org_id", "updated_at", *column_names], select(*constants, *columns)
         )
-        values = {name: statement.excluded[name] for name in ("updated_at", *column_names)}
+        values = {name: statement.excluded[name] for name in updated_names}
         await scope.connection.execute(
             statement.on_conflict_do_update(
                 index_elements=[model.org_id, model.id],

@@ -44,7 +44,7 @@ def is_database_unavailable(error: BaseException) -> bool:
     # COPY bypasses SQLAlchemy's errors.
     if isinstance(error, asyncpg.PostgresConnectionError | asyncpg.OperatorInterventionError):
         return True
-    # asyncpg raises TimeoutError for a command timeout.
+    # A command timeout and a request's deadline raise TimeoutError.
     return isinstance(error, DatabaseConnectError | PoolTimeoutError | TimeoutError)
 
 

@@ -12,6 +12,7 @@ from aislemark import health, portal
 from aislemark.auth.router import router as auth_router
 from aislemark.body_limits import BodyLimitMiddleware
 from aislemark.database import create_engine
+from aislemark.deadlines import REQUEST_DEADLINE
 from aislemark.errors import ErrorReply, register_error_handler
 from aislemark.forms.router import router as forms_router
 from aislemark.imports.router import router as imports_router
@@ -36,7 +37,7 @@ from aislemark.sync.router import router as sync_router
 from aislemark.users.router import router as users_router
 from aislemark.visits.router import router as visits_router
 
-# Frees a connection to a database that hangs. The statements of an import take far less.
+# Ends an import or a job on a database that hangs. Their statements take far less.
 COMMAND_TIMEOUT_SECONDS = 300
 # With the defaults, a large pull or import rescans its own rows in several full collections.
 COLLECTION_THRESHOLDS = (2_000, 50, 10)
@@ -62,6 +63,7 @@ ROUTERS = [
     photos_router,
     users_router,
 ]
+ROUTERS_WITHOUT_DEADLINE = [imports_router, live_router]
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -102,5 +104,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(RequestContextMiddleware)
     register_error_handler(app)
     for router in ROUTERS:
-        app.include_router(router)
+        dependencies = [] if router in ROUTERS_WITHOUT_DEADLINE else [REQUEST_DEADLINE]
+        app.include_router(router, dependencies=dependencies)
     return app

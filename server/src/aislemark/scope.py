@@ -1,10 +1,12 @@
 """Transactions that are confined to one organization."""
 
+import asyncio
 import datetime as dt
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Mapping, Sequence
 from contextlib import asynccontextmanager, suppress
 from typing import Any, TypeVar
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from pydantic import BaseModel, Field
 from sqlalchemy import (
@@ -27,14 +29,18 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from aislemark.database import OrganizationOwned, SyncedEntity
+from aislemark.database import POOL_SIZE, OrganizationOwned, SyncedEntity
 from aislemark.organizations.models import Organization
 
 CHANGE_CHANNEL = "aislemark_changes"
 # PostgreSQL limits a NOTIFY payload to 8000 bytes.
 MAXIMUM_NOTIFIED_REP_COUNT = 150
+# For each organization. Writes that wait behind an import therefore cannot fill the pool.
+MAXIMUM_CONCURRENT_WRITE_COUNT = POOL_SIZE // 4
 
 Outcome = TypeVar("Outcome")
+
+write_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
 
 class ConcurrentChangeError(Exception):
@@ -186,11 +192,15 @@ async def run_optimistically(
     """Runs write in a transaction, and again in a new one after a ConcurrentChangeError.
 
     write can therefore do its reads ahead of the change lock, which keeps the lock short.
+    Every write that phones send by themselves runs here, so that it waits without a connection.
     """
-    while True:
-        with suppress(ConcurrentChangeError):
-            async with open_scope(engine, org_id) as scope:
-                return await write(scope)
+    async with write_semaphores.setdefault(
+        org_id, asyncio.Semaphore(MAXIMUM_CONCURRENT_WRITE_COUNT)
+    ):
+        while True:
+            with suppress(ConcurrentChangeError):
+                async with open_scope(engine, org_id) as scope:
+                    return await write(scope)
 
 
 @asynccontextmanager

@@ -3,6 +3,7 @@ import os
 from uuid import UUID
 
 import pytest
+from sqlalchemy import func, select
 
 from aislemark.catalog.models import Store, StoreGroup
 from aislemark.imports import importer
@@ -12,6 +13,7 @@ from aislemark.jobs import delete_stale_imports
 from aislemark.missions.models import Mission, SalesRow
 from aislemark.rows import soft_delete_rows
 from tests.support.imports import import_file, post_file, preview_file, run_upload
+from tests.support.locks import wait_for_blocked_backend
 from tests.support.polling import wait_until
 
 STORES = "Code,Name,Group\nS1,Harbor,North\nS2,,North\n"
@@ -99,6 +101,23 @@ async def test_progress_is_visible_during_a_run(supervisor, after_parsing):
     record = await run_upload(supervisor, preview["id"])
 
     assert 0 < percentages[0] < record["progressPct"] == 100
+
+
+async def test_an_import_survives_a_heartbeat_that_loses_its_connection(
+    tenant, supervisor, after_parsing
+):
+    preview = await preview_file(supervisor, "stores", STORES)
+
+    async def terminate_two_heartbeats():
+        for _ in range(2):
+            async with tenant.open_scope() as scope:
+                await scope.connection.execute(scope.select(ImportRun).with_for_update())
+                backend_pid = await wait_for_blocked_backend(scope.connection)
+                await scope.connection.execute(select(func.pg_terminate_backend(backend_pid, 9000)))
+
+    after_parsing(terminate_two_heartbeats)
+
+    assert (await run_upload(supervisor, preview["id"]))["status"] == "succeeded"
 
 
 async def test_an_interrupted_import_is_reported_as_failed(tenant, supervisor):

@@ -5,15 +5,11 @@ import json
 from contextlib import asynccontextmanager
 
 import httpx
-from sqlalchemy import text
 from websockets.asyncio.client import connect
 
-from tests.support.polling import POLL_TIMEOUT_SECONDS, wait_until
+from tests.support.locks import wait_for_blocked_backend
+from tests.support.polling import POLL_TIMEOUT_SECONDS
 from tests.support.sync import build_item, format_now
-
-SELECT_BLOCKED_BACKEND = text(
-    "SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 def create_client(server, user):
@@ -50,7 +46,7 @@ async def hold_push(tenant, client, group_id):
     async with tenant.open_scope() as scope:
         await scope.lock_changes()
         task = asyncio.create_task(push_group(client, group_id))
-        yield task, await wait_until(lambda: scope.connection.scalar(SELECT_BLOCKED_BACKEND))
+        yield task, await wait_for_blocked_backend(scope.connection)
 
 
 async def read_remaining_output(server):

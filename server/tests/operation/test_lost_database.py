@@ -1,9 +1,10 @@
-"""One server process loses and regains its database in each test."""
+"""A server loses its database in each test."""
 
 from uuid import uuid4
 
 import pytest
 
+from aislemark import deadlines
 from tests.operation.support import (
     create_client,
     hold_push,
@@ -11,10 +12,12 @@ from tests.operation.support import (
     push_group,
     wait_for_close_code,
 )
+from tests.support.apps import open_app
 from tests.support.database_proxy import run_database_proxy
 from tests.support.databases import execute_admin_statement
 from tests.support.polling import wait_until
 from tests.support.servers import run_server_process
+from tests.support.tenant import Tenant
 
 UNAVAILABLE = (503, "database_unavailable")
 
@@ -66,6 +69,17 @@ async def test_a_request_gets_a_retryable_error(client, database_proxy, route):
     database_proxy.stop()
 
     assert get_error(await client.request(*route.split())) == UNAVAILABLE
+
+
+async def test_a_request_to_a_hung_database_ends_at_its_deadline(
+    settings, database_url, monkeypatch
+):
+    async with run_database_proxy(database_url) as proxy, open_app(settings, proxy.url) as app:
+        rep = await (await Tenant.create(app)).create_user("rep")
+        monkeypatch.setattr(deadlines, "REQUEST_TIMEOUT_SECONDS", 0.2)
+        proxy.freeze()
+
+        assert get_error(await rep.get("/sync")) == UNAVAILABLE
 
 
 async def test_a_push_that_loses_its_connection_can_be_repeated(client, database_proxy, tenant):

@@ -6,14 +6,13 @@ import pytest
 from sqlalchemy import text
 
 from tests.operation.support import (
-    SELECT_BLOCKED_BACKEND,
     create_client,
     hold_push,
     open_websocket,
     read_remaining_output,
     wait_for_close_code,
 )
-from tests.support.polling import wait_until
+from tests.support.locks import wait_for_blocked_backend
 from tests.support.servers import read_until, run_server_process
 
 
@@ -46,7 +45,7 @@ async def test_sigterm_lets_a_running_job_finish(app, environment):
         # The job that sends reports runs at start-up and reads this table.
         await connection.execute(text("LOCK TABLE report_subscription"))
         async with run_server_process(environment) as server:
-            await wait_until(lambda: connection.scalar(SELECT_BLOCKED_BACKEND))
+            await wait_for_blocked_backend(connection)
             server.process.terminate()
             await read_until(server.output, "Waiting for application shutdown")
             # A process that did not wait for the job would exit within this time.

@@ -3,20 +3,14 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from aislemark.visits.entry_models import ShelfEntryRow
 from aislemark.visits.models import Visit
 from tests.support.documents import build_document, build_photo, build_product_document
 from tests.support.images import upload_photo
-from tests.support.polling import wait_until
+from tests.support.locks import wait_for_blocked_backend
 from tests.support.sync import build_progress_item, push_item, submit_visit
 from tests.visits.history import fetch_statuses
-
-COUNT_BLOCKED = text(
-    "SELECT count(*) FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
 
 
 @pytest.fixture
@@ -27,7 +21,7 @@ def change_during(tenant):
         async with tenant.open_scope() as scope:
             statement = await scope.build_synced_update(Visit)
             task = asyncio.create_task(request)
-            await wait_until(lambda: scope.connection.scalar(COUNT_BLOCKED))
+            await wait_for_blocked_backend(scope.connection)
             await scope.connection.execute(statement.values(**values))
         return await task
 

@@ -3,6 +3,7 @@
 import asyncio
 import contextlib
 import datetime as dt
+import logging
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Any
@@ -12,11 +13,13 @@ from sqlalchemy import Update, and_, func
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.auth.dependencies import Principal
+from aislemark.database import is_database_unavailable
 from aislemark.errors import ApiError, ConflictError, NotFoundError
 from aislemark.imports.cells import format_cell
 from aislemark.imports.models import ImportKind, ImportRun, ImportStatus
 from aislemark.imports.schemas import ImportRecord
 from aislemark.integrations.models import ApiKey
+from aislemark.logs import describe_error
 from aislemark.scope import OrganizationScope, open_scope
 from aislemark.users.models import User
 
@@ -32,6 +35,8 @@ IS_INTERRUPTED = and_(
 )
 IMPORTER_NAME = func.coalesce(User.display_name, ApiKey.name + " (API key)").label("user_name")
 INTERRUPTED_VALUES = {"status": ImportStatus.FAILED, "error_message": INTERRUPTED_MESSAGE}
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -117,7 +122,12 @@ async def send_heartbeats(engine: AsyncEngine, run: RunContext, has_ended: async
         with contextlib.suppress(TimeoutError):
             await asyncio.wait_for(has_ended.wait(), HEARTBEAT_INTERVAL_SECONDS)
             return
-        await update_run(engine, run, progress_pct=run.progress_pct, heartbeat_at=func.now())
+        try:
+            await update_run(engine, run, progress_pct=run.progress_pct, heartbeat_at=func.now())
+        except Exception as error:
+            if not is_database_unavailable(error):
+                raise
+            logger.warning("A heartbeat of import %s failed: %s", run.id, describe_error(error))
 
 
 @contextlib.asynccontextmanager

@@ -8,7 +8,7 @@ from aislemark.dependencies import AppSettings, Engine
 from aislemark.recovery.photos import fetch_missing_photo_ids
 from aislemark.recovery.schemas import PhotoIds, VisitRecovery
 from aislemark.recovery.visits import store_recovery
-from aislemark.scope import open_scope
+from aislemark.scope import run_optimistically
 
 router = APIRouter(tags=["sync"])
 
@@ -26,8 +26,11 @@ async def recover_visit(
     The phone then sends its work as usual. `receipt` must be that of the visit's record or, for an
     unplanned visit that has none, that of the last pull.
     """
-    async with open_scope(engine, caller.org_id) as scope:
-        await store_recovery(scope, settings, caller, visit_id, recovery)
+    await run_optimistically(
+        engine,
+        caller.org_id,
+        lambda scope: store_recovery(scope, settings, caller, visit_id, recovery),
+    )
 
 
 @router.post("/sync/missing-photos")
