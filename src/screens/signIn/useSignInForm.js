@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { zCodeVerification } from '../../api/generated/schemas';
+import {
+  CODE_LENGTH,
+  getCodeError,
+  getEmailError,
+} from '../../api/signInInput';
+import { useSignInRequest } from '../../api/useSignInRequest';
 import { showToast } from '../../components';
-import { zEmail } from '../../domain/email';
 import { sendSignInLink, signIn } from '../../store/sessionThunks';
-
-export const CODE_LENGTH = 6;
 
 /** Holds the state of the two sign-in steps: the email address, then the emailed code. */
 export function useSignInForm() {
@@ -13,29 +15,15 @@ export function useSignInForm() {
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
   const [isLinkSent, setIsLinkSent] = useState(false);
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const { isBusy, errorMessage, runRequest, clearError } = useSignInRequest();
   const address = email.trim();
 
-  /** Runs `thunk` and returns whether it succeeded; otherwise shows its error. */
-  async function runRequest(thunk) {
-    setIsBusy(true);
-    setErrorMessage(null);
-    try {
-      await dispatch(thunk);
-      return true;
-    } catch (error) {
-      setErrorMessage(error.message);
-      return false;
-    } finally {
-      setIsBusy(false);
-    }
-  }
-
   async function requestLink() {
-    if (!zEmail.safeParse(address).success) {
-      setErrorMessage('Enter your email address, like name@company.com.');
-    } else if (await runRequest(sendSignInLink(address))) {
+    const isSent = await runRequest(
+      () => dispatch(sendSignInLink(address)),
+      getEmailError(address),
+    );
+    if (isSent) {
       if (isLinkSent) {
         showToast({ title: 'We sent a new email' });
       }
@@ -44,14 +32,11 @@ export function useSignInForm() {
     }
   }
 
-  async function verifyCode(enteredCode) {
-    const credentials = { email: address, code: enteredCode };
-    if (zCodeVerification.shape.code.safeParse(enteredCode).success) {
-      await runRequest(signIn(credentials));
-    } else {
-      setErrorMessage(`Enter the ${CODE_LENGTH} digits from the email.`);
-    }
-  }
+  const verifyCode = enteredCode =>
+    runRequest(
+      () => dispatch(signIn({ email: address, code: enteredCode })),
+      getCodeError(enteredCode),
+    );
 
   return {
     email,
@@ -64,19 +49,19 @@ export function useSignInForm() {
     submitCode: () => verifyCode(code),
     changeEmail(text) {
       setEmail(text);
-      setErrorMessage(null);
+      clearError();
     },
     changeCode(text) {
       const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
       setCode(digits);
-      setErrorMessage(null);
+      clearError();
       if (digits.length === CODE_LENGTH && digits !== code) {
         verifyCode(digits);
       }
     },
     returnToEmail() {
       setIsLinkSent(false);
-      setErrorMessage(null);
+      clearError();
     },
   };
 }

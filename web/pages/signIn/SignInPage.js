@@ -39,7 +39,7 @@ export function SignInPage() {
   const isSignedIn = useSessionToken() !== null;
   const signIn = useSignIn();
   const [email, setEmail] = useState('');
-  // The token travels in the fragment, which no request or access log contains.
+  // The token is in the URL's fragment, which no request or access log contains.
   const token = new URLSearchParams(hash.slice(1)).get('token');
   const discardToken = () => navigate('/sign-in', { replace: true });
 
@@ -49,9 +49,7 @@ export function SignInPage() {
         <LinkStep
           isSignedIn={isSignedIn}
           isBusy={signIn.isBusy}
-          onVerify={() =>
-            signIn.verifyCredentials({ token }).then(discardToken)
-          }
+          onVerify={() => signIn.verifyToken(token).then(discardToken)}
           onCancel={discardToken}
         />
       );

@@ -1,18 +1,10 @@
 import { useState } from 'react';
-import { zCodeVerification } from '../../../src/api/generated/schemas';
-import { zEmail } from '../../../src/domain/email';
 import { Button, showToast, TextField } from '../../components';
 
 export function EmailStep({ signIn, email, onEmailChange }) {
   function submitEmail(event) {
     event.preventDefault();
-    if (zEmail.safeParse(email).success) {
-      signIn.requestLink(email);
-    } else {
-      signIn.setErrorMessage(
-        'Enter your email address, like name@company.com.',
-      );
-    }
+    signIn.requestLink(email);
   }
 
   return (
@@ -41,12 +33,7 @@ export function CodeStep({ signIn, email }) {
 
   function submitCode(event) {
     event.preventDefault();
-    const credentials = { email, code: code.replace(/\D/g, '') };
-    if (zCodeVerification.shape.code.safeParse(credentials.code).success) {
-      signIn.verifyCredentials(credentials);
-    } else {
-      signIn.setErrorMessage('Enter the 6 digits from the email.');
-    }
+    signIn.verifyCode(email, code.replace(/\D/g, ''));
   }
 
   async function resendEmail() {

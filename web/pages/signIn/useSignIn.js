@@ -4,31 +4,31 @@ import {
   revokeSession,
   verifySignIn,
 } from '../../../src/api/auth';
-import { RequestError } from '../../../src/api/RequestError';
+import { getCodeError, getEmailError } from '../../../src/api/signInInput';
+import { useSignInRequest } from '../../../src/api/useSignInRequest';
 import { createPortalClient } from '../../session/createPortalClient';
 import { saveSessionToken } from '../../session/sessionStorage';
 
 /** Holds the progress of sign-in. `step` is 'email', 'code' or 'rep'. */
 export function useSignIn() {
   const [step, setStep] = useState('email');
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const { isBusy, errorMessage, runRequest, clearError } = useSignInRequest();
 
-  /** Runs `sendRequest` and returns whether it succeeded; otherwise shows its error. */
-  async function runRequest(sendRequest) {
-    setIsBusy(true);
-    setErrorMessage(null);
-    try {
-      await sendRequest(createPortalClient());
-      return true;
-    } catch (error) {
-      if (!(error instanceof RequestError)) {
-        throw error;
-      }
-      setErrorMessage(error.message);
-      return false;
-    } finally {
-      setIsBusy(false);
+  async function sendLink(email) {
+    await requestSignInLink(createPortalClient(), email);
+    setStep('code');
+  }
+
+  async function startSession(credentials) {
+    const { sessionToken, user } = await verifySignIn(
+      createPortalClient(),
+      credentials,
+    );
+    if (user.role === 'supervisor') {
+      saveSessionToken(sessionToken);
+    } else {
+      setStep('rep');
+      await revokeSession(createPortalClient(sessionToken));
     }
   }
 
@@ -36,24 +36,13 @@ export function useSignIn() {
     step,
     isBusy,
     errorMessage,
-    setErrorMessage,
     requestLink: email =>
-      runRequest(async client => {
-        await requestSignInLink(client, email);
-        setStep('code');
-      }),
-    verifyCredentials: credentials =>
-      runRequest(async client => {
-        const { sessionToken, user } = await verifySignIn(client, credentials);
-        if (user.role === 'supervisor') {
-          saveSessionToken(sessionToken);
-        } else {
-          setStep('rep');
-          await revokeSession(createPortalClient(sessionToken));
-        }
-      }),
+      runRequest(() => sendLink(email), getEmailError(email)),
+    verifyCode: (email, code) =>
+      runRequest(() => startSession({ email, code }), getCodeError(code)),
+    verifyToken: token => runRequest(() => startSession({ token })),
     returnToEmail() {
-      setErrorMessage(null);
+      clearError();
       setStep('email');
     },
   };
