@@ -135,3 +135,18 @@ export function describeParsedRow(row, { kind, fields }, currency) {
       })),
   };
 }
+
+/** Explains a preview's `result` that has no valid row. */
+export function describeNoValidRows({ skippedCount }) {
+  return skippedCount > 0
+    ? 'Check the reasons below, and that the columns are right.'
+    : 'The file has no rows below its headers.';
+}
+
+/** Explains an import that failed or never started. */
+export function describeImportFailure({ errorMessage }) {
+  return (
+    errorMessage ??
+    'The import didn’t start, because the server couldn’t be reached.'
+  );
+}

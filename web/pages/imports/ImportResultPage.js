@@ -2,6 +2,7 @@ import { useLocation, useParams } from 'react-router';
 import { useImportQuery, useRunImportMutation } from '../../../src/api/imports';
 import { IMPORT_KINDS } from '../../../src/domain/importKinds';
 import {
+  describeImportFailure,
   describeImportOrigin,
   formatImportedCount,
 } from '../../../src/domain/importResults';
@@ -17,11 +18,7 @@ function FailedImport({ record }) {
   return (
     <FailureCard
       title="Nothing was imported"
-      message={
-        error?.message ??
-        record.errorMessage ??
-        'The import didn’t start, because the server couldn’t be reached.'
-      }
+      message={error?.message ?? describeImportFailure(record)}
     >
       <Button to={`/imports?kind=${record.kind}`}>Choose the file again</Button>
       {options && (

@@ -1,6 +1,7 @@
 import { summarizeColumns } from '../../../src/domain/importQuestions';
 import {
   countValidRows,
+  describeNoValidRows,
   formatImportedCount,
   formatParsedValue,
 } from '../../../src/domain/importResults';
@@ -45,10 +46,7 @@ export function PreviewStep({ flow, openColumns, startImport, resetFlow }) {
     <>
       {validCount === 0 && (
         <Notice tone="warning">
-          No row can be imported.{' '}
-          {result.skippedCount > 0
-            ? 'Check the reasons below, and that the columns are right.'
-            : 'The file has no rows below its headers.'}
+          No row can be imported. {describeNoValidRows(result)}
         </Notice>
       )}
       <Notice

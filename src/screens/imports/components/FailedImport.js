@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRunImportMutation } from '../../../api/imports';
 import { EmptyState, showToast } from '../../../components';
+import { describeImportFailure } from '../../../domain/importResults';
 
 /** An import that failed or never started. It can be retried when its `options` are known. */
 export function FailedImport({ record, options, isRefreshing }) {
@@ -33,10 +34,7 @@ export function FailedImport({ record, options, isRefreshing }) {
       tone="danger"
       icon="file-alert-outline"
       title="Nothing was imported"
-      message={
-        record.errorMessage ??
-        'The import didn’t start, because the server couldn’t be reached.'
-      }
+      message={describeImportFailure(record)}
       action={retryAction ?? chooseAction}
       secondaryAction={retryAction && chooseAction}
     />

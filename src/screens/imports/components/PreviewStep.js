@@ -9,6 +9,7 @@ import {
 import { summarizeColumns } from '../../../domain/importQuestions';
 import {
   countValidRows,
+  describeNoValidRows,
   formatImportedCount,
 } from '../../../domain/importResults';
 import { ParsedRow } from './ParsedRow';
@@ -50,11 +51,7 @@ export function PreviewStep({
           <Banner
             tone="warning"
             title="No row can be imported"
-            message={
-              result.skippedCount > 0
-                ? 'Check the reasons below, and that the columns are right.'
-                : 'The file has no rows below its headers.'
-            }
+            message={describeNoValidRows(result)}
           />
         )}
         <ResultCounts result={result} />
