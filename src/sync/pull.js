@@ -1,9 +1,10 @@
 import { fetchChanges, isStaleSyncStateError } from '../api/sync';
 import { findSyncState, saveSyncState } from '../database/syncState';
 import { applyRecords } from './applyRecords';
-import { applyRecovery, hasNewDraft, prepareRecovery } from './recovery';
+import { applyRecovery, hasNewDraft } from './applyRecovery';
+import { prepareRecovery } from './prepareRecovery';
 
-const NO_PULL = { records: {} };
+const EMPTY_REPLY = { records: {} };
 
 /** Fetches every page after `previous`, and returns the last one with the records of all. */
 async function fetchAllPages(apiClient, previous) {
@@ -18,12 +19,12 @@ async function fetchAllPages(apiClient, previous) {
   return { ...page, records };
 }
 
-/** Returns the changes since the last pull, or null when its cursor no longer holds. */
+/** Returns the changes since the last pull, or null when its cursor is no longer valid. */
 async function fetchNewChanges(apiClient, { cursor, syncEpoch, role }) {
   try {
     const previous = { since: cursor, syncEpoch, records: {} };
     const reply = await fetchAllPages(apiClient, previous);
-    // Each role pulls different records, so a cursor holds for one role only.
+    // Each role pulls different records, so a cursor is valid for one role only.
     return reply.user.role === role ? reply : null;
   } catch (error) {
     if (isStaleSyncStateError(error)) {
@@ -57,7 +58,7 @@ async function applyPull(tx, clock, reply) {
  */
 async function pullFromStart(context, syncState) {
   const { apiClient, commit, clock } = context;
-  const firstReply = await fetchAllPages(apiClient, NO_PULL);
+  const firstReply = await fetchAllPages(apiClient, EMPTY_REPLY);
   const recovery = await prepareRecovery(
     context,
     syncState,
@@ -90,7 +91,7 @@ export async function pullChanges(context) {
   const syncState = await findSyncState(database);
   const reply = syncState
     ? await fetchNewChanges(apiClient, syncState)
-    : await fetchAllPages(apiClient, NO_PULL);
+    : await fetchAllPages(apiClient, EMPTY_REPLY);
   if (reply) {
     await commit(tx => applyPull(tx, clock, reply));
   } else {

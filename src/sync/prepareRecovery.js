@@ -1,33 +1,16 @@
-/** Finds and queues the work that the server lost when it was restored from a backup. */
+/** Finds the work that the server lost when it was restored from a backup. */
 import { fetchMissingPhotoIds, sendVisitRecovery } from '../api/sync';
-import { listItemHeaders } from '../database/queueItems';
 import {
-  deleteAllRecords,
   findRecord,
   listReferenceImageKeys,
   listWorkedVisits,
 } from '../database/records';
 import { findVisitDocuments } from '../database/visitDocuments';
-import {
-  listDraftProgress,
-  listDrafts,
-  saveDraft,
-} from '../database/visitDrafts';
+import { listDrafts } from '../database/visitDrafts';
 import { indexBy } from '../domain/collections';
 import { getPhotoPath } from '../domain/filePaths';
-import {
-  buildDraftEdit,
-  PHOTO_TABLE,
-  PROGRESS_TABLE,
-  SUBMISSION_TABLE,
-} from '../domain/queue';
 import { isServerBehind } from '../domain/recovery';
-import {
-  createProgress,
-  isVisitDone,
-  isVisitEditable,
-} from '../domain/visitStatus';
-import { enqueueEdits } from './enqueue';
+import { isVisitDone } from '../domain/visitStatus';
 import { getExpiryDate } from './visitExpiry';
 
 /** Returns `{ visit, draft, isBehind, isAbsent }` for each visit that this user has worked on. */
@@ -87,7 +70,7 @@ async function recoverVisit({ apiClient, database, clock }, { visit, draft }) {
 
 /**
  * Returns `{ visit, draft }` for each unplanned visit that the server has never confirmed. Its store
- * and lists can be lost too, and the receipt of the last pull stands in for its own.
+ * and lists can be lost too, and the receipt of the last pull is sent as its own.
  */
 function listUnconfirmedVisits({ receipt }, drafts, comparisons) {
   const confirmedIds = new Set(comparisons.map(({ visit }) => visit.id));
@@ -107,13 +90,13 @@ async function listPhotosToResend(context, role, comparisons) {
   const imageKeys =
     role === 'supervisor' ? await listReferenceImageKeys(database) : [];
   const photos = [
-    ...imageKeys.map(id => ({ id, visitId: null, isAwaited: false })),
+    ...imageKeys.map(id => ({ id, visitId: null, isRequired: false })),
     ...comparisons.flatMap(({ visit, draft, isBehind }) =>
       ((draft ?? visit).document?.photos ?? []).map(({ id }) => ({
         id,
         visitId: visit.id,
         // The visit cannot sync without it. If its file is gone, Settings offers to give it up.
-        isAwaited: isBehind && isVisitDone(visit),
+        isRequired: isBehind && isVisitDone(visit),
       })),
     ),
   ];
@@ -123,7 +106,7 @@ async function listPhotosToResend(context, role, comparisons) {
     ...photosById.keys(),
   ])) {
     const photo = photosById.get(id);
-    if (photo.isAwaited || (await files.exists(getPhotoPath(userId, id)))) {
+    if (photo.isRequired || (await files.exists(getPhotoPath(userId, id)))) {
       photosToResend.push(photo);
     }
   }
@@ -155,76 +138,4 @@ export async function prepareRecovery(context, syncState, serverRecords) {
   }
   const photos = await listPhotosToResend(context, syncState.role, comparisons);
   return { comparisons, photos, draftIds: Object.keys(drafts) };
-}
-
-/** Returns whether the rep has started on a visit since the preparation, which then missed it. */
-export async function hasNewDraft(tx, { draftIds }) {
-  const currentIds = [...(await listDraftProgress(tx)).keys()];
-  return currentIds.some(visitId => !draftIds.includes(visitId));
-}
-
-function createDraft(visit) {
-  const progress = {
-    ...createProgress(visit),
-    status: isVisitDone(visit) ? 'submitted' : visit.status,
-    skipReason: visit.skipReason,
-    skipNote: visit.skipNote,
-  };
-  return { progress, document: visit.document };
-}
-
-/**
- * Queues the lost work and deletes the phone's records. Returns the new `drafts`, and the `records`
- * to store: `serverRecords`, and the user's visits that those lack.
- */
-export async function applyRecovery(
-  tx,
-  { comparisons, photos },
-  serverRecords,
-) {
-  // The rep can have worked since the preparation.
-  const storedDrafts = await listDrafts(tx);
-  const newDrafts = {};
-  const edits = [];
-  for (const { visit } of comparisons.filter(({ isBehind }) => isBehind)) {
-    // An editable visit without a draft was started on another phone, or has just been rejected.
-    if (!storedDrafts[visit.id] && !isVisitEditable(visit)) {
-      newDrafts[visit.id] = createDraft(visit);
-      await saveDraft(tx, visit.id, newDrafts[visit.id]);
-    }
-    const draft = storedDrafts[visit.id] ?? newDrafts[visit.id];
-    if (draft) {
-      const table = isVisitDone(draft.progress)
-        ? SUBMISSION_TABLE
-        : PROGRESS_TABLE;
-      edits.push(buildDraftEdit(table, draft));
-    }
-  }
-  for (const { id, visitId } of photos) {
-    edits.push({ table: PHOTO_TABLE, recordId: id, data: { visitId } });
-  }
-  const queuedItems = indexBy(
-    await listItemHeaders(
-      tx,
-      edits.map(edit => edit.recordId),
-    ),
-    'recordId',
-  );
-  await enqueueEdits(
-    tx,
-    edits.filter(edit => !queuedItems.has(edit.recordId)),
-  );
-
-  await deleteAllRecords(tx);
-  // The server's copies come last, so that a recreated visit replaces the phone's.
-  const visits = [
-    ...comparisons
-      .filter(({ isAbsent }) => isAbsent)
-      .map(({ visit }) => ({ ...visit, document: null })),
-    ...(serverRecords.visits ?? []),
-  ];
-  return {
-    drafts: newDrafts,
-    records: { ...serverRecords, visits: [...indexBy(visits, 'id').values()] },
-  };
 }
