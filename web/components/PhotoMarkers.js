@@ -95,3 +95,6 @@ export function MarkerLegend({ overlay }) {
     </>
   );
 }
+
+export const getMarkerCount = photo =>
+  photo.overlay?.markers.length ?? photo.markerCount ?? 0;
