@@ -9,7 +9,7 @@ const TERMINATE_CONNECTIONS = `
 const MAXIMUM_KILL_DELAY_MS = 20;
 const DOWNTIME_STEP_COUNT = 15;
 
-/** Kills the server amid requests, and lets `runStep` go on for a while before it restarts. */
+/** Kills the server amid requests, and calls `runStep` DOWNTIME_STEP_COUNT times before it restarts. */
 export async function killServer(
   { backend, random, countEvent },
   runStep,

@@ -22,7 +22,7 @@ const MAXIMUM_STEP_COUNT = 1000;
 const DRAIN_DURATION_MS = (15 + 3) * 60_000;
 const DRAIN_INTERVAL_MS = 10_000;
 
-async function repeatUntil(isDone, runStep, goal) {
+async function repeatStepUntil(isDone, runStep, goal) {
   for (let stepCount = 0; !isDone(); stepCount += 1) {
     if (stepCount === MAXIMUM_STEP_COUNT) {
       throw new Error(`${MAXIMUM_STEP_COUNT} steps did not ${goal}.`);
@@ -87,7 +87,7 @@ export async function createSimulation(backend, seed) {
 
   function runUntilVisitCount(visitCount) {
     const isDone = () => ledger.visits.size >= visitCount;
-    return repeatUntil(isDone, runFaultyStep, `start ${visitCount} visits`);
+    return repeatStepUntil(isDone, runFaultyStep, `start ${visitCount} visits`);
   }
 
   async function openApps() {
@@ -112,11 +112,11 @@ export async function createSimulation(backend, seed) {
         return hadTask;
       }
       hadTask = true;
-      await repeatUntil(isIdle, runStep, 'finish the started tasks');
+      await repeatStepUntil(isIdle, runStep, 'finish the started tasks');
     }
   }
 
-  /** Lets time pass while nobody touches a phone and no live update arrives. */
+  /** Advances the timers by DRAIN_DURATION_MS, without user input or live updates. */
   async function waitForRetries() {
     for (
       let timeMs = 0;
@@ -177,7 +177,7 @@ export async function createSimulation(backend, seed) {
         await injectFault(context, runFaultyStep, onServerDown);
       }
       await runUntilVisitCount(startCount + visitCount);
-      await repeatUntil(
+      await repeatStepUntil(
         () => events.listMissingKinds().length === 0,
         runFaultyStep,
         'inject every kind of fault',

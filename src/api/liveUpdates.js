@@ -1,7 +1,7 @@
 import { getRetryDelayMs, SOCKET_BACKOFF } from './backoff';
 
 // The server sends a heartbeat every 25 s.
-const SILENCE_TIMEOUT_MS = 60_000;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const SESSION_INVALID_CLOSE_CODE = 4401;
 const SERVER_RESTART_CLOSE_CODE = 1012;
 // A restart disconnects every phone, and each pulls on its return, so they return over 4 to 8 s.
@@ -46,7 +46,7 @@ export function createLiveUpdates({
   }
 
   function handleMessage({ data }) {
-    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     const { type } = JSON.parse(data);
     if (type === 'ready') {
       failureCount = 0;
@@ -75,7 +75,7 @@ export function createLiveUpdates({
     socket.onopen = () => socket.send(JSON.stringify({ sessionToken }));
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
-    restartTimer(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
   }
 
   signal.addEventListener('abort', disconnect);

@@ -25,7 +25,7 @@ function connectLiveUpdates() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('the token travels in the first message, not in the URL', () => {
+test('the token is sent in the first message, not in the URL', () => {
   const [socket] = connectLiveUpdates().sockets;
 
   socket.onopen();
@@ -64,7 +64,7 @@ test('phones return gradually after a restart of the server', () => {
   expect(countReconnected()).toBe(500);
 });
 
-test('a silent socket is replaced', () => {
+test('a socket without heartbeats is replaced', () => {
   const { sockets } = connectLiveUpdates();
 
   jest.advanceTimersByTime(62_000);

@@ -30,11 +30,7 @@ export const {
   useRejectVisitMutation,
 } = serverApi.injectEndpoints({
   endpoints: build => ({
-    getDashboard: defineLiveQuery(build, params => ({
-      url: '/reports/dashboard',
-      params,
-      schema: zDashboard,
-    })),
+    getDashboard: defineReport(build, 'dashboard', zDashboard),
     getFilterOptions: defineReport(build, 'filter-options', zFilterOptions),
     getStoreReport: defineLiveQuery(build, ({ storeId, ...params }) => ({
       url: `/reports/stores/${storeId}`,

@@ -52,7 +52,7 @@ const MIGRATIONS = [
   ['ALTER TABLE sync_state ADD COLUMN receipt TEXT'],
 ];
 
-/** Upgrades the schema. A current database is only read, which spares each start a disk sync. */
+/** Upgrades the schema. A current database is only read, which avoids a disk sync at each start. */
 export async function migrateDatabase(database) {
   const [{ user_version: version }] = await database.execute(
     'SELECT user_version FROM pragma_user_version',

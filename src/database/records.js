@@ -1,4 +1,4 @@
-/** The server's copies of synced records. Local edits live in the queue and the drafts. */
+/** The server's copies of synced records. Local edits are stored in the queue and the drafts. */
 
 // Serializing a large organization's first pull at once would block the JavaScript thread.
 const SAVE_BATCH_SIZE = 2000;
@@ -48,7 +48,7 @@ export async function saveRecords(tx, table, records) {
   for (let index = 0; index < records.length; index += SAVE_BATCH_SIZE) {
     await tx.execute(
       `INSERT OR REPLACE INTO record (table_name, id, json)
-     SELECT ?, value ->> 'id', value FROM json_each(?)`,
+       SELECT ?, value ->> 'id', value FROM json_each(?)`,
       [table, JSON.stringify(records.slice(index, index + SAVE_BATCH_SIZE))],
     );
   }

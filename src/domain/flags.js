@@ -8,7 +8,7 @@ export function getVisitDurationS(checkIn, endTime) {
 }
 
 /**
- * Returns the flags that the phone can tell offline. The server derives them again from the
+ * Returns the flags that the phone can derive offline. The server derives them again from the
  * same document, adds those about the clock and lost photos, and keeps the record.
  */
 export function getDocumentFlags({ checkIn, checkOutAt, configSnapshot }) {

@@ -9,7 +9,7 @@
  * - `hasWarning(value)` tells whether a valid value is flagged.
  */
 import { formatCategory } from './labels';
-import { comparePrice, convertToCents, getPriceError } from './prices';
+import { comparePrice, convertToCents, getPriceRefusal } from './prices';
 import { getShelfTotalError, setFacings, setShelfTotal } from './shelf';
 import { findEntry, setPrice, setStockUnits } from './visitDocument';
 
@@ -81,7 +81,7 @@ export function createPriceField(product) {
     setValue: (visitDocument, price) =>
       setPrice(visitDocument, product.id, price),
     validate(_editedDocument, price) {
-      const message = getPriceError(price, product);
+      const message = getPriceRefusal(price, product);
       return message && { message, isFinal: convertToCents(price) > 0 };
     },
     hasWarning: price => !comparePrice(price, product).isInRange,

@@ -66,7 +66,7 @@ export function formatPhotoPosition({ lat, lng }) {
 }
 
 /** Returns the keys of the reference images that a planogram or POP photo is compared with. */
-export function listReferenceImageKeys(
+export function listPhotoReferenceKeys(
   { ownerType, ownerId },
   { configSnapshot },
 ) {

@@ -1,4 +1,4 @@
-import { listReferenceImageKeys } from './photos';
+import { listPhotoReferenceKeys } from './photos';
 
 const configSnapshot = {
   planogramItems: ['eye-level', null, 'eye-level', 'bottom'].map(
@@ -15,5 +15,5 @@ test.each([
   [{ ownerType: 'pop', ownerId: 'card' }, ['card-image']],
   [{ ownerType: 'shelf' }, []],
 ])('the reference images of %p are %p', (photo, expected) => {
-  expect(listReferenceImageKeys(photo, { configSnapshot })).toEqual(expected);
+  expect(listPhotoReferenceKeys(photo, { configSnapshot })).toEqual(expected);
 });

@@ -26,7 +26,7 @@ export function comparePrice(price, { suggestedPrice, priceTolerancePct }) {
 }
 
 /** Returns why `price` is refused as a likely typo, or null when it is accepted. */
-export function getPriceError(price, { suggestedPrice }) {
+export function getPriceRefusal(price, { suggestedPrice }) {
   const cents = convertToCents(price);
   if (cents <= 0) {
     return 'Enter a price above 0.';

@@ -1,4 +1,4 @@
-import { comparePrice, convertToCents, getPriceError } from './prices';
+import { comparePrice, convertToCents, getPriceRefusal } from './prices';
 
 const PRODUCT = { suggestedPrice: '20.00', priceTolerancePct: 5 };
 
@@ -19,9 +19,9 @@ test('a comparison gives the signed difference', () => {
 });
 
 test('exactly 10 times the suggested price is accepted', () => {
-  expect(getPriceError('200.00', PRODUCT)).toBeNull();
+  expect(getPriceRefusal('200.00', PRODUCT)).toBeNull();
 });
 
 test.each(['0.00', '200.01'])('%s is refused as a typo', price => {
-  expect(getPriceError(price, PRODUCT)).toEqual(expect.any(String));
+  expect(getPriceRefusal(price, PRODUCT)).toEqual(expect.any(String));
 });

@@ -18,19 +18,19 @@ export function isServerBehind(localVisit, serverVisit) {
   if (!serverVisit) {
     return true;
   }
-  const revisionLead =
+  const revisionDifference =
     localVisit.submissionRevision - serverVisit.submissionRevision;
-  const lead =
-    revisionLead ||
+  const progressDifference =
+    revisionDifference ||
     STATUS_RANKS[localVisit.status] - STATUS_RANKS[serverVisit.status];
   // Since the restore, another phone has submitted this revision.
   const hasOtherSubmission =
-    revisionLead === 0 &&
+    revisionDifference === 0 &&
     isVisitDone(localVisit) &&
     JSON.stringify(localVisit.document) !==
       JSON.stringify(serverVisit.document);
   const isNewer =
-    lead === 0 &&
+    progressDifference === 0 &&
     Date.parse(localVisit.updatedAt) > Date.parse(serverVisit.updatedAt);
-  return lead > 0 || hasOtherSubmission || isNewer;
+  return progressDifference > 0 || hasOtherSubmission || isNewer;
 }

@@ -53,7 +53,7 @@ export function setStockUnits(visitDocument, productId, units) {
   return setEntry(visitDocument, 'stockEntries', productId, values);
 }
 
-/** `price` is a decimal string that getPriceError accepts, or null to clear the entry. */
+/** `price` is a decimal string that getPriceRefusal accepts, or null to clear the entry. */
 export function setPrice(visitDocument, productId, price) {
   const values = price === null ? null : { price };
   return setEntry(visitDocument, 'priceEntries', productId, values);

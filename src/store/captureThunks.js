@@ -142,7 +142,7 @@ export const removeVisitPhoto = (visitId, photoId) =>
  * Stops uploading a queued photo. An editable visit loses it, so that the rep takes another;
  * a submitted visit syncs without it and is flagged.
  */
-export const giveUpPhoto =
+export const cancelPhotoUpload =
   ({ recordId: photoId, data: { visitId } }) =>
   async (dispatch, getState, { getWorkspace }) => {
     const visit = visitId && selectVisit(getState(), visitId);

@@ -1,8 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createLiveRefetchListener } from '../api/liveRefetch';
 import { serverApi } from '../api/serverApi';
 import { signedOut } from './actions';
 import { deviceSlice } from './deviceSlice';
-import { createLiveRefetchListener } from '../api/liveRefetch';
 import { numberEntrySlice } from './numberEntrySlice';
 import { reduceRecords } from './recordsReducer';
 import { sessionSlice } from './sessionSlice';
@@ -36,7 +36,7 @@ export function createAppStore(services) {
     },
     /**
      * Runs `start` after the earlier ones, unless one of them has opened a workspace. A second
-     * workspace would replace the first, which would then go on syncing after sign-out.
+     * workspace would replace the first, which would then keep syncing after sign-out.
      */
     runSessionStart(start) {
       const result = lastSessionStart.then(() => (workspace ? null : start()));

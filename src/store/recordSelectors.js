@@ -3,7 +3,7 @@ import { createTextSorter } from '../domain/collections';
 import { selectQueueItems } from './syncSlice';
 
 const NO_RECORDS = new Map();
-// Stands in for the server's timestamp while a deletion is queued.
+// The value of `deletedAt` while a deletion is queued.
 export const QUEUED_DELETION = 'queued';
 
 /** The fields that the server gives a new record. */

@@ -14,7 +14,7 @@ export function removeSession({ keyValueStorage }) {
   return keyValueStorage.removeItem(SESSION_KEY);
 }
 
-/** Returns the tokens of sessions that were signed out of before the server could be told. */
+/** Returns the tokens of sessions that ended on this phone and that the server has not revoked. */
 export async function readUnrevokedTokens({ keyValueStorage }) {
   return JSON.parse(await keyValueStorage.getItem(UNREVOKED_TOKENS_KEY)) ?? [];
 }

@@ -1,10 +1,10 @@
 import { requestSignInLink, revokeSession, verifySignIn } from '../api/auth';
 import { createApiClient } from '../api/client';
+import { serverChanged } from '../api/liveRefetch';
 import { RequestError } from '../api/RequestError';
 import { serverApi } from '../api/serverApi';
 import { openWorkspace } from '../sync/openWorkspace';
 import { localDataChanged, signedOut } from './actions';
-import { serverChanged } from '../api/liveRefetch';
 import { signedIn, startFailed } from './sessionSlice';
 import {
   readSession,
@@ -99,7 +99,7 @@ export const signIn =
       await dispatch(openStoredSession());
     });
 
-/** Returns false when the server could not be told. */
+/** Returns false when the request failed and the session may still be valid. */
 async function tryRevokingSession(services, sessionToken) {
   try {
     await revokeSession(createClient(services, sessionToken));

@@ -1,7 +1,7 @@
 import { createApiClient } from '../api/client';
+import { createLiveUpdates } from '../api/liveUpdates';
 import { migrateDatabase } from '../database/migrations';
 import { listQueueItems } from '../database/queueItems';
-import { createLiveUpdates } from '../api/liveUpdates';
 import { loadLocalData } from './loadLocalData';
 import { createSyncRunner } from './syncRunner';
 

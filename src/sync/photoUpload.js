@@ -24,7 +24,7 @@ async function sendPhoto({ apiClient, files, userId }, { recordId, data }) {
  * retried too, because the server refuses one that was truncated on the way.
  */
 export async function uploadNextPhoto(context, { deferredIds }) {
-  // Fewest attempts first, so that a photo that always fails holds up no other.
+  // Fewest attempts first, so that a photo that always fails blocks no other.
   const item = await findNextPhotoItem(context.database, deferredIds);
   if (!item) {
     return false;

@@ -1,5 +1,5 @@
 import { startRepStore } from '../../dev/testing/startTestStore';
-import { giveUpPhoto, removeVisitPhoto } from '../store/captureThunks';
+import { cancelPhotoUpload, removeVisitPhoto } from '../store/captureThunks';
 import { syncNow } from '../store/sessionThunks';
 import {
   selectFailedItems,
@@ -73,7 +73,7 @@ test('fault 19: the phone stores a queued photo’s id, and no path', async () =
   expect(storedText).not.toContain('.jpg');
 });
 
-test('fault 5: a photo that always fails holds up no other, and is offered for giving up', async () => {
+test('fault 5: a photo that always fails blocks no other, and is offered for giving up', async () => {
   const { app, photos } = await submitOfflinePhotos();
   app.api.fail(/POST \/photos/);
   await app.setOnline(true);
@@ -107,7 +107,7 @@ test('fault 4: a refused photo is retried', async () => {
   expect(getStatus(app)).toBe('synced');
 });
 
-test('fault 5: a photo whose file is gone holds up no other', async () => {
+test('fault 5: a photo whose file is gone blocks no other', async () => {
   const { app, photos } = await submitOfflinePhotos();
   await app.services.files.remove(photos[0].path);
 
@@ -121,7 +121,7 @@ test('fault 5: giving up a lost photo lets the visit sync', async () => {
   await app.services.files.remove(photos[0].path);
   await app.setOnline(true);
 
-  await app.run(giveUpPhoto(app.select(selectFailedItems)[0]));
+  await app.run(cancelPhotoUpload(app.select(selectFailedItems)[0]));
 
   expect(getStatus(app)).toBe('synced');
 });
@@ -131,7 +131,7 @@ test('giving up a photo of an editable visit removes it from the visit', async (
   await app.services.files.remove(photos[0].path);
   await app.setOnline(true);
 
-  await app.run(giveUpPhoto(app.select(selectFailedItems)[0]));
+  await app.run(cancelPhotoUpload(app.select(selectFailedItems)[0]));
 
   expect(app.select(selectVisitDocument, app.visitId).photos).toMatchObject([
     { id: photos[1].id },

@@ -54,7 +54,7 @@ async function unlockDraft(tx, visitId) {
 async function recordRefusal(tx, item, message) {
   const recordItems = await listRecordItems(tx, item.recordId);
   if (recordItems.at(-1)?.id !== item.id) {
-    // A later edit of the record holds all of its data, and gets its own answer.
+    // A later edit of the record holds all of its data, and gets its own result.
     await deleteQueueItems(tx, [item.id]);
     return {};
   }
@@ -84,7 +84,7 @@ async function applyReply(tx, items, { results, records }) {
   };
 }
 
-/** Handles a failed request. Rethrows an error that other requests would meet too. */
+/** Handles a failed request. Rethrows an error that would fail other requests too. */
 async function handleFailure({ commit }, retryState, items, error) {
   if (!(error instanceof RequestError) || error.kind === 'unauthorized') {
     throw error;
@@ -121,7 +121,7 @@ export async function pushNextBatch(context, retryState) {
     await context.commit(tx => applyReply(tx, items, reply));
   } catch (error) {
     if (isStaleSyncStateError(error)) {
-      // The items stay queued, and go once the pull has prepared the server for them.
+      // The items stay queued, and are sent once the pull has prepared the server for them.
       await pullChanges(context);
     } else {
       await handleFailure(context, retryState, items, error);

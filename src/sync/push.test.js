@@ -193,7 +193,7 @@ test('discarding a failed item empties the queue', async () => {
   expect(app.select(selectQueueItems)).toEqual([]);
 });
 
-test('an item that makes the server fail holds up no other', async () => {
+test('an item that makes the server fail blocks no other', async () => {
   const app = await startSupervisor();
   await app.setOnline(false);
   await app.run(editStore(store.id, { name: 'Renamed' }));

@@ -27,7 +27,7 @@ function listUnblockedItems(items) {
   });
 }
 
-/** Holds back the deletion of a record that another item refers to, which would then be refused. */
+/** Postpones the deletion of a record that another item refers to, which would then be refused. */
 function postponeParentDeletions(items) {
   const parentIds = new Set(items.flatMap(listParentIds));
   return items.filter(
@@ -36,7 +36,7 @@ function postponeParentDeletions(items) {
 }
 
 /**
- * Holds back group deletions while other items are ready. A deletion changes the group's stores
+ * Postpones group deletions while other items are ready. A deletion changes the group's stores
  * and forms on the server, so any of their edits that followed it would conflict.
  */
 function postponeGroupDeletions(items) {
@@ -59,8 +59,8 @@ function limitBatchBytes(items) {
 }
 
 /**
- * Returns the next queue items to send in one request. A visit document travels alone, and so
- * does an item in `isolatedIds`, so that it cannot make the server fail on other items.
+ * Returns the next queue items to send in one request. A visit document is sent alone, and so
+ * is an item in `isolatedIds`, so that it cannot make the server fail on other items.
  */
 export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
   const pendingItems = listUnblockedItems(
@@ -72,10 +72,11 @@ export function selectBatch(queueItems, { deferredIds, isolatedIds }) {
     ),
   );
 
-  const aloneIndex = readyItems.findIndex(
+  const isolatedIndex = readyItems.findIndex(
     item => isVisitItem(item) || isolatedIds.has(item.id),
   );
-  const itemCount = aloneIndex === -1 ? Infinity : Math.max(aloneIndex, 1);
+  const itemCount =
+    isolatedIndex === -1 ? Infinity : Math.max(isolatedIndex, 1);
   return limitBatchBytes(
     readyItems.slice(0, Math.min(itemCount, MAXIMUM_BATCH_SIZE)),
   );

@@ -44,7 +44,7 @@ test('a failed item is not retried within 30 s', async () => {
   expect(app.api.listRequests(/sync\/push/)).toHaveLength(1);
 });
 
-test('fault 6: the queue drains untouched after the server recovers', async () => {
+test('fault 6: the queue drains without user input after the server recovers', async () => {
   const app = await startRepStore();
   app.api.fail(/sync\/push/);
   await app.run(checkIn(app.visitId, null));
@@ -54,7 +54,7 @@ test('fault 6: the queue drains untouched after the server recovers', async () =
   expect(app.select(selectQueueItems)).toEqual([]);
 });
 
-test('fault 6: a failed photo upload is retried untouched', async () => {
+test('fault 6: a failed photo upload is retried without user input', async () => {
   const app = await startRepStore();
   await app.run(checkIn(app.visitId, null));
   app.api.fail(/POST \/photos/);
@@ -66,7 +66,7 @@ test('fault 6: a failed photo upload is retried untouched', async () => {
 });
 
 test.each([-1, 1])(
-  'fault 12: retries go on after the clock jumps by %i day',
+  'fault 12: retries continue after the clock jumps by %i day',
   async dayCount => {
     const app = await startRepStore();
     app.api.fail(/sync\/push/);

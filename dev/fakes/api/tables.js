@@ -4,7 +4,7 @@ import { TODAY } from '../../testing/records';
 const TABLE_NAMES = Object.keys(zSyncRecords.shape);
 const START_TIME_MS = Date.parse(`${TODAY}T12:00:00Z`);
 
-/** The stand-in's synced tables. A counter takes the place of the change timestamp. */
+/** The stand-in's synced tables. The pull cursor is a change counter. */
 export function createTables() {
   const tables = Object.fromEntries(TABLE_NAMES.map(name => [name, new Map()]));
   let changeNumber = 0;

@@ -7,7 +7,7 @@ import {
   isVisitItem,
   SUBMISSION_TABLE,
 } from '../../domain/queue';
-import { giveUpPhoto } from '../../store/captureThunks';
+import { cancelPhotoUpload } from '../../store/captureThunks';
 import { discardFailedItems, retryFailedItem } from '../../store/recordThunks';
 import { selectUser } from '../../store/sessionSlice';
 import { syncNow } from '../../store/sessionThunks';
@@ -59,7 +59,7 @@ export function useFailedItemActions(item, name) {
       createDestructiveAction(
         'Give up photo',
         `${name} won’t be uploaded. A submitted visit syncs without it and is marked “Photo missing”.`,
-        giveUpPhoto(item),
+        cancelPhotoUpload(item),
       ),
       { title: 'Retry', onPress: () => dispatch(syncNow()) },
     ];

@@ -2,7 +2,7 @@ import { listAnswerSections } from '../../../src/domain/answerSections';
 import { formatCount } from '../../../src/domain/formatting';
 import {
   labelPhotos,
-  listReferenceImageKeys,
+  listPhotoReferenceKeys,
 } from '../../../src/domain/photos';
 import { listPhotos } from '../../../src/domain/visitDocument';
 import { Card, Chip, PhotoGrid } from '../../components';
@@ -12,7 +12,7 @@ import styles from './visit.module.css';
 export function VisitPhotos({ visitDocument, photos }) {
   const describedPhotos = labelPhotos(photos, visitDocument).map(photo => ({
     ...photo,
-    referenceImageKeys: listReferenceImageKeys(photo, visitDocument),
+    referenceImageKeys: listPhotoReferenceKeys(photo, visitDocument),
   }));
   return (
     photos.length > 0 && (

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState, Header, Screen, ScrollBody } from '../../../components';
 import { selectRecord } from '../../../store/recordSelectors';
 
-/** Wraps a screen with the param `groupId`: it gets the `group`, or gives way when that is gone. */
+/** Wraps a screen with the param `groupId`: it gets the `group`, or is replaced by a notice once that is deleted. */
 export function withGroup(GroupScreen) {
   return function GroupGate({ navigation, route }) {
     const group = useSelector(state =>
