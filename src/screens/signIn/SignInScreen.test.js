@@ -18,6 +18,7 @@ async function requestLink(email) {
 
 afterEach(() => {
   Platform.OS = 'ios';
+  jest.restoreAllMocks();
 });
 
 test('signs in with the emailed code', async () => {
@@ -30,6 +31,22 @@ test('signs in with the emailed code', async () => {
   );
 
   expect(await findSettingsTab()).toBeOnTheScreen();
+});
+
+test('a session that cannot be stored is explained and logged', async () => {
+  const { user, services } = await renderApp({ isSignedIn: false });
+  const error = new Error('SQLITE_FULL');
+  services.keyValueStorage.setItem = () => Promise.reject(error);
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+
+  await requestLink(user.email);
+  await userEvent.paste(
+    await screen.findByLabelText('6-digit code'),
+    SIGN_IN_CODE,
+  );
+
+  expect(await screen.findByText(/has free storage/)).toBeOnTheScreen();
+  expect(logError).toHaveBeenCalledWith('Signing in failed.', error);
 });
 
 test('Android’s back button returns from the code to the address', async () => {
