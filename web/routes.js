@@ -4,6 +4,7 @@ import { DashboardPage } from './pages/dashboard/DashboardPage';
 import { FormsPage } from './pages/forms/FormsPage';
 import { ImportResultPage } from './pages/imports/ImportResultPage';
 import { ImportsPage } from './pages/imports/ImportsPage';
+import { MissionOutcomesPage } from './pages/missions/MissionOutcomesPage';
 import { MissionsPage } from './pages/missions/MissionsPage';
 import { PhantomStockPage } from './pages/phantomStock/PhantomStockPage';
 import { PhotosPage } from './pages/photos/PhotosPage';
@@ -63,6 +64,7 @@ export const ROUTES = [
     label: 'Missions',
     icon: 'target',
   },
+  { path: '/missions/results', Component: MissionOutcomesPage },
   {
     path: '/imports',
     Component: ImportsPage,

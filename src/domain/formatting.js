@@ -44,6 +44,12 @@ export function formatNumber(value) {
   return applyNumberFormat(value, { maximumSignificantDigits: 15 });
 }
 
+/** Formats `value` to one decimal, with its sign: "+4.2", "−1", "0". */
+export function formatSignedNumber(value) {
+  const rounded = roundToTenth(value);
+  return getSignPrefix(rounded, true) + formatNumber(Math.abs(rounded));
+}
+
 /** Formats a 0-100 `value`: "87.5%", "25%", "n/a" for null, and "+7.5%" with `isSigned`. */
 export function formatPercent(value, { isSigned = false } = {}) {
   if (isMissing(value)) {

@@ -14,6 +14,7 @@ import { ImportResultScreen } from '../screens/imports/ImportResultScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { OrganizationSettingsScreen } from '../screens/organization/OrganizationSettingsScreen';
 import { MissionDetailScreen } from '../screens/missions/MissionDetailScreen';
+import { MissionOutcomesScreen } from '../screens/missions/MissionOutcomesScreen';
 import { MissionsScreen } from '../screens/missions/MissionsScreen';
 import { PhantomStockCaseScreen } from '../screens/phantomStock/PhantomStockCaseScreen';
 import { PhantomStockScreen } from '../screens/phantomStock/PhantomStockScreen';
@@ -70,6 +71,7 @@ export const supervisorRoutes = {
     ImportHistory: () => ImportHistoryScreen,
     PlanVisits: () => PlanVisitsScreen,
     MissionDetail: () => MissionDetailScreen,
+    MissionOutcomes: () => MissionOutcomesScreen,
     Camera: () => CameraScreen,
     PhotoViewer: () => PhotoViewerScreen,
     Forms: () => FormsScreen,

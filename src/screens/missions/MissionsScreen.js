@@ -24,6 +24,7 @@ import {
 import { MissionActions } from './components/MissionActions';
 import { MissionList } from './components/MissionList';
 import { NoMissions } from './components/NoMissions';
+import { OutcomesRow } from './components/OutcomesRow';
 import { useMissionPage } from './useMissionPage';
 import { useMissionSelection } from './useMissionSelection';
 
@@ -146,6 +147,12 @@ export function MissionsScreen({ navigation }) {
               value={searchText}
               onChange={setSearchText}
             />
+            {search === '' && (
+              <OutcomesRow
+                storeId={criteria.storeId}
+                groupId={criteria.groupId}
+              />
+            )}
           </View>
         }
         emptyState={

@@ -5,6 +5,10 @@ import {
   MISSION_STATUS_LABELS,
 } from '../../../src/domain/labels';
 import {
+  OUTCOMES_ICON,
+  OUTCOMES_TITLE,
+} from '../../../src/domain/missionOutcomes';
+import {
   describeEmptyList,
   MISSION_RULE_OPTIONS,
 } from '../../../src/domain/missions';
@@ -102,6 +106,7 @@ function NoMissions({ filter, statusCounts, onChange }) {
 export function MissionsPage() {
   const { today } = useSession();
   const [filter, updateParams] = useMissionFilter();
+  const { getFilteredPath } = useReportFilter();
   const tableState = useTableState();
   const { offset, limit } = tableState.params;
   const query = useListMissionsQuery({ ...filter, offset, limit });
@@ -117,6 +122,14 @@ export function MissionsPage() {
       <PageHeader title="Missions" subtitle="Highest sales at risk first">
         <FilterBar fields={['store']} csvExport={csvExport}>
           <RuleFilter rule={filter.rule} onChange={updateParams} />
+          <span className="screen-only">
+            <Button
+              icon={OUTCOMES_ICON}
+              to={getFilteredPath('/missions/results')}
+            >
+              {OUTCOMES_TITLE}
+            </Button>
+          </span>
         </FilterBar>
       </PageHeader>
       <Card
