@@ -27,7 +27,7 @@ from aislemark.visits.models import Visit
 PERIOD_COUNT = 8
 WEEK = dt.timedelta(weeks=1)
 DAY = dt.timedelta(days=1)
-PROBLEM_RATE = 0.26
+PROBLEM_RATE = 0.3
 # What a done out-of-stock mission does to the sales of the first whole week after its visit.
 RESTOCK_LIFT = 1.35
 
