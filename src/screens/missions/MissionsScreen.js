@@ -6,7 +6,9 @@ import {
   FilterPill,
   HeaderPill,
   LatestImportBanner,
+  ListRow,
   PageHeader,
+  RowGroup,
   Screen,
   SearchPill,
   StorePills,
@@ -16,6 +18,11 @@ import {
 import { StaleNotice, useQueryRefresh } from '../../components/reports';
 import { formatCount } from '../../domain/formatting';
 import { MISSION_STATUS_LABELS } from '../../domain/labels';
+import {
+  OUTCOMES_ICON,
+  OUTCOMES_QUESTION,
+  OUTCOMES_TITLE,
+} from '../../domain/missionOutcomes';
 import { isOpenStatus, MISSION_RULE_OPTIONS } from '../../domain/missions';
 import {
   EMPTY_SELECTION,
@@ -24,7 +31,6 @@ import {
 import { MissionActions } from './components/MissionActions';
 import { MissionList } from './components/MissionList';
 import { NoMissions } from './components/NoMissions';
-import { OutcomesRow } from './components/OutcomesRow';
 import { useMissionPage } from './useMissionPage';
 import { useMissionSelection } from './useMissionSelection';
 
@@ -56,6 +62,11 @@ export function MissionsScreen({ navigation }) {
   const updateCriteria = changes => setCriteria({ ...criteria, ...changes });
   const importSales = () => navigation.navigate('Import', { kind: 'sales' });
 
+  function openOutcomes() {
+    const { storeId, groupId } = criteria;
+    navigation.navigate('MissionOutcomes', { storeId, groupId });
+  }
+
   function clearFilters() {
     setCriteria(NO_CRITERIA);
     setSearchText('');
@@ -68,6 +79,12 @@ export function MissionsScreen({ navigation }) {
 
   const filters = (
     <>
+      <HeaderPill
+        icon={OUTCOMES_ICON}
+        title="Results"
+        label={OUTCOMES_TITLE}
+        onPress={openOutcomes}
+      />
       <FilterPill
         icon="filter-variant"
         title="Type"
@@ -142,17 +159,21 @@ export function MissionsScreen({ navigation }) {
         header={
           <View style={styles.listHeader}>
             {status === 'suggested' && <LatestImportBanner kind="sales" />}
+            {status === 'done' && (
+              <RowGroup>
+                <ListRow
+                  icon={OUTCOMES_ICON}
+                  title={OUTCOMES_TITLE}
+                  subtitle={OUTCOMES_QUESTION}
+                  onPress={openOutcomes}
+                />
+              </RowGroup>
+            )}
             <SearchPill
               label="Search product or store"
               value={searchText}
               onChange={setSearchText}
             />
-            {search === '' && (
-              <OutcomesRow
-                storeId={criteria.storeId}
-                groupId={criteria.groupId}
-              />
-            )}
           </View>
         }
         emptyState={
