@@ -8,6 +8,7 @@ from dev.seed.answers import AuditSimulator
 from dev.seed.history import backdate_visits, get_fault_rate
 from dev.seed.ids import derive_id
 from dev.seed.photos import PhotoWriter
+from dev.seed.plans import HISTORY_DAY_COUNT
 from dev.seed.stores import STORES, DemoStore
 
 from aislemark.auth.sessions import Caller
@@ -18,10 +19,9 @@ from aislemark.visits.schemas import VisitSubmission
 from aislemark.visits.submission import store_submission
 from aislemark.visits.unplanned import create_unplanned_visit
 
-DAY_COUNT = 35
 # Monday is 0.
 WEEKDAYS = {1, 3, 4}
-START_TIME = dt.time(16, 20)
+START_TIME = dt.time(15, 40)
 
 
 def choose_store(date: dt.date) -> DemoStore:
@@ -37,14 +37,15 @@ async def simulate_unplanned_visits(
     existing_ids = set(await connection.scalars(scope.select(Visit, Visit.id)))
     user_ids = {user.email: user.id for user in await connection.execute(scope.select(User))}
     new_ids: list[UUID] = []
-    for age_in_days in range(DAY_COUNT, 0, -1):
+    for age_in_days in range(HISTORY_DAY_COUNT, 0, -1):
         date = today - dt.timedelta(age_in_days)
         visit_id = derive_id("unplanned visit", date)
         if date.weekday() not in WEEKDAYS or visit_id in existing_ids:
             continue
         store = choose_store(date)
         rep = Caller(scope.org_id, user_ids[store.rep_email], uuid4(), Role.REP, sync_epoch="")
-        start = dt.datetime.combine(date, START_TIME).astimezone()
+        delay = dt.timedelta(minutes=visit_id.int % 60)
+        start = dt.datetime.combine(date, START_TIME).astimezone() + delay
         simulator = AuditSimulator(visit_id, store, start, get_fault_rate(store, age_in_days))
         document = simulator.build_document([])
         await create_unplanned_visit(scope, rep, visit_id, store.id, date)

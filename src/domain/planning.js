@@ -2,7 +2,7 @@
 // repeat. `visitsByDate` maps each calendar date to the visits on it that are not deleted.
 import { countWhere, groupBy, sumValues } from './collections';
 import { addCalendarDays, countDaysBetween } from './dates';
-import { formatNumber } from './formatting';
+import { formatCount, formatNumber } from './formatting';
 import { getDisplayStatus, isVisitDone } from './visitStatus';
 
 export const MAXIMUM_PLAN_VISIT_COUNT = 6000;
@@ -52,6 +52,16 @@ export function countRepLoads(visitsByDate, dates) {
     }
   });
   return loads;
+}
+
+/** Words the planned visits: "5 visits", or beside unplanned ones "5 planned". Null for none. */
+export function describePlannedCount({ visitCount, unplannedCount }) {
+  if (visitCount === 0) {
+    return null;
+  }
+  return unplannedCount > 0
+    ? `${formatNumber(visitCount)} planned`
+    : formatCount(visitCount, 'visit');
 }
 
 export function countMissions(visits) {

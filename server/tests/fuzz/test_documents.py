@@ -38,12 +38,12 @@ async def check_all_reads(app, records):
 
 
 async def build_valid_item(records, table):
-    """Returns the client that may push to table, and an item for a record that exists."""
+    """Returns the client that may push to table, and a valid item."""
     if table is PushTable.LOST_PHOTOS:
         return records.rep, build_item(table, uuid4(), {"visitId": records.ids["visitId"]})
     if table is PushTable.VISIT_PROGRESS:
-        visit_id = await records.create_visit()
-        return records.rep, build_progress_item(visit_id, "skipped", build_document())
+        fields = {"unplannedStoreId": records.ids["storeId"]}
+        return records.rep, build_progress_item(uuid4(), "skipped", build_document(), **fields)
     ids = records.ids | {"visitId": await records.create_visit()}
     [item] = [item for item in build_catalog_items(ids) if item["table"] == table]
     return records.supervisor, item | {"baseVersion": 1}

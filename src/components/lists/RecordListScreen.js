@@ -25,6 +25,7 @@ const getRecordId = record => record.id;
  * A pushed screen that lists synced `records` of the kind `noun`, with search, filters and any add
  * button. `getTexts(record)` and `filters` (FilterPill props with `getValue(record)`) must be stable.
  * `scope` precedes the count in the header, `pills` follow the filters, and `note` precedes the rows.
+ * A new `orderKey` mounts the rows again, at the top: FlashList would only move them.
  * `addButton` and `importKind` also give `emptyState` its actions.
  */
 export function RecordListScreen({
@@ -35,6 +36,7 @@ export function RecordListScreen({
   pills,
   note,
   records,
+  orderKey,
   getTexts,
   searchLabel,
   filters = NO_FILTERS,
@@ -127,6 +129,7 @@ export function RecordListScreen({
           />
         )}
         <ListBody
+          key={orderKey}
           ref={listRef}
           hasAddButton={Boolean(addButton)}
           data={matches}

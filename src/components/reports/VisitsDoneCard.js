@@ -70,7 +70,7 @@ export function VisitsDoneCard({ report: { current, previous }, onPress }) {
         <CountRow
           title="Unplanned visits"
           count={current.unplannedCount}
-          caption={`· ${unplannedCaption}`}
+          caption={`(${unplannedCaption})`}
         />
       )}
     </Card>

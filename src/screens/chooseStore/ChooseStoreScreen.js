@@ -54,6 +54,8 @@ export function ChooseStoreScreen({ navigation, route }) {
   );
   useCloseAfterCheckIn(navigation, route.key, newVisitId);
 
+  const orderText = position ? 'Nearest first' : 'A to Z';
+
   function openStore({ id }) {
     if (routeVisits.has(id)) {
       openVisit(routeVisits.get(id));
@@ -68,7 +70,8 @@ export function ChooseStoreScreen({ navigation, route }) {
     <RecordListScreen
       {...STORE_SEARCH}
       title="Visit a store"
-      scope={position ? 'Nearest first' : 'A to Z'}
+      scope={orderText}
+      orderKey={orderText}
       noun="store"
       records={sortedStores}
       note={

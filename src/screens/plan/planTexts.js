@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from '../../domain/formatting';
-import { countMissions } from '../../domain/planning';
+import { countMissions, describePlannedCount } from '../../domain/planning';
 
 /** Words a result of `summarizeVisits`: "14 visits · 3 done · 2 missed". */
 export function describeSummary(summary) {
@@ -7,7 +7,7 @@ export function describeSummary(summary) {
     summary;
   return [
     visitCount + unplannedCount === 0 && 'No visits',
-    visitCount > 0 && formatCount(visitCount, 'visit'),
+    describePlannedCount(summary),
     doneCount > 0 && `${formatNumber(doneCount)} done`,
     missedCount > 0 && `${formatNumber(missedCount)} missed`,
     skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,

@@ -4,6 +4,7 @@ import {
   formatLongDate,
   formatNumber,
 } from '../../../domain/formatting';
+import { describePlannedCount } from '../../../domain/planning';
 
 export function RouteHeader({
   today,
@@ -13,7 +14,7 @@ export function RouteHeader({
   missionCount,
 }) {
   const counts = [
-    visitCount > 0 && formatCount(visitCount, 'visit'),
+    describePlannedCount({ visitCount, unplannedCount }),
     unplannedCount > 0 && `${formatNumber(unplannedCount)} unplanned`,
     missionCount > 0 && formatCount(missionCount, 'mission'),
   ];
