@@ -1,5 +1,6 @@
 import { enterNumber, SHELF_TITLE } from './support/countSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
+import { createStore } from './support/knownVisits.mjs';
 import {
   exportCsv,
   openStoreReport,
@@ -69,6 +70,24 @@ test('acceptance 10: a rejected visit returns to its rep with the note', async (
   await expect(page.getByText('50% share · 100% available')).toBeVisible();
   await expect(page.getByText('Sent back to Test Rep')).toBeHidden();
   await expect(page.getByText(NOTE)).toBeVisible();
+});
+
+test('a visit is marked as reviewed, and the review is undone', async ({
+  supervisor,
+  rep,
+  openPhone,
+}) => {
+  const store = await createStore(supervisor);
+  await seedSubmittedVisit({ supervisor, rep, store }, {});
+  const { page } = await openPhone(supervisor);
+  await openStoreReport(page, store);
+  await openVisitReport(page, rep.displayName);
+
+  await getButton(page, 'Mark reviewed').click();
+  await expect(page.getByText(/^Reviewed by /)).toBeVisible();
+  await getButton(page, 'Undo review').click();
+
+  await expect(getButton(page, 'Mark reviewed')).toBeVisible();
 });
 
 test('a form answer keeps its label in the report and the export', async ({

@@ -3,10 +3,19 @@ import {
   captureScreen,
 } from '../support/captureScreen.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { createStore, describeAudit } from '../support/knownVisits.mjs';
 import { chooseFilter, showAnswers } from '../support/reportSteps.mjs';
-import { getButton, goBack } from '../support/visitSteps.mjs';
+import {
+  seedProducts,
+  seedSubmittedVisit,
+} from '../support/seedSubmittedVisit.mjs';
+import { getButton, goBack, openTab } from '../support/visitSteps.mjs';
 
 const DEMO_SUPERVISOR = { email: 'supervisor@demo.example.com' };
+const LONG_REP_NAME =
+  'María Guadalupe Fernández de la Concepción Rodríguez-Ortega';
+const LONG_STORE_NAME =
+  'Supermercados Internacionales del Noroeste, Sucursal Centro 2';
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 const getRows = (page, name) => page.getByRole('button', { name });
@@ -113,6 +122,41 @@ test('Dashboard of an empty organization', async ({
   const { page } = await openPhone(supervisor);
   await expect(getRows(page, 'Invite a rep, done')).toBeVisible();
   await captureScreen(page, 'dashboard-empty');
+});
+
+test('a first visit, with long names and no store position', async ({
+  organization,
+  openPhone,
+  supervisor,
+}) => {
+  const rep = await organization.inviteUser({ displayName: LONG_REP_NAME });
+  const store = await createStore(supervisor, {
+    name: LONG_STORE_NAME,
+    lat: null,
+    lng: null,
+  });
+  const products = await seedProducts(supervisor, [
+    { name: 'Cola', suggestedPrice: '2.00' },
+  ]);
+  await seedSubmittedVisit(
+    { supervisor, rep, store: { ...store, lat: 45.5, lng: -122.6 } },
+    {
+      distanceM: null,
+      ...describeAudit(products, { facings: [10], price: '2.50' }),
+    },
+  );
+  const { page } = await openPhone(supervisor);
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await openTab(page, 'Plan');
+  await captureScreen(page, 'plan-long-names');
+  await getRows(page, LONG_STORE_NAME).last().click();
+  await scrollToText(page, 'The store had no coordinates');
+  await captureScreen(page, 'visit-report-no-position');
+  await getButton(page, 'Mark reviewed').click();
+  await expect(getButton(page, 'Undo review')).toBeVisible();
+  await captureScreen(page, 'visit-report-reviewed');
+  await getRows(page, 'Use as the store’s position').click();
+  await captureScreen(page, 'visit-report-set-position');
 });
 
 test('reports while loading, failing and offline', async ({

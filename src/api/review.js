@@ -1,4 +1,4 @@
-// The endpoints of the portal's tables and of its visit review.
+// The endpoints of the portal's tables and of the visit review.
 import {
   zBreakdownPage,
   zStoreSummaryPage,

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useGetVisitReportQuery } from '../../api/reports';
 import {
-  Button,
-  Footer,
   Header,
   QueryFallback,
   Scorecard,
@@ -14,6 +12,7 @@ import { StaleNotice, useQueryRefresh } from '../../components/reports';
 import { formatShortDate } from '../../domain/formatting';
 import { isVisitDone } from '../../domain/visitStatus';
 import { RejectSheet } from './components/RejectSheet';
+import { ReviewFooter } from './components/ReviewFooter';
 import { StatusNotice } from './components/StatusNotice';
 import { StorePositionRow } from './components/StorePositionRow';
 import { VisitFacts } from './components/VisitFacts';
@@ -58,7 +57,7 @@ export function VisitReportScreen({ navigation, route }) {
   const query = useGetVisitReportQuery(route.params.visitId);
   const refreshProps = useQueryRefresh(query);
   // A rejection applies to the revision that was on screen, even if a live update replaces it.
-  const [reviewedVisit, setReviewedVisit] = useState(null);
+  const [rejectedVisit, setRejectedVisit] = useState(null);
   const visit = query.currentData;
 
   const storeAction = {
@@ -86,14 +85,10 @@ export function VisitReportScreen({ navigation, route }) {
       footer={
         visit &&
         isVisitDone(visit) && (
-          <Footer>
-            <Button
-              variant="dangerText"
-              icon="undo-variant"
-              title="Reject visit"
-              onPress={() => setReviewedVisit(visit)}
-            />
-          </Footer>
+          <ReviewFooter
+            visit={visit}
+            onReject={() => setRejectedVisit(visit)}
+          />
         )
       }
     >
@@ -105,10 +100,10 @@ export function VisitReportScreen({ navigation, route }) {
           <QueryFallback query={query} />
         </ScrollBody>
       )}
-      {reviewedVisit && (
+      {rejectedVisit && (
         <RejectSheet
-          visit={reviewedVisit}
-          onClose={() => setReviewedVisit(null)}
+          visit={rejectedVisit}
+          onClose={() => setRejectedVisit(null)}
         />
       )}
     </Screen>

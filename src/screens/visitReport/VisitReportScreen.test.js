@@ -81,6 +81,15 @@ test('a rejection names the reviewed revision, not one that arrived since', asyn
   expect(api.listRequests(REJECT_ROUTE)[0].body.submissionRevision).toBe(0);
 });
 
+test('a failed review shows its cause', async () => {
+  const { api } = await renderVisitReport();
+  api.fail(/^POST \/visits\/.+\/review$/, 1);
+
+  await pressButton('Mark reviewed');
+
+  expect(await screen.findByText('Couldn’t save the review')).toBeOnTheScreen();
+});
+
 test('a store without a position can take that of a check-in', async () => {
   const { api, store } = await renderUnlocatedStoreVisit({
     lat: 20.5,
