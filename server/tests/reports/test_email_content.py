@@ -156,6 +156,14 @@ async def test_a_period_without_visits_has_no_score_table(build_email):
     assert "n/a" not in get_text(message) + parse_html(message).get_text()
 
 
+async def test_a_period_without_a_submitted_visit_has_no_empty_section(create_visit, build_email):
+    await create_visit("2026-03-09", status="planned")
+
+    headings = parse_html(await build_email()).find_all("h2")
+
+    assert [heading.get_text() for heading in headings] == ["Missed visits"]
+
+
 async def rename_organization(tenant, name):
     async with tenant.open_scope() as scope:
         await scope.connection.execute(

@@ -90,7 +90,7 @@ class SectionBuilder:
 
     async def build_sections(self, dashboard: Dashboard) -> list[Section]:
         products = await fetch_product_summaries(self.scope, ProductFilter(**dict(self.period)))
-        return [
+        sections = [
             await self.build_store_section(),
             self.build_availability_section(products),
             self.build_price_section(products),
@@ -99,6 +99,10 @@ class SectionBuilder:
             await self.build_phantom_stock_section(),
             await self.build_risk_section(),
         ]
+        if dashboard.current.has_done_visits:
+            return sections
+        # "No product was found unavailable" would read as good news when nobody checked.
+        return [section for section in sections if section.rows]
 
     async def build_store_section(self) -> Section:
         rows = [
