@@ -14,6 +14,7 @@ import {
   openPhoneOnImport,
   runImport,
 } from '../support/importSteps.mjs';
+import { changeAllMissions } from '../support/missionSteps.mjs';
 import { getButton, goBack, openTab } from '../support/visitSteps.mjs';
 
 const STORES = createCsvFile('stores-north.csv', [
@@ -32,7 +33,7 @@ const PRODUCTS = createCsvFile('price-list.csv', [
 const SALES = createCsvFile('week-02.csv', [
   'Store code,SKU,Units sold,Stock on hand',
   '004551,COLA-600,"1,234",0',
-  '004551,WATER-1L,71,0',
+  '004552,WATER-1L,71,0',
   '004552,COLA-600,22,40',
   '004553,COLA-600,58,12',
   '004552,MANGO-1L,9,3',
@@ -106,6 +107,14 @@ test('the import flow', async ({ openPhone, supervisor }) => {
   await openTab(page, 'Missions');
   await waitForText(page, 'Restock Cola 600 ml');
   await captureScreen(page, 'missions-import-banner');
+  await changeAllMissions(page, 'Accept');
+  await waitForText(page, 'waiting for a visit');
+  await captureScreen(page, 'missions-all-accepted');
+  await getButton(page, 'Show accepted missions').click();
+  await changeAllMissions(page, 'Assign');
+  await page.getByRole('button', { name: 'Each store’s next visit' }).click();
+  await waitForText(page, '2 stores need a visit');
+  await captureScreen(page, 'missions-without-visit');
   await openTab(page, 'Plan');
   await captureNarrowScreen(page, 'plan-import-button');
 });

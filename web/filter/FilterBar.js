@@ -3,6 +3,7 @@ import {
   getExportDownload,
   useGetFilterOptionsQuery,
 } from '../../src/api/reports';
+import { formatStoreCode } from '../../src/domain/formatting';
 import { formatDateRange, formatPeriod } from '../../src/domain/periods';
 import {
   Button,
@@ -29,7 +30,7 @@ function listStoreOptions({ groups, stores }, { storeId, groupId }) {
       createOption(name, 'Group', { groupId: id }),
     ),
     ...stores.map(({ id, name, code }) =>
-      createOption(name, code, { storeId: id }),
+      createOption(name, formatStoreCode(code), { storeId: id }),
     ),
   ];
 }

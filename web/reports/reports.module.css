@@ -102,12 +102,13 @@
 .farBelowTarget {
   display: inline-flex;
   align-items: center;
+  gap: 2px;
   color: var(--color-warning);
   vertical-align: middle;
 }
 .farBelowTarget {
   margin-right: -8px;
-  padding: 3px 8px 3px 2px;
+  padding: 3px 8px 3px 6px;
   border-radius: var(--radius-pill);
   background: var(--color-danger-background);
   color: var(--color-danger);

@@ -33,7 +33,7 @@ function ScoreCell({ scores, scoreKey }) {
       className={isFarBelow ? styles.farBelowTarget : styles.belowTarget}
       title={`Below the ${formatPercent(target)} target`}
     >
-      <Icon name="menu-down" size={16} />
+      <Icon name="alert-outline" size={14} />
       {text}
       <span className="visually-hidden">, below target</span>
     </span>

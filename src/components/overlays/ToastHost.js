@@ -9,6 +9,7 @@ import {
   sizes,
   spacing,
   tones,
+  useTheme,
 } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
@@ -43,8 +44,9 @@ export function showToast({ title, message, tone = 'success' }) {
 
 function ToastCard({ title, message, tone }) {
   const styles = useStyles();
+  const borderColor = useTheme().colors[tones[tone].color];
   return (
-    <View role="status" style={styles.card}>
+    <View role="status" style={[styles.card, { borderColor }]}>
       <Icon name={tones[tone].icon} color={tones[tone].color} />
       <View style={styles.content}>
         <Text variant="rowTitle">{title}</Text>
@@ -90,7 +92,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
     // The controls under the toast must stay usable.

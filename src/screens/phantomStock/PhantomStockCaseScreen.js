@@ -11,7 +11,11 @@ import {
   ScrollBody,
   Text,
 } from '../../components';
-import { formatDate, formatMoney } from '../../domain/formatting';
+import {
+  formatDate,
+  formatMoney,
+  formatStoreCode,
+} from '../../domain/formatting';
 import { describeEstimate, labelCasePhotos } from '../../domain/phantomStock';
 import { selectOrganization } from '../../store/sessionSlice';
 import { CaseFigures } from './components/CaseFigures';
@@ -63,7 +67,7 @@ export function PhantomStockCaseScreen({ navigation, route }) {
           <ListRow
             icon="storefront-outline"
             title={visit.storeName}
-            subtitle={[visit.storeCode, visit.groupName]
+            subtitle={[formatStoreCode(visit.storeCode), visit.groupName]
               .filter(Boolean)
               .join(' · ')}
             onPress={() =>

@@ -32,7 +32,8 @@ const VISIT_COLUMNS = [
     header: 'Store',
     renderCell: ({ visit }) => (
       <div className={styles.name}>
-        {visit.storeName} <FlagChips flags={visit.flags} />
+        {visit.storeName}{' '}
+        {visit.flags.length > 0 && <FlagChips flags={visit.flags} />}
       </div>
     ),
   },

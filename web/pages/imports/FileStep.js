@@ -20,11 +20,13 @@ const KIND_OPTIONS = Object.entries(IMPORT_KINDS).map(([value, { label }]) => ({
 function ColumnChips({ title, labels = [], tone }) {
   return (
     labels.length > 0 && (
-      <div className={styles.chips}>
+      <div className={styles.columnChips}>
         <span className="secondary">{title}</span>
-        {labels.map(label => (
-          <Chip key={label} label={label} tone={tone} />
-        ))}
+        <div className={styles.chips}>
+          {labels.map(label => (
+            <Chip key={label} label={label} tone={tone} />
+          ))}
+        </div>
       </div>
     )
   );

@@ -32,8 +32,11 @@
   align-items: center;
   gap: 6px var(--space-sm);
 }
-.chips > :first-child {
-  min-width: 6rem;
+.columnChips {
+  display: grid;
+  grid-template-columns: 6rem 1fr;
+  align-items: baseline;
+  gap: var(--space-sm);
 }
 .more {
   padding: var(--space-sm);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { formatDate } from '../../../src/domain/formatting';
+import { formatDate, formatStoreCode } from '../../../src/domain/formatting';
 import {
   describeEstimate,
   describeRepCount,
@@ -78,7 +78,9 @@ const listColumns = (currency, getFilteredPath) => [
     renderCell: ({ visit: { storeId, storeName, storeCode, groupName } }) => (
       <Cell
         className={styles.name}
-        detail={[storeCode, groupName].filter(Boolean).join(' · ')}
+        detail={[formatStoreCode(storeCode), groupName]
+          .filter(Boolean)
+          .join(' · ')}
       >
         <Link to={getFilteredPath(`/stores/${storeId}`)}>{storeName}</Link>
       </Cell>

@@ -96,7 +96,7 @@ export function SettingsPage() {
             <p>
               Your scores against their targets, the stores that fell most,
               unavailable products, price outliers, missed and flagged visits,
-              and open sales at risk.
+              phantom stock and open sales at risk.
             </p>
             <p className="secondary">
               Days and times follow your organization’s time zone,{' '}

@@ -1,6 +1,7 @@
 import { useParams } from 'react-router';
 import { useGetStoreReportQuery } from '../../../src/api/reports';
 import { useGetVisitPageQuery } from '../../../src/api/review';
+import { formatStoreCode } from '../../../src/domain/formatting';
 import { PHANTOM_STOCK_ICON } from '../../../src/domain/phantomStock';
 import { Button, Notice, PageHeader, QueryState } from '../../components';
 import { FilterBar } from '../../filter/FilterBar';
@@ -17,7 +18,7 @@ import { VisitListCard } from '../visits/VisitListCard';
 function describeStore({ store, groupName, current }) {
   const { code, address, contactName, contactPhone } = store;
   return [
-    code,
+    formatStoreCode(code),
     groupName,
     address,
     contactName,

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: 6,
   },
-  value: { minWidth: '33.3%', maxWidth: '100%', paddingRight: spacing.sm },
+  value: { minWidth: '33.3%', maxWidth: '100%', paddingRight: spacing.lg },
 });

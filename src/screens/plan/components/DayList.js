@@ -106,9 +106,7 @@ export function DayList({ date, repId, onPlan, onOpenActions }) {
       icon="calendar-blank-outline"
       title="No visits on this day"
       message={
-        date >= today
-          ? 'Tap + to send a rep to one store or many, once or every few weeks.'
-          : 'Choose another day above.'
+        date >= today ? 'Tap + to plan some.' : 'Choose another day above.'
       }
     />
   );
