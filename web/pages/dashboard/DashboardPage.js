@@ -1,6 +1,7 @@
 import { useGetDashboardQuery } from '../../../src/api/reports';
 import { needsAttention } from '../../../src/domain/reports';
 import {
+  Button,
   Card,
   DataTable,
   EmptyState,
@@ -65,7 +66,16 @@ export function DashboardPage() {
               <EmptyState
                 icon="chart-line"
                 title="No submitted visits yet."
-                message="Plan visits in the phone app. Scores appear here as soon as a rep submits one."
+                message="Import your stores and products here, then invite a rep and plan a visit in the phone app."
+                action={
+                  <Button
+                    variant="primary"
+                    icon="file-upload-outline"
+                    to="/imports?kind=stores"
+                  >
+                    Import stores
+                  </Button>
+                }
               />
             </Card>
           )
