@@ -7,12 +7,14 @@ from urllib.parse import unquote, urlsplit
 
 import asyncpg
 
-CONNECT_TIMEOUT_S = 10
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 async def apply_action(action: str, database_url: str) -> None:
     database_name = unquote(urlsplit(database_url).path.lstrip("/"))
-    connection = await asyncpg.connect(database_url, database="postgres", timeout=CONNECT_TIMEOUT_S)
+    connection = await asyncpg.connect(
+        database_url, database="postgres", timeout=CONNECT_TIMEOUT_SECONDS
+    )
     try:
         identifier = await connection.fetchval("SELECT quote_ident($1)", database_name)
         exists = await connection.fetchval(

@@ -2,13 +2,12 @@
 
 import datetime as dt
 import sys
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.commands import load_settings, run_with_database
-from aislemark.organizations.service import fetch_organization
+from aislemark.organizations.service import fetch_time_zone
 from aislemark.report_emails.message import build_report_message
 from aislemark.report_emails.models import ReportFrequency
 from aislemark.report_emails.periods import get_due_period
@@ -22,7 +21,7 @@ async def render_report(engine: AsyncEngine, email: str, frequency: ReportFreque
     async with engine.connect() as connection:
         user = (await connection.execute(select(User).where(match_email(email)))).one()
         scope = OrganizationScope(connection, user.org_id)
-        zone = ZoneInfo((await fetch_organization(scope)).time_zone)
+        zone = await fetch_time_zone(scope)
         period = get_due_period(frequency, dt.datetime.now(dt.UTC), zone)
         report = DueReport(user.org_id, user.id, email, frequency, period)
         message = await build_report_message(scope, load_settings(Settings), report)

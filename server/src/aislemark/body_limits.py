@@ -6,11 +6,10 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 
 from aislemark.auth.dependencies import bearer_scheme, get_import_caller
 from aislemark.errors import ApiError, TooLargeError, handle_error
+from aislemark.imports.limits import BYTES_PER_MB, MAXIMUM_FILE_MB
 
-BYTES_PER_MB = 1024 * 1024
 DEFAULT_LIMIT_MB = 16
 PHOTO_LIMIT_MB = 8
-IMPORT_LIMIT_MB = 100
 
 
 def is_import(request: Request) -> bool:
@@ -19,12 +18,12 @@ def is_import(request: Request) -> bool:
 
 
 async def select_limit_mb(request: Request) -> int:
-    """Returns the limit of request. It grants IMPORT_LIMIT_MB only to a caller who may import."""
+    """Returns the limit of request. It grants MAXIMUM_FILE_MB only to a caller who may import."""
     if is_import(request):
         state = request.app.state
         credentials = await bearer_scheme(request)
         await get_import_caller(state.engine, state.settings, credentials)
-        return IMPORT_LIMIT_MB
+        return MAXIMUM_FILE_MB
     return PHOTO_LIMIT_MB if request.scope["path"] == "/photos" else DEFAULT_LIMIT_MB
 
 

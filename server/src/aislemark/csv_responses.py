@@ -6,12 +6,10 @@ from uuid import UUID
 from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
+from aislemark.csv_output import CsvRows, format_escaped_rows, format_header
 from aislemark.scope import OrganizationScope, open_scope
 
 BATCH_SIZE = 100
-
-CsvRows = Iterable[Iterable[object]]
 
 
 class CsvResponse(StreamingResponse):
@@ -21,14 +19,6 @@ class CsvResponse(StreamingResponse):
 def create_csv_response(name: str, chunks: Iterable[str] | AsyncIterator[str]) -> CsvResponse:
     disposition = f'attachment; filename="aislemark-{name}.csv"'
     return CsvResponse(chunks, headers={"Content-Disposition": disposition})
-
-
-def format_escaped_rows(rows: CsvRows) -> str:
-    return format_csv_rows(map(escape_cell, row) for row in rows)
-
-
-def format_header(headers: Iterable[str]) -> str:
-    return BYTE_ORDER_MARK + format_escaped_rows([headers])
 
 
 async def stream_csv_batches(

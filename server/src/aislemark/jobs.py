@@ -1,4 +1,4 @@
-"""Scheduled jobs. Every process schedules them, and a lock in the database picks one runner."""
+"""The scheduler. Every process schedules each job, and a lock in the database picks one runner."""
 
 import asyncio
 import datetime as dt
@@ -8,51 +8,24 @@ from contextlib import asynccontextmanager
 from functools import wraps
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.auth.models import SignInToken, UserSession
-from aislemark.auth.tokens import HAS_RECENT_FAILURES
+from aislemark.cleanup_jobs import (
+    delete_expired_credentials,
+    delete_stale_imports,
+    prune_deliveries,
+)
 from aislemark.database import is_database_unavailable
-from aislemark.imports.uploads import clean_up_imports
-from aislemark.integrations.attempts import delete_old_deliveries
 from aislemark.logs import describe_error
 from aislemark.report_emails.delivery import send_due_reports
 from aislemark.settings import Settings
 
-CLEANUP_LOCK_KEY = 0x41_49_53_4C_01
-IMPORT_CLEANUP_LOCK_KEY = 0x41_49_53_4C_02
-DELIVERY_CLEANUP_LOCK_KEY = 0x41_49_53_4C_03
 # Longer than the delivery of an email, whose interruption could repeat it.
 JOB_SHUTDOWN_TIMEOUT_SECONDS = 15
 
 Job = Callable[..., Awaitable[None]]
 
 logger = logging.getLogger(__name__)
-
-
-async def delete_expired_credentials(engine: AsyncEngine) -> None:
-    """Keeps an expired token while its wrong codes still count toward its user's limit."""
-    async with engine.begin() as connection:
-        if not await connection.scalar(select(func.pg_try_advisory_xact_lock(CLEANUP_LOCK_KEY))):
-            return
-        await connection.execute(delete(UserSession).where(UserSession.expires_at <= func.now()))
-        await connection.execute(
-            delete(SignInToken).where(SignInToken.expires_at <= func.now(), ~HAS_RECENT_FAILURES)
-        )
-
-
-async def delete_stale_imports(engine: AsyncEngine, settings: Settings) -> None:
-    async with engine.begin() as connection:
-        if await connection.scalar(select(func.pg_try_advisory_xact_lock(IMPORT_CLEANUP_LOCK_KEY))):
-            await clean_up_imports(connection, settings)
-
-
-async def prune_deliveries(engine: AsyncEngine) -> None:
-    async with engine.begin() as connection:
-        lock = select(func.pg_try_advisory_xact_lock(DELIVERY_CLEANUP_LOCK_KEY))
-        if await connection.scalar(lock):
-            await delete_old_deliveries(connection)
 
 
 def track_job(job: Job, running_tasks: set[asyncio.Task[None]]) -> Job:

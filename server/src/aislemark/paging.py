@@ -1,6 +1,7 @@
 """Offset paging of lists."""
 
-from typing import Annotated, Any
+from collections.abc import Sequence
+from typing import Annotated, Any, TypeVar
 
 from pydantic import Field
 from sqlalchemy import Select
@@ -10,6 +11,8 @@ from aislemark.schemas import ApiModel, Ordinal
 DEFAULT_PAGE_SIZE = 50
 MAXIMUM_PAGE_SIZE = 200
 
+Item = TypeVar("Item")
+
 
 class PageQuery(ApiModel):
     offset: Ordinal = 0
@@ -17,6 +20,9 @@ class PageQuery(ApiModel):
 
     def slice_rows(self, statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
         return statement.offset(self.offset).limit(self.limit)
+
+    def slice_items(self, items: Sequence[Item]) -> list[Item]:
+        return list(items[self.offset : self.offset + self.limit])
 
     def get_next_offset(self, total_count: int) -> int | None:
         next_offset = self.offset + self.limit

@@ -6,10 +6,10 @@ import pytest
 from sqlalchemy import func, select
 
 from aislemark.catalog.models import Store, StoreGroup
+from aislemark.cleanup_jobs import delete_stale_imports
 from aislemark.imports import importer
 from aislemark.imports.models import ImportRun
 from aislemark.imports.uploads import get_upload_path
-from aislemark.jobs import delete_stale_imports
 from aislemark.missions.models import Mission, SalesRow
 from aislemark.rows import soft_delete_rows
 from tests.support.imports import import_file, post_file, preview_file, run_upload

@@ -2,12 +2,12 @@ import datetime as dt
 
 import pytest
 
+from aislemark.cleanup_jobs import prune_deliveries
 from aislemark.integrations.attempts import BATCH_SIZE, RETRY_DELAYS
 from aislemark.integrations.dispatcher import run_dispatcher
 from aislemark.integrations.events import store_deliveries
 from aislemark.integrations.models import WebhookDelivery
 from aislemark.integrations.webhooks import MAXIMUM_WEBHOOK_COUNT
-from aislemark.jobs import prune_deliveries
 from aislemark.schemas import ApiModel
 from tests.support.polling import wait_until
 from tests.support.receivers import build_reply, run_receiver

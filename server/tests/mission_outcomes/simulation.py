@@ -8,8 +8,7 @@ import datetime as dt
 from itertools import product
 from random import Random
 
-from aislemark.missions.models import Mission
-from aislemark.visits.missions import OPEN_STATUSES
+from aislemark.missions.models import OPEN_STATUSES, Mission
 from tests.support.documents import build_document, build_listed_mission, build_snapshot
 from tests.support.sync import submit_visit
 

@@ -2,11 +2,13 @@
 
 from aislemark.errors import InvalidInputError, TooLargeError
 
-MEGABYTE = 1024 * 1024
-MAXIMUM_FILE_SIZE = 100 * MEGABYTE
+BYTES_PER_MB = 1024 * 1024
+MAXIMUM_FILE_MB = 100
+MAXIMUM_FILE_SIZE = MAXIMUM_FILE_MB * BYTES_PER_MB
 MAXIMUM_ROW_COUNT = 2_000_000
 MAXIMUM_COLUMN_COUNT = 1_000
-MAXIMUM_UNPACKED_SIZE = 300 * MEGABYTE
+MAXIMUM_UNPACKED_MB = 300
+MAXIMUM_UNPACKED_SIZE = MAXIMUM_UNPACKED_MB * BYTES_PER_MB
 MAXIMUM_SHEET_CELL_COUNT = 20_000_000
 
 
@@ -17,8 +19,7 @@ def check_limit(amount: int, limit: int, description: str) -> None:
 
 
 def check_file_size(size: int) -> None:
-    limit_mb = MAXIMUM_FILE_SIZE // MEGABYTE
-    check_limit(size, MAXIMUM_FILE_SIZE, f"The file is larger than {limit_mb} MB.")
+    check_limit(size, MAXIMUM_FILE_SIZE, f"The file is larger than {MAXIMUM_FILE_MB} MB.")
 
 
 def check_column_count(column_count: int) -> None:

@@ -17,7 +17,13 @@ from aislemark.errors import ApiError, NotFoundError
 from aislemark.imports.downloads import build_template, compress_skipped_rows
 from aislemark.imports.importer import ImportReport, ImportRequest, preview_import, run_import
 from aislemark.imports.models import ImportKind, ImportRun, ImportStatus
-from aislemark.imports.runs import RunContext, create_run, fetch_record, fetch_records, start_run
+from aislemark.imports.runs import (
+    RunContext,
+    create_run,
+    fetch_import_record,
+    fetch_import_records,
+    start_run,
+)
 from aislemark.imports.schemas import (
     DateFormat,
     DecimalSeparator,
@@ -58,7 +64,7 @@ async def save_preview(
             .where(ImportRun.id == import_id, ImportRun.status != ImportStatus.SUCCEEDED)
             .values(skipped_rows_csv=skipped_rows_csv)
         )
-        record = await fetch_record(scope, import_id)
+        record = await fetch_import_record(scope, import_id)
     return ImportPreview(
         id=import_id,
         kind=record.kind,
@@ -121,7 +127,7 @@ async def preview_uploaded_import(
     options: ImportOptions,
 ) -> ImportPreview:
     async with open_scope(engine, caller.org_id) as scope:
-        record = await fetch_record(scope, import_id)
+        record = await fetch_import_record(scope, import_id)
     data = await asyncio.to_thread(read_upload, get_upload_path(settings, caller.org_id, import_id))
     report = await preview_import(engine, ImportRequest(caller.org_id, record.kind, data, options))
     return await save_preview(engine, caller.org_id, import_id, report)
@@ -140,7 +146,7 @@ async def run_uploaded_import(
     run = RunContext(caller.org_id, import_id, caller)
     async with open_scope(engine, caller.org_id) as scope:
         has_started = await start_run(scope, run)
-        record = await fetch_record(scope, import_id)
+        record = await fetch_import_record(scope, import_id)
         if has_started:
             upload_path = get_upload_path(settings, caller.org_id, import_id)
             data = await asyncio.to_thread(read_upload, upload_path)
@@ -162,7 +168,7 @@ async def list_imports(
     if kind:
         conditions.append(ImportRun.kind == kind)
     async with open_scope(engine, caller.org_id) as scope:
-        return await fetch_records(scope, *conditions, limit=limit, offset=offset)
+        return await fetch_import_records(scope, *conditions, limit=limit, offset=offset)
 
 
 @router.get("/imports/templates/{kind}.csv", response_class=Response, responses=CSV_RESPONSES)
@@ -173,7 +179,7 @@ async def download_import_template(_caller: ImportCaller, kind: ImportKind) -> R
 @router.get("/imports/{import_id}")
 async def get_import(caller: ImportCaller, engine: Engine, import_id: UUID) -> ImportRecord:
     async with open_scope(engine, caller.org_id) as scope:
-        return await fetch_record(scope, import_id)
+        return await fetch_import_record(scope, import_id)
 
 
 @router.get(

@@ -146,7 +146,7 @@ async def supervise_run(engine: AsyncEngine, run: RunContext) -> AsyncIterator[N
         await heartbeats
 
 
-async def fetch_records(
+async def fetch_import_records(
     scope: OrganizationScope, *conditions: Any, limit: int = 1, offset: int = 0
 ) -> list[ImportRecord]:
     """Returns imports, newest first, after ending the organization's interrupted ones."""
@@ -168,8 +168,8 @@ async def fetch_records(
     return [ImportRecord.model_validate(row) for row in result]
 
 
-async def fetch_record(scope: OrganizationScope, import_id: UUID) -> ImportRecord:
-    records = await fetch_records(scope, ImportRun.id == import_id)
+async def fetch_import_record(scope: OrganizationScope, import_id: UUID) -> ImportRecord:
+    records = await fetch_import_records(scope, ImportRun.id == import_id)
     if not records:
         raise create_not_found_error()
     return records[0]

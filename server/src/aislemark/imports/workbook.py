@@ -64,7 +64,7 @@ def load_sheets(data: bytes, archive: ZipFile) -> dict[str, Iterator[list[Cell]]
     limits.check_limit(
         sum(entry.file_size for entry in archive.infolist()),
         limits.MAXIMUM_UNPACKED_SIZE,
-        f"The workbook unpacks to more than {limits.MAXIMUM_UNPACKED_SIZE // limits.MEGABYTE} MB.",
+        f"The workbook unpacks to more than {limits.MAXIMUM_UNPACKED_MB} MB.",
     )
     sheet_paths = read_sheet_paths(archive)
     style_formats = read_style_formats(archive)

@@ -1,8 +1,6 @@
 """Assigning missions to planned visits, and taking them back."""
 
-import datetime as dt
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -19,7 +17,7 @@ from aislemark.missions.schemas import (
     MissionVisit,
     UnchangedReason,
 )
-from aislemark.organizations.service import fetch_organization
+from aislemark.organizations.service import fetch_local_date
 from aislemark.scope import OrganizationScope
 from aislemark.users.models import Role, User
 from aislemark.visits.models import Visit, VisitStatus
@@ -48,8 +46,7 @@ async def fetch_chosen_visit(scope: OrganizationScope, visit_id: UUID) -> dict[U
 
 async def match_upcoming_visits(scope: OrganizationScope) -> ColumnElement[bool]:
     """Matches the planned visits of active reps from the organization's today on."""
-    organization = await fetch_organization(scope)
-    today = dt.datetime.now(ZoneInfo(organization.time_zone)).date()
+    today = await fetch_local_date(scope)
     active_rep_ids = scope.select(User, User.id).where(User.role == Role.REP, User.active)
     return and_(
         Visit.status == VisitStatus.PLANNED,

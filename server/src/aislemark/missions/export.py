@@ -5,9 +5,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.csv_responses import CsvRows, stream_csv_batches
-from aislemark.missions.listing import HIGHEST_RISK_FIRST, fetch_records, select_missions
-from aislemark.missions.models import Mission, MissionRule, MissionStatus
+from aislemark.csv_output import CsvRows
+from aislemark.csv_responses import stream_csv_batches
+from aislemark.missions.listing import fetch_mission_records, select_missions
+from aislemark.missions.models import HIGHEST_RISK_FIRST, Mission, MissionRule, MissionStatus
 from aislemark.missions.schemas import MissionFilter, MissionRecord
 from aislemark.scope import OrganizationScope, open_scope
 from aislemark.settings import Settings
@@ -52,6 +53,6 @@ async def open_mission_export(
         )
 
     async def fetch_rows(scope: OrganizationScope, batch_ids: Sequence[UUID]) -> CsvRows:
-        return map(build_row, await fetch_records(scope, settings, batch_ids))
+        return map(build_row, await fetch_mission_records(scope, settings, batch_ids))
 
     return stream_csv_batches(engine, org_id, HEADERS, mission_ids.all(), fetch_rows)

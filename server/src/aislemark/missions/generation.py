@@ -22,11 +22,10 @@ from aislemark.missions.generation_rules import (
     ProductTerms,
     evaluate_figures,
 )
-from aislemark.missions.models import Mission, MissionRule, MissionStatus
+from aislemark.missions.models import OPEN_STATUSES, Mission, MissionRule, MissionStatus
 from aislemark.missions.sales_rows import staged_rows
 from aislemark.rows import AnyRow, match_ids
 from aislemark.scope import OrganizationScope
-from aislemark.visits.missions import OPEN_STATUSES
 
 FETCH_BATCH_SIZE = 2_000
 

@@ -8,7 +8,7 @@ from sqlalchemy import Select, func
 
 from aislemark.catalog.models import Product, Store
 from aislemark.errors import NotFoundError
-from aislemark.missions.models import Mission, MissionStatus
+from aislemark.missions.models import HIGHEST_RISK_FIRST, Mission, MissionStatus
 from aislemark.missions.results import fetch_results, fetch_visits
 from aislemark.missions.schemas import (
     MissionFilter,
@@ -20,8 +20,6 @@ from aislemark.missions.schemas import (
 from aislemark.scope import OrganizationScope
 from aislemark.settings import Settings
 from aislemark.text_search import match_word
-
-HIGHEST_RISK_FIRST = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
 
 
 def select_missions(
@@ -51,7 +49,7 @@ def select_missions(
     return statement
 
 
-async def fetch_records(
+async def fetch_mission_records(
     scope: OrganizationScope, settings: Settings, mission_ids: Sequence[UUID]
 ) -> list[MissionRecord]:
     result = await scope.connection.execute(
@@ -82,7 +80,7 @@ async def fetch_records(
 async def fetch_mission(
     scope: OrganizationScope, settings: Settings, mission_id: UUID
 ) -> MissionRecord:
-    records = await fetch_records(scope, settings, [mission_id])
+    records = await fetch_mission_records(scope, settings, [mission_id])
     if not records:
         raise NotFoundError("mission_not_found", "This mission does not exist.")
     return records[0]
@@ -101,7 +99,7 @@ async def fetch_mission_page(
         query.slice_rows(select_missions(scope, query, Mission.id).order_by(*HIGHEST_RISK_FIRST))
     )
     return MissionPage(
-        items=await fetch_records(scope, settings, mission_ids.all()),
+        items=await fetch_mission_records(scope, settings, mission_ids.all()),
         total_count=total_count,
         next_offset=query.get_next_offset(total_count),
         status_counts=MissionStatusCounts.model_validate(counts),

@@ -23,6 +23,11 @@ class MissionStatus(StrEnum):
     DISMISSED = "dismissed"
 
 
+OPEN_STATUSES = (MissionStatus.SUGGESTED, MissionStatus.ACCEPTED, MissionStatus.ASSIGNED)
+# The statuses in which a mission belongs to the visit that its visit_id names.
+ATTACHED_STATUSES = (MissionStatus.ASSIGNED, MissionStatus.DONE)
+
+
 class SalesRow(OrganizationOwned):
     __tablename__ = "sales_row"
     __table_args__ = (
@@ -73,3 +78,6 @@ class Mission(Entity):
     visit_id: Mapped[UUID | None]
     note: Mapped[str | None]
     created_at: Mapped[dt.datetime] = mapped_column(server_default=func.now())
+
+
+HIGHEST_RISK_FIRST = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)

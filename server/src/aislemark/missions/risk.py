@@ -7,11 +7,9 @@ from decimal import Decimal
 from sqlalchemy import func
 
 from aislemark.catalog.models import Store
-from aislemark.missions.listing import HIGHEST_RISK_FIRST
-from aislemark.missions.models import Mission
+from aislemark.missions.models import HIGHEST_RISK_FIRST, OPEN_STATUSES, Mission
 from aislemark.rows import AnyRow
 from aislemark.scope import OrganizationScope
-from aislemark.visits.missions import OPEN_STATUSES
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,10 @@
 """Creates an organization, and reads and changes its settings."""
 
+import datetime as dt
 from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
-from zoneinfo import available_timezones
+from zoneinfo import ZoneInfo, available_timezones
 
 from babel.numbers import is_currency
 from sqlalchemy import insert, select, update
@@ -60,6 +61,15 @@ async def fetch_organization(scope: OrganizationScope) -> OrganizationRecord:
         select(Organization).where(Organization.id == scope.org_id)
     )
     return OrganizationRecord.model_validate(result.one())
+
+
+async def fetch_time_zone(scope: OrganizationScope) -> ZoneInfo:
+    return ZoneInfo((await fetch_organization(scope)).time_zone)
+
+
+async def fetch_local_date(scope: OrganizationScope) -> dt.date:
+    """Returns today's date in the organization's time zone."""
+    return dt.datetime.now(await fetch_time_zone(scope)).date()
 
 
 async def update_organization(

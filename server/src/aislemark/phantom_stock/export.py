@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.csv_responses import format_escaped_rows, format_header
+from aislemark.csv_output import format_escaped_rows, format_header
 from aislemark.phantom_stock.cases import fetch_cases
 from aislemark.phantom_stock.listing import fetch_case_details
 from aislemark.phantom_stock.schemas import PhantomStockCase

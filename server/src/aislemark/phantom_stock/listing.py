@@ -95,7 +95,7 @@ async def fetch_case_page(
     scope: OrganizationScope, settings: Settings, query: PhantomStockQuery
 ) -> PhantomStockPage:
     cases = await fetch_cases(scope, query)
-    page_cases = cases[query.offset : query.offset + query.limit]
+    page_cases = query.slice_items(cases)
     return PhantomStockPage(
         items=await fetch_case_details(scope, settings, page_cases),
         totals=compute_totals(cases),

@@ -68,7 +68,7 @@ async def fetch_breakdown_page(scope: OrganizationScope, query: BreakdownQuery) 
         for (key_id, name), key_rows in status_rows.items()
     ]
     return BreakdownPage(
-        items=sort_rows(rows, query)[query.offset : query.offset + query.limit],
+        items=query.slice_items(sort_rows(rows, query)),
         total_count=len(rows),
         next_offset=query.get_next_offset(len(rows)),
     )

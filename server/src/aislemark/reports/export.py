@@ -12,8 +12,8 @@ from sqlalchemy import ColumnElement, Date, Executable, Text, Uuid, bindparam, f
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from aislemark.catalog.models import Store
-from aislemark.csv_output import BYTE_ORDER_MARK, escape_cell, format_csv_rows
-from aislemark.organizations.service import fetch_organization
+from aislemark.csv_output import format_escaped_rows, format_header
+from aislemark.organizations.service import fetch_time_zone
 from aislemark.reports.export_columns import (
     DETAIL_COLUMNS,
     SHARED_COLUMNS,
@@ -91,7 +91,7 @@ def format_cell(value: object) -> str:
         return str(int(value))
     if isinstance(value, int | float):
         return str(value).removesuffix(".0")
-    return format_csv_rows([[escape_cell(value)]]).removesuffix(LINE_END)
+    return format_escaped_rows([[value]]).removesuffix(LINE_END)
 
 
 class CellCache(dict[object, str]):
@@ -134,11 +134,11 @@ async def stream_export(
     engine: AsyncEngine, org_id: UUID, report_filter: ExportFilter
 ) -> AsyncIterator[str]:
     async with open_scope(engine, org_id) as scope:
-        time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
+        time_zone = await fetch_time_zone(scope)
         is_listed = await build_list_condition(scope, report_filter)
         first_batch = select_batch(scope, report_filter, is_listed)
         next_batch = select_batch(scope, report_filter, is_listed, IS_AFTER_LAST_VISIT)
-    yield BYTE_ORDER_MARK + format_csv_rows([SHARED_COLUMNS + DETAIL_COLUMNS + TRAILING_COLUMNS])
+    yield format_header(SHARED_COLUMNS + DETAIL_COLUMNS + TRAILING_COLUMNS)
     cell_cache = CellCache()
 
     def start_step(visits: Sequence[AnyRow]) -> asyncio.Future[tuple[Sequence[AnyRow], str]]:

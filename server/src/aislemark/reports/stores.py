@@ -141,7 +141,7 @@ async def fetch_store_page(scope: OrganizationScope, query: StoreListQuery) -> S
     )
     # Ranking aggregates every store anyway, so one pass yields both the page and the count.
     store_ids = result.all()
-    page_store_ids = store_ids[query.offset : query.offset + query.limit]
+    page_store_ids = query.slice_items(store_ids)
     return StoreSummaryPage(
         items=await fetch_store_summaries(scope, query, page_store_ids),
         total_count=len(store_ids),

@@ -1,13 +1,11 @@
 """Lists of visits."""
 
-import datetime as dt
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Integer, Select, and_, func, or_, select
 
 from aislemark.catalog.models import Store, StoreGroup
-from aislemark.organizations.service import fetch_organization
+from aislemark.organizations.service import fetch_local_date
 from aislemark.reports.aggregates import SCORE_COLUMNS
 from aislemark.reports.filters import (
     IS_DONE,
@@ -129,7 +127,7 @@ async def build_list_condition(
         case VisitListStatus.UNREVIEWED:
             condition = and_(IS_DONE, Visit.reviewed_at.is_(None))
         case VisitListStatus.MISSED:
-            today = dt.datetime.now(ZoneInfo((await fetch_organization(scope)).time_zone)).date()
+            today = await fetch_local_date(scope)
             condition = and_(Visit.status == VisitStatus.PLANNED, Visit.date < today)
         case VisitListStatus.SKIPPED:
             condition = Visit.status == VisitStatus.SKIPPED

@@ -6,15 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, or_
 
 from aislemark.catalog.models import Product, Store
-from aislemark.missions.models import Mission, MissionStatus
+from aislemark.missions.models import ATTACHED_STATUSES, OPEN_STATUSES, Mission, MissionStatus
 from aislemark.rows import AnyRow, match_bound_ids, match_ids
 from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.visits.changes import stamp_visits
 from aislemark.visits.document import MissionAnswer
-
-OPEN_STATUSES = (MissionStatus.SUGGESTED, MissionStatus.ACCEPTED, MissionStatus.ASSIGNED)
-# The statuses in which a mission belongs to the visit that its visit_id names.
-ATTACHED_STATUSES = (MissionStatus.ASSIGNED, MissionStatus.DONE)
 
 IS_TARGET_DELETED = or_(Store.deleted_at.is_not(None), Product.deleted_at.is_not(None))
 SELECT_AFFECTED_MISSIONS = (

@@ -21,12 +21,11 @@ from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 from aislemark.auth.sessions import Caller
 from aislemark.catalog.models import Product
 from aislemark.errors import NotFoundError
-from aislemark.missions.models import Mission
+from aislemark.missions.models import ATTACHED_STATUSES, HIGHEST_RISK_FIRST, Mission
 from aislemark.rows import AnyRow, match_bound_ids
 from aislemark.scope import PREBUILT, OrganizationScope
 from aislemark.users.models import Role
 from aislemark.visits.document import ListedMission
-from aislemark.visits.missions import ATTACHED_STATUSES
 from aislemark.visits.models import DONE_STATUSES, Visit, VisitStatus
 from aislemark.visits.schemas import VisitRecord, VisitScores
 
@@ -42,11 +41,10 @@ MISSION_ROW = func.jsonb_build_object(
         (literal_column(f"'{name}'"), MISSION_COLUMNS[name]) for name in ListedMission.model_fields
     )
 )
-MISSION_ORDER = (Mission.sales_at_risk.desc().nulls_last(), Mission.id)
 # The missions that are assigned to or done in the enclosing statement's visit, or null.
 LISTED_MISSIONS = (
     PREBUILT.select(
-        Mission, func.jsonb_agg(aggregate_order_by(MISSION_ROW, *MISSION_ORDER), type_=JSONB)
+        Mission, func.jsonb_agg(aggregate_order_by(MISSION_ROW, *HIGHEST_RISK_FIRST), type_=JSONB)
     )
     .outerjoin(Product)
     .where(Mission.visit_id == Visit.id, Mission.status.in_(ATTACHED_STATUSES))

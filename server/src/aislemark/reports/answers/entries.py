@@ -21,7 +21,7 @@ def select_entries(
     return select_visits(scope, report_filter, *columns).where(IS_DONE).join_from(Visit, model)
 
 
-async def fetch_visits_by_id(
+async def fetch_done_visits(
     scope: OrganizationScope, visit_ids: Collection[UUID], *columns: Any
 ) -> dict[UUID, AnyRow]:
     """Returns the rows of select_named_visits, without a visit that is no longer done."""

@@ -2,16 +2,16 @@
 
 from collections.abc import AsyncIterator, Sequence
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from aislemark.csv_responses import CsvRows, format_escaped_rows, format_header, stream_csv_batches
+from aislemark.csv_output import CsvRows, format_escaped_rows, format_header
+from aislemark.csv_responses import stream_csv_batches
 from aislemark.forms.schemas import FormField, FormFieldType
-from aislemark.organizations.service import fetch_organization
-from aislemark.reports.answers.entries import fetch_visits_by_id
+from aislemark.organizations.service import fetch_time_zone
+from aislemark.reports.answers.entries import fetch_done_visits
 from aislemark.reports.answers.form_responses import (
     fetch_fields,
     fetch_responding_visits,
@@ -68,7 +68,7 @@ async def open_photo_export(
     engine: AsyncEngine, org_id: UUID, photo_filter: PhotoFilter
 ) -> AsyncIterator[str]:
     async with open_scope(engine, org_id) as scope:
-        time_zone = ZoneInfo((await fetch_organization(scope)).time_zone)
+        time_zone = await fetch_time_zone(scope)
         visit_ids = await scope.connection.scalars(
             select_photos(scope, photo_filter, Visit.id)
             .group_by(Visit.org_id, Visit.id)
@@ -76,7 +76,7 @@ async def open_photo_export(
         )
 
     async def fetch_rows(scope: OrganizationScope, batch_ids: Sequence[UUID]) -> CsvRows:
-        visits = await fetch_visits_by_id(scope, batch_ids, PHOTO_DOCUMENT)
+        visits = await fetch_done_visits(scope, batch_ids, PHOTO_DOCUMENT)
         return (
             [
                 *list_visit_cells(visit),

@@ -12,7 +12,7 @@ from aislemark.catalog.models import Store
 from aislemark.errors import NotFoundError
 from aislemark.forms.models import FormDefinition, FormVersion
 from aislemark.forms.schemas import FormField
-from aislemark.reports.answers.entries import fetch_visits_by_id, select_entries
+from aislemark.reports.answers.entries import fetch_done_visits, select_entries
 from aislemark.reports.answers.schemas import (
     AnswerVisit,
     FormResponseFilter,
@@ -123,7 +123,7 @@ async def fetch_responding_visits(
         FormResponseRow.visit_id == Visit.id,
         FormResponseRow.form_id == form_id,
     )
-    visits = await fetch_visits_by_id(
+    visits = await fetch_done_visits(
         scope, visit_ids, answers.label("answers"), Visit.document["photos"].label("photos")
     )
     responses = []

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import Select, func
 
 from aislemark.database import JsonObject
-from aislemark.reports.answers.entries import fetch_visits_by_id, select_entries
+from aislemark.reports.answers.entries import fetch_done_visits, select_entries
 from aislemark.reports.answers.schemas import GridPhoto, PhotoFilter, PhotoListQuery, PhotoPage
 from aislemark.reports.export_rows import collect_item_names, describe_photo_owner
 from aislemark.reports.photos import fetch_report_photos
@@ -72,7 +72,7 @@ async def fetch_photo_page(
         query.slice_rows(select_photos(scope, query, VisitPhotoRow).order_by(*NEWEST_PHOTO_FIRST))
     )
     rows = result.all()
-    visits = await fetch_visits_by_id(scope, {row.visit_id for row in rows}, Visit.document)
+    visits = await fetch_done_visits(scope, {row.visit_id for row in rows}, Visit.document)
     photos = await fetch_report_photos(
         scope, settings, [(row.visit_id, VisitPhoto.model_validate(row)) for row in rows]
     )

@@ -86,7 +86,7 @@ async def fetch_product_page(
 ) -> ProductSummaryPage:
     # Sorting aggregates every product anyway, so one pass yields both the page and the count.
     rows = (await scope.connection.execute(select_sorted_products(scope, query))).all()
-    page_rows = rows[query.offset : query.offset + query.limit]
+    page_rows = query.slice_items(rows)
     return ProductSummaryPage(
         items=[ProductSummary(**row._mapping) for row in page_rows],
         total_count=len(rows),

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import func, select
 
 from aislemark.auth.models import SignInToken, UserSession
-from aislemark.jobs import CLEANUP_LOCK_KEY, delete_expired_credentials
+from aislemark.cleanup_jobs import CREDENTIAL_CLEANUP_LOCK_KEY, delete_expired_credentials
 
 
 def get_time(**offset):
@@ -56,7 +56,7 @@ async def test_only_expired_sessions_are_deleted(app, tenant, supervisor):
 
 async def test_the_job_does_nothing_while_another_process_runs_it(app, tenant, insert_token):
     async with app.state.engine.begin() as connection:
-        await connection.execute(select(func.pg_advisory_xact_lock(CLEANUP_LOCK_KEY)))
+        await connection.execute(select(func.pg_advisory_xact_lock(CREDENTIAL_CLEANUP_LOCK_KEY)))
         token_id = await insert_token(expires_at=get_time(minutes=-1))
 
         await delete_expired_credentials(app.state.engine)
