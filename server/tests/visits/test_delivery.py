@@ -1,4 +1,5 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 
@@ -125,3 +126,11 @@ async def test_fault_24_the_last_requests_arrive_together(
         await asyncio.gather(*last)
 
     assert await fetch_statuses(tenant) == ["submitted", "synced"] * CONCURRENT_TRIAL_COUNT
+
+
+@pytest.mark.parametrize("data", [{}, {"visitId": str(UUID(int=1))}])
+async def test_a_resend_with_other_data_is_answered_like_the_first(rep, visit_id, photos, data):
+    item = build_item("lostPhotos", photos[0]["id"], {"visitId": str(visit_id)})
+    first_reply = await push_items(rep, item)
+
+    assert await push_items(rep, item | {"data": data}) == first_reply

@@ -40,7 +40,7 @@ from aislemark.sync.schemas import (
     PushTable,
 )
 from aislemark.users.models import Role
-from aislemark.visits.delivery import give_up_photo, mark_synced_if_complete
+from aislemark.visits.delivery import give_up_photo, settle_photo_visit
 from aislemark.visits.progress import apply_progress
 from aislemark.visits.records import fetch_pushed_visits
 from aislemark.visits.schemas import LostPhoto, VisitProgress
@@ -154,7 +154,7 @@ async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest
     )
 
     record_ids: defaultdict[type[SyncedEntity], set[UUID]] = defaultdict(set)
-    visit_ids = set()
+    visit_ids: set[UUID | None] = set()
     for item, result in zip(request.items, results, strict=True):
         if item.table not in REP_TABLES and caller.role is not Role.SUPERVISOR:
             continue
@@ -163,11 +163,9 @@ async def push_changes(engine: AsyncEngine, caller: Caller, request: PushRequest
         elif item.table is not PushTable.LOST_PHOTOS:
             visit_ids.add(item.record_id)
         elif result.outcome is PushOutcome.APPLIED:
-            visit_id = LostPhoto.model_validate(item.data).visit_id
-            await mark_synced_if_complete(engine, caller.org_id, visit_id)
-            visit_ids.add(visit_id)
+            visit_ids.add(await settle_photo_visit(engine, caller.org_id, item.record_id))
 
     conditions = {model: match_ids(model.id, ids) for model, ids in record_ids.items()}
     async with open_autocommit_scope(engine, caller.org_id) as scope:
-        visits = await fetch_pushed_visits(scope, caller, visit_ids)
+        visits = await fetch_pushed_visits(scope, caller, filter(None, visit_ids))
         return PushReply(results=results, records=await fetch_records(scope, conditions, visits))

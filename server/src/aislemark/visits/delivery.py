@@ -117,11 +117,16 @@ async def settle_delivery(scope: OrganizationScope, visit_id: UUID) -> None:
         await publish_visit_event(scope, WebhookEvent.VISIT_SYNCED, visit_id)
 
 
-async def mark_synced_if_complete(engine: AsyncEngine, org_id: UUID, visit_id: UUID) -> None:
-    """Runs settle_delivery() after a transaction that did not hold the delivery lock."""
+async def settle_photo_visit(engine: AsyncEngine, org_id: UUID, photo_id: UUID) -> UUID | None:
+    """Settles a photo's visit, and returns its id. give_up_photo() holds no delivery lock."""
 
-    async def lock_and_settle(scope: OrganizationScope) -> None:
-        await lock_delivery(scope, visit_id)
-        await settle_delivery(scope, visit_id)
+    async def lock_and_settle(scope: OrganizationScope) -> UUID | None:
+        visit_id: UUID | None = await scope.connection.scalar(
+            scope.select(PhotoFile, PhotoFile.visit_id).where(PhotoFile.id == photo_id)
+        )
+        if visit_id is not None:
+            await lock_delivery(scope, visit_id)
+            await settle_delivery(scope, visit_id)
+        return visit_id
 
-    await run_optimistically(engine, org_id, lock_and_settle)
+    return await run_optimistically(engine, org_id, lock_and_settle)
