@@ -15,7 +15,7 @@ from aislemark.errors import ApiError
 from aislemark.settings import DatabaseSettings
 
 # The id of the newest migration.
-SCHEMA_REVISION = "0003"
+SCHEMA_REVISION = "0004"
 
 Result = TypeVar("Result")
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

@@ -18,6 +18,7 @@ from aislemark.cleanup_jobs import (
 from aislemark.database import is_database_unavailable
 from aislemark.logs import describe_error
 from aislemark.report_emails.delivery import send_due_reports
+from aislemark.reports.answers.rollups import refresh_stale_rollups
 from aislemark.settings import Settings
 
 # Longer than the delivery of an email, whose interruption could repeat it.
@@ -63,6 +64,7 @@ async def run_scheduler(engine: AsyncEngine, settings: Settings) -> AsyncIterato
     add_job(delete_expired_credentials, "cron", [engine], minute="*/15")
     add_job(delete_stale_imports, "cron", [engine, settings], minute="*/15")
     add_job(prune_deliveries, "cron", [engine], minute=20)
+    add_job(refresh_stale_rollups, "interval", [engine], minutes=15)
     # The first run, at start-up, sends what became due while the server was down.
     now = dt.datetime.now(dt.UTC)
     add_job(send_due_reports, "interval", [engine, settings], minutes=1, next_run_time=now)

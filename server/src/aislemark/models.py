@@ -14,6 +14,7 @@ MODEL_MODULES = [
     "organizations.models",
     "photos.models",
     "report_emails.models",
+    "reports.answers.rollup_models",
     "sync.models",
     "users.models",
     "visits.entry_models",

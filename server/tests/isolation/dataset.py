@@ -7,6 +7,8 @@ from sqlalchemy import text
 
 from aislemark.integrations.models import Webhook, WebhookDelivery
 from aislemark.models import metadata
+from aislemark.reports.answers.rollup_models import RollupWatermark
+from aislemark.reports.answers.rollups import ROLLUPS
 from tests.isolation.records import DOCUMENT, RECORDS, fill_template
 from tests.support.api_keys import create_api_key, create_key_client
 from tests.support.documents import VISIT_DATE
@@ -46,6 +48,8 @@ PARAMETERS = {
 # Any request may advance these columns and add to these tables, or end the caller's own session.
 ACTIVITY_COLUMNS = "{changed_at, last_sync_at, last_used_at}"
 ACTIVITY_TABLES = {"applied_mutation"}
+# A scheduled job writes these at any time.
+ROLLUP_TABLES = {RollupWatermark.__tablename__, *(item.model.__tablename__ for item in ROLLUPS)}
 OWNER_CONDITIONS = {
     "organization": "id = :org_id",
     "user_session": "org_id = :org_id AND user_id IN (:supervisor_id, :rep_id)",
@@ -54,7 +58,7 @@ SELECT_ROWS = text(
     " UNION ALL ".join(
         f"SELECT '{name}' || (to_jsonb(record) - '{ACTIVITY_COLUMNS}'::text[])::text"
         f' FROM "{name}" AS record WHERE {OWNER_CONDITIONS.get(name, "org_id = :org_id")}'
-        for name in metadata.tables.keys() - ACTIVITY_TABLES
+        for name in metadata.tables.keys() - ACTIVITY_TABLES - ROLLUP_TABLES
     )
 )
 

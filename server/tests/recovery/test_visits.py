@@ -4,6 +4,8 @@ import pytest
 
 from aislemark.catalog.models import Product
 from aislemark.missions.models import Mission
+from aislemark.reports.answers.rollup_models import DailyProductTotal
+from aislemark.reports.answers.rollups import refresh_stale_rollups
 from aislemark.users.models import Role
 from aislemark.users.schemas import Invitation
 from aislemark.users.service import create_user
@@ -18,6 +20,7 @@ from tests.support.documents import (
 )
 from tests.support.inputs import build_form_input, build_store_input
 from tests.support.missions import fetch_mission_state
+from tests.support.rollups import build_shelf_document, check_totals_match_entries
 from tests.support.sync import (
     build_item,
     format_now,
@@ -159,6 +162,23 @@ async def test_fault_27_the_correction_after_a_lost_rejection_is_scored(
     record = await resend_visit(rep, lost_rejection, build_product_document(product_id, facings=20))
 
     assert (record["status"], record["scores"]["shareOfShelfPct"]) == ("synced", 50)
+
+
+async def test_a_correction_after_a_restore_replaces_the_restored_totals(
+    tenant, supervisor, rep, visit_id, product_id, create_backup
+):
+    product_ids = [product_id, await tenant.create_product()]
+    await submit_visit(rep, visit_id, build_shelf_document(product_ids))
+    await refresh_stale_rollups(tenant.app.state.engine)
+    restore_backup = await create_backup()
+    await reject_visit(supervisor, visit_id)
+    record = await pull_visit(rep) | {"date": "2026-03-01"}
+    await restore_backup()
+
+    await resend_visit(rep, record, build_shelf_document(product_ids, facings=20))
+
+    assert len(await tenant.fetch_rows(DailyProductTotal)) == len(product_ids)
+    await check_totals_match_entries(supervisor, rep.user_id)
 
 
 async def test_a_repeated_recovery_changes_nothing(tenant, rep, lost_rejection):

@@ -1,12 +1,14 @@
 """The filter that every report shares, and the conditions that define its counts."""
 
 import datetime as dt
+from collections.abc import Iterator
 from enum import StrEnum
 from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 from sqlalchemy import ColumnElement, Select, and_, func
+from sqlalchemy.orm import InstrumentedAttribute
 
 from aislemark.catalog.models import Store
 from aislemark.paging import PageQuery
@@ -143,15 +145,22 @@ def match_store_search(search: str) -> list[ColumnElement[bool]]:
     return [match_word(word, Store.name, Store.code) for word in search.split()]
 
 
+def match_period(
+    column: InstrumentedAttribute[dt.date], report_filter: ReportFilter
+) -> Iterator[ColumnElement[bool]]:
+    if report_filter.start_date:
+        yield column >= report_filter.start_date
+    if report_filter.end_date:
+        yield column <= report_filter.end_date
+
+
 def select_visits(
     scope: OrganizationScope, report_filter: ReportFilter, *columns: Any
 ) -> Select[*tuple[Any, ...]]:
     """Selects columns from the visits that match report_filter and are not deleted."""
-    statement = scope.select(Visit, *columns).where(Visit.deleted_at.is_(None))
-    if report_filter.start_date:
-        statement = statement.where(Visit.date >= report_filter.start_date)
-    if report_filter.end_date:
-        statement = statement.where(Visit.date <= report_filter.end_date)
+    statement = scope.select(Visit, *columns).where(
+        Visit.deleted_at.is_(None), *match_period(Visit.date, report_filter)
+    )
     if report_filter.store_id:
         statement = statement.where(Visit.store_id == report_filter.store_id)
     if report_filter.rep_id:

@@ -76,8 +76,10 @@ def build_work_values(
     visit: AnyRow, date: dt.date, document: VisitDocument | None, sent_at: dt.datetime
 ) -> dict[str, Any]:
     """Returns the column values that any work of the rep sets. It restores a deleted visit."""
+    # Daily report totals rely on a submitted visit keeping its date.
+    was_submitted = visit.status in DONE_STATUSES or was_rejected(visit)
     values: dict[str, Any] = {
-        "date": visit.date if was_rejected(visit) else date,
+        "date": visit.date if was_submitted else date,
         "deleted_at": None,
         "skip_reason": None,
         "skip_note": None,

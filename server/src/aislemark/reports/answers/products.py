@@ -1,41 +1,53 @@
 """Availability and observed prices by product."""
 
+from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Double, Select, func
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Numeric,
+    Select,
+    Subquery,
+    func,
+    select,
+)
 
 from aislemark.catalog.models import Product
-from aislemark.reports.answers.entries import select_entries
 from aislemark.reports.answers.product_schemas import (
     ProductFilter,
     ProductListQuery,
     ProductSummary,
     ProductSummaryPage,
 )
-from aislemark.reports.filters import ReportFilter
+from aislemark.reports.answers.rollups import PRODUCT_ROLLUP, select_partial_totals, sum_counts
 from aislemark.scope import OrganizationScope
 from aislemark.text_search import match_word
-from aislemark.visits.entry_models import ShelfEntryRow
 
-PRODUCT_AGGREGATES = (
-    ShelfEntryRow.product_id,
-    func.count().label("listed_count"),
-    func.count().filter(~ShelfEntryRow.available).label("unavailable_count"),
-    func.count(ShelfEntryRow.price).label("price_count"),
-    func.count().filter(~ShelfEntryRow.in_range).label("out_of_range_count"),
-    func.avg(ShelfEntryRow.price).label("mean_price"),
-    func.min(ShelfEntryRow.price).label("lowest_price"),
-    func.max(ShelfEntryRow.price).label("highest_price"),
-    func.avg(ShelfEntryRow.suggested_price).label("suggested_price"),
-)
+
+def build_mean(sums: ColumnElement[Decimal], counts: ColumnElement[int]) -> ColumnElement[Any]:
+    """The mean is null without a value, because its sum is."""
+    return func.sum(sums, type_=Numeric) / func.sum(counts)
 
 
 def select_product_summaries(
-    scope: OrganizationScope, report_filter: ReportFilter
+    scope: OrganizationScope, totals: Subquery
 ) -> Select[*tuple[Any, ...]]:
     shelf = (
-        select_entries(scope, report_filter, ShelfEntryRow, *PRODUCT_AGGREGATES)
-        .group_by(ShelfEntryRow.product_id)
+        select(
+            totals.c.product_id,
+            sum_counts(totals.c.listed_count),
+            sum_counts(totals.c.unavailable_count),
+            sum_counts(totals.c.price_count),
+            sum_counts(totals.c.out_of_range_count),
+            build_mean(totals.c.price_sum, totals.c.price_count).label("mean_price"),
+            func.min(totals.c.lowest_price).label("lowest_price"),
+            func.max(totals.c.highest_price).label("highest_price"),
+            build_mean(totals.c.suggested_price_sum, totals.c.suggested_price_count).label(
+                "suggested_price"
+            ),
+        )
+        .group_by(totals.c.product_id)
         .subquery()
     )
     available_count = shelf.c.listed_count - shelf.c.unavailable_count
@@ -61,11 +73,12 @@ def select_product_summaries(
     ).join(shelf, shelf.c.product_id == Product.id)
 
 
-def select_sorted_products(
+async def select_sorted_products(
     scope: OrganizationScope, product_filter: ProductFilter
 ) -> Select[*tuple[Any, ...]]:
     searched_columns = (Product.name, Product.sku, Product.brand, Product.category)
-    statement = select_product_summaries(scope, product_filter).where(
+    [totals] = await select_partial_totals(scope, product_filter, PRODUCT_ROLLUP)
+    statement = select_product_summaries(scope, totals).where(
         *(match_word(word, *searched_columns) for word in product_filter.search.split())
     )
     sort_column = statement.selected_columns[product_filter.sort.name.lower()]
@@ -77,7 +90,7 @@ async def fetch_product_summaries(
     scope: OrganizationScope, product_filter: ProductFilter
 ) -> list[ProductSummary]:
     """Returns every product that a matching done visit listed, in the filter's order."""
-    result = await scope.connection.execute(select_sorted_products(scope, product_filter))
+    result = await scope.connection.execute(await select_sorted_products(scope, product_filter))
     return [ProductSummary(**row) for row in result.mappings()]
 
 
@@ -85,7 +98,7 @@ async def fetch_product_page(
     scope: OrganizationScope, query: ProductListQuery
 ) -> ProductSummaryPage:
     # Sorting aggregates every product anyway, so one pass yields both the page and the count.
-    rows = (await scope.connection.execute(select_sorted_products(scope, query))).all()
+    rows = (await scope.connection.execute(await select_sorted_products(scope, query))).all()
     page_rows = query.slice_items(rows)
     return ProductSummaryPage(
         items=[ProductSummary(**row._mapping) for row in page_rows],

@@ -7,50 +7,50 @@ from typing import Any
 
 from sqlalchemy import Select, func, select
 
-from aislemark.reports.answers.entries import select_entries
 from aislemark.reports.answers.product_schemas import (
     BrandShare,
     CategoryShare,
     ShelfShare,
     ShelfShareReport,
 )
+from aislemark.reports.answers.rollups import (
+    BRAND_ROLLUP,
+    CATEGORY_ROLLUP,
+    SHELF_ROLLUP,
+    select_partial_totals,
+    sum_counts,
+)
 from aislemark.reports.filters import ReportFilter
 from aislemark.rows import AnyRow
 from aislemark.scope import OrganizationScope
-from aislemark.visits.entry_models import ShelfEntryRow, ShelfTotalRow
 
 
-def select_share_sums(
+async def select_share_sums(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> Select[*tuple[Any, ...]]:
     """Sums each brand's shares in each category, and counts the visits that measured them."""
-    brand_columns = (ShelfEntryRow.category, ShelfEntryRow.brand, ShelfEntryRow.is_own_brand)
+    brands, categories, shelves = await select_partial_totals(
+        scope, report_filter, BRAND_ROLLUP, CATEGORY_ROLLUP, SHELF_ROLLUP
+    )
+    brand_columns = (brands.c.category, brands.c.brand, brands.c.is_own_brand)
     sums = (
-        select_entries(
-            scope,
-            report_filter,
-            ShelfEntryRow,
+        select(
             *brand_columns,
-            func.sum(ShelfEntryRow.category_share_pct).label("category_share_sum"),
-            func.sum(ShelfEntryRow.visit_share_pct).label("visit_share_sum"),
+            func.sum(brands.c.category_share_sum).label("category_share_sum"),
+            func.sum(brands.c.visit_share_sum).label("visit_share_sum"),
         )
-        .where(ShelfEntryRow.category_share_pct.is_not(None))
         .group_by(*brand_columns)
         .subquery()
     )
-    totals = (
-        select_entries(
-            scope, report_filter, ShelfTotalRow, ShelfTotalRow.visit_id, ShelfTotalRow.category
-        )
-        .where(ShelfTotalRow.total_facings > 0)
-        .cte()
-    )
     counts = (
-        select(totals.c.category, func.count().label("category_visit_count"))
-        .group_by(totals.c.category)
+        select(
+            categories.c.category,
+            sum_counts(categories.c.visit_count).label("category_visit_count"),
+        )
+        .group_by(categories.c.category)
         .subquery()
     )
-    visit_count = select(func.count(totals.c.visit_id.distinct())).label("visit_count")
+    visit_count = select(sum_counts(shelves.c.visit_count)).label("visit_count")
     return (
         select(sums, counts.c.category_visit_count, visit_count)
         .join_from(sums, counts, counts.c.category == sums.c.category)
@@ -78,7 +78,7 @@ def compute_shelf_share(rows: Iterable[AnyRow], sum_name: str, visit_count: int)
 async def fetch_shelf_share(
     scope: OrganizationScope, report_filter: ReportFilter
 ) -> ShelfShareReport:
-    rows = (await scope.connection.execute(select_share_sums(scope, report_filter))).all()
+    rows = (await scope.connection.execute(await select_share_sums(scope, report_filter))).all()
     rows_by_category = defaultdict(list)
     for row in rows:
         rows_by_category[row.category, row.category_visit_count].append(row)
