@@ -90,7 +90,7 @@ export function findOverriddenCount(visitDocument, category, productId) {
 }
 
 /** Sets the counts of `category` to its markers. One without markers becomes blank, unless it is 0. */
-export function fillCounts(visitDocument, category) {
+function fillCounts(visitDocument, category) {
   return listDifferingCounts(visitDocument, category).reduce(
     (editedDocument, { productId, markedCount }) =>
       productId
