@@ -95,6 +95,24 @@ async def test_the_page_has_both_figures_and_the_flags(shelf_photo_id, fetch_pri
     assert "Visit flagged: Outside store area" in text
 
 
+async def test_the_page_lists_each_store_once_by_its_total(
+    tenant, group_id, report_figures, count_product, fetch_printable_page
+):
+    for period_end_day in (8, 22):
+        await report_figures(period_end_day, sold=60, stock=40)
+        await count_product(period_end_day + 1)
+    store_id = await tenant.create_store(name="Harbor Foods", code="0413", group_id=group_id)
+    await report_figures(8, store_id=store_id, sold=100, stock=40)
+    await count_product(9, store_id=store_id)
+
+    page = await fetch_printable_page()
+
+    assert [heading.get_text(" ", strip=True) for heading in page.select(".store")] == [
+        "Northgate Market #0412 2 cases $174.00",
+        "Harbor Foods #0413 1 case $145.00",
+    ]
+
+
 async def test_the_page_names_no_other_chain_and_no_rep(shelf_photo_id, fetch_printable_page):
     html = str(await fetch_printable_page())
 
@@ -129,7 +147,7 @@ async def test_the_page_says_what_its_list_and_its_total_leave_out(
     text = get_text(await fetch_printable_page())
 
     assert text.count("Tea") == 1
-    assert "The 2 largest cases are listed. The totals count all 3." in text
+    assert "The 2 largest cases are listed. The totals above count all 3." in text
     assert "The total leaves out 2 cases without sales figures or a price." in text
 
 

@@ -1,7 +1,7 @@
 """Reduces discrepancies to cases, and estimates their lost sales."""
 
 import datetime as dt
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -110,11 +110,16 @@ async def fetch_cases(scope: OrganizationScope, period: PeriodFilter) -> list[Ca
     return sorted(cases, key=get_rank, reverse=True)
 
 
+def sum_estimates(estimates: Iterable[Decimal | None]) -> Decimal | None:
+    """Returns None, not 0, when every estimate is None."""
+    amounts = [estimate for estimate in estimates if estimate is not None]
+    return sum(amounts, Decimal()) if amounts else None
+
+
 def compute_totals(cases: Sequence[Case]) -> PhantomStockTotals:
-    estimates = [case.lost_sales for case in cases if case.lost_sales is not None]
     return PhantomStockTotals(
         case_count=len(cases),
         store_count=len({case.discrepancy.store_id for case in cases}),
-        lost_sales=sum(estimates) if estimates else None,
-        unestimated_count=len(cases) - len(estimates),
+        lost_sales=sum_estimates(case.lost_sales for case in cases),
+        unestimated_count=sum(case.lost_sales is None for case in cases),
     )

@@ -4,6 +4,7 @@ import base64
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 from functools import partial
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -15,10 +16,10 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from aislemark.catalog.models import StoreGroup
 from aislemark.errors import NotFoundError
 from aislemark.organizations.service import fetch_organization
-from aislemark.phantom_stock.cases import compute_totals, fetch_cases
+from aislemark.phantom_stock.cases import compute_totals, fetch_cases, sum_estimates
 from aislemark.phantom_stock.discrepancies import WINDOW_DAYS
 from aislemark.phantom_stock.listing import fetch_case_details
-from aislemark.phantom_stock.schemas import GroupPeriodFilter, PhantomStockCase, PhantomStockVisit
+from aislemark.phantom_stock.schemas import GroupPeriodFilter, PhantomStockCase
 from aislemark.photos.storage import prepare_photo_file
 from aislemark.photos.urls import PhotoVariant
 from aislemark.rendering import render_template
@@ -42,10 +43,18 @@ class EmbeddedPhoto:
 
 
 @dataclass(frozen=True)
-class VisitSection:
-    visit: PhantomStockVisit
-    cases: Sequence[PhantomStockCase]
+class CaseRow:
+    case: PhantomStockCase
     photos: Sequence[EmbeddedPhoto]
+
+
+@dataclass(frozen=True)
+class StoreSection:
+    name: str
+    code: str
+    # Null unless a row has an estimate.
+    lost_sales: Decimal | None
+    rows: Sequence[CaseRow]
 
 
 async def embed_photo(settings: Settings, org_id: UUID, photo: ReportPhoto) -> EmbeddedPhoto:
@@ -57,24 +66,25 @@ async def embed_photo(settings: Settings, org_id: UUID, photo: ReportPhoto) -> E
         return EmbeddedPhoto(photo, base64.b64encode(await file.read()).decode())
 
 
-def list_uploaded_photos(case: PhantomStockCase) -> list[ReportPhoto]:
-    photos = [photo for photo in case.photos if photo.state is PhotoState.UPLOADED]
-    return photos[:MAXIMUM_CASE_PHOTO_COUNT]
+async def build_case_row(settings: Settings, org_id: UUID, case: PhantomStockCase) -> CaseRow:
+    uploaded_photos = [photo for photo in case.photos if photo.state is PhotoState.UPLOADED]
+    photos = uploaded_photos[:MAXIMUM_CASE_PHOTO_COUNT]
+    return CaseRow(case, [await embed_photo(settings, org_id, photo) for photo in photos])
 
 
 async def build_sections(
     settings: Settings, org_id: UUID, cases: Sequence[PhantomStockCase]
-) -> list[VisitSection]:
-    """Groups cases by visit, in the order of each visit's largest case."""
-    cases_by_visit = defaultdict(list)
+) -> list[StoreSection]:
+    """Groups cases by store, the store with the largest lost sales first."""
+    rows_by_store = defaultdict(list)
     for case in cases:
-        cases_by_visit[case.visit.id].append(case)
+        rows_by_store[case.visit.store_id].append(await build_case_row(settings, org_id, case))
     sections = []
-    for visit_cases in cases_by_visit.values():
-        photos = {photo.id: photo for case in visit_cases for photo in list_uploaded_photos(case)}
-        embedded_photos = [await embed_photo(settings, org_id, photo) for photo in photos.values()]
-        sections.append(VisitSection(visit_cases[0].visit, visit_cases, embedded_photos))
-    return sections
+    for rows in rows_by_store.values():
+        visit = rows[0].case.visit
+        lost_sales = sum_estimates(row.case.lost_sales for row in rows)
+        sections.append(StoreSection(visit.store_name, visit.store_code, lost_sales, rows))
+    return sorted(sections, key=lambda section: section.lost_sales or 0, reverse=True)
 
 
 async def render_printable_page(
