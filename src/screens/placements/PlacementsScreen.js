@@ -30,7 +30,7 @@ function PlacementList({ visitId }) {
 
   return (
     <TaskScreen
-      title="Activation/Secondary Placement"
+      title="Activation/Placement"
       problem={getPlacementsProblem(visitDocument)}
       completion={completion}
     >
