@@ -1,6 +1,7 @@
 import { getNumberInput, SHELF_TITLE } from './support/countSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
+  createTouchscreen,
   getMarkers,
   locateMarkers,
   openMarkers,
@@ -205,4 +206,34 @@ test('facing markers: two photos add up, and deleting one takes its facings', as
   await closeMarkers(page);
 
   await expect(getNumberInput(page, 'Cola facings')).toHaveValue('1');
+});
+
+test('facing markers: after a pinch and a pan, only a one-finger tap marks the point under it', async ({
+  supervisor,
+  rep,
+  openPhone,
+}) => {
+  const { phone } = await openShelf({ supervisor, rep, openPhone }, PRODUCTS);
+  const { page } = phone;
+  await startMarking(page);
+  const photo = page.getByTestId('facing-markers');
+  const unzoomedBox = await photo.boundingBox();
+  const touch = await createTouchscreen(page);
+  const closeFingers = [
+    [160, 350],
+    [240, 350],
+  ];
+  const spreadFingers = [
+    [80, 350],
+    [320, 350],
+  ];
+
+  await touch(closeFingers);
+  await touch(closeFingers, spreadFingers);
+  await touch([[200, 350]], [[260, 300]]);
+  const box = await photo.boundingBox();
+  await touch([[box.x + 0.45 * box.width, box.y + 0.55 * box.height]]);
+
+  expect(box.width).toBeGreaterThan(1.5 * unzoomedBox.width);
+  await expect.poll(() => locateMarkers(page, box)).toEqual([[45, 55]]);
 });

@@ -4,6 +4,8 @@ import { seedVisit } from './seedVisit.mjs';
 import { capturePhoto } from './taskSteps.mjs';
 import { checkIn, getButton, openTask } from './visitSteps.mjs';
 
+const DRAG_STEP_COUNT = 10;
+
 export const getMarkers = page =>
   page.getByTestId('facing-markers').locator('> *');
 
@@ -56,4 +58,28 @@ export async function locateMarkers(page, photoBox) {
     Math.round((100 * (x + width / 2 - photoBox.x)) / photoBox.width),
     Math.round((100 * (y + height / 2 - photoBox.y)) / photoBox.height),
   ]);
+}
+
+/** Returns a function that puts one finger on each `[x, y]` of `start`, drags them to `end`, and lifts them. */
+export async function createTouchscreen(page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, points) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+    });
+  return async (start, end) => {
+    await dispatchTouch('touchStart', start);
+    for (let step = 1; end && step <= DRAG_STEP_COUNT; step += 1) {
+      const progress = step / DRAG_STEP_COUNT;
+      await dispatchTouch(
+        'touchMove',
+        start.map(([x, y], index) => [
+          x + (end[index][0] - x) * progress,
+          y + (end[index][1] - y) * progress,
+        ]),
+      );
+    }
+    await dispatchTouch('touchEnd', []);
+  };
 }

@@ -50,6 +50,7 @@ function ZoomButtons({ scale, onScale }) {
 export function ZoomView({ size, onResize, onSwipe, onTap, tools, children }) {
   const styles = useStyles();
   const isSwiping = useRef(false);
+  const isMultiTouch = useRef(false);
   const [zoom, setZoom] = useState(NO_ZOOM);
   const [swipeOffset, setSwipeOffset] = useState(0);
   const scaleAround = (point, factor) =>
@@ -66,6 +67,10 @@ export function ZoomView({ size, onResize, onSwipe, onTap, tools, children }) {
     numberOfTaps: onTap ? 1 : 2,
     maxDistance: SWIPE_DISTANCE / 2,
     onActivate: ({ x, y }) => {
+      // Two pointers that move too little for a pinch also activate a tap.
+      if (isMultiTouch.current) {
+        return;
+      }
       if (onTap) {
         onTap(unzoomPoint(zoom, { x, y }, size), zoom.scale);
       } else if (zoom.scale > 1) {
@@ -77,6 +82,9 @@ export function ZoomView({ size, onResize, onSwipe, onTap, tools, children }) {
   });
   const pan = usePanGesture({
     averageTouches: true,
+    onTouchesDown: ({ numberOfTouches }) => {
+      isMultiTouch.current = numberOfTouches > 1;
+    },
     onActivate: ({ numberOfPointers }) => {
       isSwiping.current =
         Boolean(onSwipe) && zoom.scale === 1 && numberOfPointers === 1;
