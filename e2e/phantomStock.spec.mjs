@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures.mjs';
 import { importRows } from './support/importRows.mjs';
+import { getMarkers } from './support/markerSteps.mjs';
 import { openPrintablePage } from './support/phantomStockSteps.mjs';
 import { expectAccessible, getTableRows } from './support/portal.mjs';
 import { downloadCsv } from './support/reportSteps.mjs';
@@ -48,11 +49,18 @@ async function seedCases({ stack, organization, supervisor, rep }, jpeg) {
         { ...cola, facings: 0, available: false },
         { ...tea, facings: 4, available: true },
       ],
+      shelfTotals: [{ category: PRODUCT.category, totalFacings: 4 }],
       stockEntries: [
         { ...cola, units: 0 },
         { ...tea, units: 12 },
       ],
       photos: [photo],
+      facingMarkers: [0.2, 0.4, 0.6, 0.8].map(x => ({
+        ...tea,
+        photoId: photo.id,
+        x,
+        y: 0.5,
+      })),
     };
     const visit = await seedSubmittedVisit(
       { supervisor, rep, store },
@@ -124,7 +132,7 @@ test('phantom stock: a supervisor reads a case on the phone and shares one chain
   await cases.first().click();
   await expect(page.getByText('84 units × $2.50')).toBeVisible();
   await expect(
-    getButton(page, 'Photo 1 of 1, Shelf: Soft drinks'),
+    getButton(page, 'Photo 1 of 1, Shelf: Soft drinks, 4 facings marked'),
   ).toBeVisible();
   await page.getByRole('button', { name: /^Visit on/ }).click();
   await expect(getButton(page, 'Reject visit')).toBeVisible();
@@ -163,4 +171,5 @@ test('phantom stock: the portal lists the cases and exports each chain apart', a
     .getByRole('button', { name: 'Shelf: Soft drinks' })
     .click();
   await expect(page.getByRole('dialog').getByRole('img')).toBeVisible();
+  await expect(getMarkers(page)).toHaveCount(4);
 });

@@ -1,6 +1,5 @@
 /** The wording of phantom stock on the phone and in the portal. */
 import { formatCount, formatMoney, formatNumber } from './formatting';
-import { formatPhotoLabel } from './photos';
 
 export const PHANTOM_STOCK_ICON = 'package-variant-closed-remove';
 
@@ -56,11 +55,4 @@ export function describeEstimate({ lostUnits, price }, currency) {
   return price === null
     ? 'No suggested price'
     : `${formatCount(lostUnits, 'unit')} × ${formatMoney(price, currency)}`;
-}
-
-export function labelCasePhotos({ photos }) {
-  return photos.map(photo => ({
-    ...photo,
-    label: formatPhotoLabel('shelf', photo.ownerKey),
-  }));
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useGetVisitReportQuery } from '../../api/reports';
 import {
   Banner,
   Card,
@@ -16,7 +17,8 @@ import {
   formatMoney,
   formatStoreCode,
 } from '../../domain/formatting';
-import { describeEstimate, labelCasePhotos } from '../../domain/phantomStock';
+import { describeEstimate } from '../../domain/phantomStock';
+import { labelPhotos } from '../../domain/photos';
 import { selectOrganization } from '../../store/sessionSlice';
 import { CaseFigures } from './components/CaseFigures';
 
@@ -25,6 +27,10 @@ export function PhantomStockCaseScreen({ navigation, route }) {
   const { stockCase } = route.params;
   const { productName, productSku, visit, lostSales, photos } = stockCase;
   const currency = useSelector(state => selectOrganization(state).currency);
+  // The facing markers are in the visit's document.
+  const { data: report } = useGetVisitReportQuery(visit.id, {
+    skip: photos.length === 0,
+  });
 
   return (
     <Screen
@@ -78,7 +84,7 @@ export function PhantomStockCaseScreen({ navigation, route }) {
         {photos.length > 0 ? (
           <PhotoGallery
             title="Shelf photos"
-            photos={labelCasePhotos(stockCase)}
+            photos={labelPhotos(photos, report?.document)}
           />
         ) : (
           <Banner

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { Link } from 'react-router';
+import { useGetVisitReportQuery } from '../../../src/api/reports';
 import { formatDate, formatStoreCode } from '../../../src/domain/formatting';
 import {
   describeEstimate,
   describeRepCount,
   describeReportedStock,
   formatLostSales,
-  labelCasePhotos,
   SOLD_OUT_LABEL,
 } from '../../../src/domain/phantomStock';
+import { labelPhotos } from '../../../src/domain/photos';
 import {
   Card,
   Chip,
@@ -32,7 +33,11 @@ function Cell({ detail, className, children }) {
 
 function CasePhotos({ stockCase }) {
   const [photoId, setPhotoId] = useState(null);
-  const photos = labelCasePhotos(stockCase);
+  // The facing markers are in the visit's document, which only the open viewer loads.
+  const { currentData: report } = useGetVisitReportQuery(stockCase.visit.id, {
+    skip: photoId === null,
+  });
+  const photos = labelPhotos(stockCase.photos);
   if (photos.length === 0) {
     return <span className="secondary">No photo</span>;
   }
@@ -44,7 +49,7 @@ function CasePhotos({ stockCase }) {
         onClick={() => setPhotoId(photos[0].id)}
       />
       <PhotoViewer
-        photos={photos}
+        photos={labelPhotos(stockCase.photos, report?.document)}
         photoId={photoId}
         onSelect={setPhotoId}
         onClose={() => setPhotoId(null)}
