@@ -77,10 +77,15 @@ async def fetch_excluded_discrepancies(
     scope: OrganizationScope, period: PeriodFilter, matches: Sequence[Discrepancy]
 ) -> list[Discrepancy]:
     """Returns the discrepancies that period excludes and that can share a case with matches."""
-    start_date = min(item.case_period_end for item in matches)
     is_excluded = Visit.date < period.start_date
     if period.rep_id:
         is_excluded = or_(is_excluded, Visit.rep_id != period.rep_id)
+    else:
+        # No visit of a case precedes its case_period_end.
+        matches = [item for item in matches if item.case_period_end < period.start_date]
+    if not matches:
+        return []
+    start_date = min(item.case_period_end for item in matches)
     result = await scope.connection.execute(
         select_discrepancies(
             scope, ReportFilter(start_date=start_date, end_date=period.end_date)
@@ -96,8 +101,6 @@ async def fetch_cases(scope: OrganizationScope, period: PeriodFilter) -> list[Ca
     """
     result = await scope.connection.execute(select_discrepancies(scope, period))
     matches = list(map(Discrepancy._make, result.all()))
-    if not matches:
-        return []
     discrepancies = matches + await fetch_excluded_discrepancies(scope, period, matches)
     discrepancies.sort(key=lambda item: (item.date, item.check_in_at, item.visit_id))
     first_discrepancies: dict[tuple[UUID, UUID, dt.date], Discrepancy] = {}
