@@ -33,6 +33,11 @@ export const METHOD_NOTES = [
     text: 'Missions that weren’t done, deleted ones included, show by how much. The difference is what is left over.',
   },
   {
+    icon: 'compare-horizontal',
+    title: 'Like is compared with like',
+    text: 'The biggest problems tend to get done first, so both sides are weighted to the same mix of big and small ones.',
+  },
+  {
     icon: 'arrow-expand-horizontal',
     title: 'The likely range allows for chance',
     text: 'When it includes 0, ordinary ups and downs in sales could explain the difference.',
@@ -155,6 +160,10 @@ function listNotes({ done, notDone, lateCount, estimate }) {
       `“Not done” includes ${formatCount(lateCount, 'mission')} done only after the compared period began.`,
     describeCounts('waitingCount', 'Waiting for later sales or a visit'),
     describeCounts('excludedCount', 'Left out for lack of comparable sales'),
+    describeCounts(
+      'unmatchedCount',
+      'Left out for lack of a similar mission on the other side',
+    ),
   ].filter(Boolean);
 }
 

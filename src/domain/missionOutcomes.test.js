@@ -1,9 +1,11 @@
 import { computeRangePositions, describeOutcome } from './missionOutcomes';
 
-const buildCounts = (comparedCount, waitingCount = 0, excludedCount = 0) => ({
+const buildCounts = (comparedCount, otherCounts) => ({
   comparedCount,
-  waitingCount,
-  excludedCount,
+  waitingCount: 0,
+  excludedCount: 0,
+  unmatchedCount: 0,
+  ...otherCounts,
 });
 const ESTIMATE = {
   unit: 'percent',
@@ -80,8 +82,8 @@ test('without an estimate, each side says how many missions it lacks', () => {
 
 test('late, waiting and left-out missions are counted apart', () => {
   const { notes } = describeExample({
-    done: buildCounts(20, 3, 0),
-    notDone: buildCounts(30, 41, 2),
+    done: buildCounts(20, { waitingCount: 3, unmatchedCount: 4 }),
+    notDone: buildCounts(30, { waitingCount: 41, excludedCount: 2 }),
     lateCount: 1,
   });
 
@@ -89,6 +91,7 @@ test('late, waiting and left-out missions are counted apart', () => {
     '“Not done” includes 1 mission done only after the compared period began.',
     'Waiting for later sales or a visit: 3 done, 41 not done.',
     'Left out for lack of comparable sales: 0 done, 2 not done.',
+    'Left out for lack of a similar mission on the other side: 4 done, 0 not done.',
   ]);
 });
 

@@ -10,7 +10,7 @@ from tests.support.statements import record_statements
 RAISED = dt.date(2026, 3, 1)
 # Units sold, by the days from the end of the raising period to the end of theirs.
 WEEKLY_SALES = {-7: 50, 0: 10, 7: 99, 14: 30}
-NO_MISSIONS = {"comparedCount": 0, "waitingCount": 0, "excludedCount": 0}
+NO_MISSIONS = {"comparedCount": 0, "waitingCount": 0, "excludedCount": 0, "unmatchedCount": 0}
 
 
 def get_date(day):
@@ -86,6 +86,35 @@ async def test_both_groups_skip_the_period_of_the_visits(add_missions, read_outc
         "notDone": {"weeklyUnitsBefore": 20, "weeklyUnitsAfter": 25, "change": 25},
         **{"difference": 175, "lowerBound": 175, "upperBound": 175, "verdict": "higher"},
     }
+
+
+@pytest.mark.parametrize("rule", ["oos", "low_stock", "sales_drop"])
+async def test_a_different_mix_of_risks_is_no_difference(add_missions, read_report, rule):
+    # Unweighted, 1,550 to 3,060 units (+97%) would stand beside 650 to 1,180 units (+82%).
+    high_risk, low_risk = {-7: 200, 0: 100, 7: 1, 14: 200}, {-7: 20, 0: 10, 7: 1, 14: 12}
+    await add_missions(15, high_risk, visit_day=3, rule=rule)
+    await add_missions(5, low_risk, visit_day=3, rule=rule)
+    await add_missions(5, high_risk, rule=rule)
+    await add_missions(15, low_risk, rule=rule)
+
+    estimates = {outcome["rule"]: outcome["estimate"] for outcome in (await read_report())["rules"]}
+
+    change = {"weeklyUnitsBefore": 55, "weeklyUnitsAfter": 106, "change": 92.727273}
+    assert estimates[rule]["done"] == estimates[rule]["notDone"] == change
+
+
+@pytest.mark.parametrize(("similar_count", "has_estimate"), [(20, True), (19, False)])
+async def test_a_mission_without_a_similar_one_on_the_other_side_is_counted_apart(
+    add_missions, read_outcome, similar_count, has_estimate
+):
+    await add_missions(similar_count, {0: 29, 7: 1, 14: 30}, visit_day=3)
+    await add_missions(2, {0: 36, 7: 1, 14: 30}, visit_day=3)
+    await add_missions(20, {0: 35, 7: 1, 14: 30})
+
+    outcome = await read_outcome()
+
+    assert outcome["done"] == NO_MISSIONS | {"comparedCount": similar_count, "unmatchedCount": 2}
+    assert (outcome["estimate"] is not None) == has_estimate
 
 
 @pytest.mark.parametrize(("done_count", "not_done_count"), [(19, 20), (20, 19)])

@@ -43,7 +43,7 @@ function OutcomeReport({ report, isFiltered }) {
         ))}
       </div>
       <Card title={METHOD_TITLE}>
-        <ul className={styles.columns}>
+        <ul className={styles.methods}>
           {METHOD_NOTES.map(({ icon, title, text }) => (
             <li key={title} className={styles.method}>
               <Icon name={icon} size={22} />

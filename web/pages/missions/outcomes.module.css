@@ -3,6 +3,11 @@
   grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
   gap: var(--space-lg);
 }
+.methods {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(28rem, 100%), 1fr));
+  gap: var(--space-lg);
+}
 .outcome {
   display: grid;
   gap: var(--space-lg);

@@ -2,8 +2,7 @@
 
 import math
 from collections import defaultdict
-from collections.abc import Hashable, Iterable, Sequence
-from dataclasses import dataclass
+from collections.abc import Hashable, Sequence
 from statistics import fmean
 from typing import NamedTuple
 
@@ -32,56 +31,63 @@ class Observation(NamedTuple):
     store_id: Hashable
     before: float
     after: float
+    weight: float = 1
 
 
-@dataclass(slots=True)
-class Ratio:
+class RatioTerms(NamedTuple):
     """A group's change is the ratio of two sums, so one mission's 0 is never a divisor."""
 
-    numerator: float = 0
-    denominator: float = 0
+    numerators: list[float]
+    denominators: list[float]
 
-    def add_observation(self, observation: Observation, unit: ChangeUnit) -> None:
-        self.numerator += observation.after - observation.before
-        self.denominator += observation.before / 100 if unit is ChangeUnit.PERCENT else 1
-
-
-def sum_observations(observations: Iterable[Observation], unit: ChangeUnit) -> Ratio:
-    total = Ratio()
-    for observation in observations:
-        total.add_observation(observation, unit)
-    return total
+    def compute_ratio(self) -> float:
+        return math.fsum(self.numerators) / math.fsum(self.denominators)
 
 
-def compute_deviations(
-    observations: Sequence[Observation], cluster_keys: Iterable[Hashable], unit: ChangeUnit
-) -> dict[Hashable, float]:
-    """Returns how far the group's change moves when each cluster is left out.
+def list_terms(observations: Sequence[Observation], unit: ChangeUnit) -> RatioTerms:
+    is_percent = unit is ChangeUnit.PERCENT
+    return RatioTerms(
+        [weight * (after - before) for _, before, after, weight in observations],
+        [weight * before / 100 if is_percent else weight for _, before, _, weight in observations],
+    )
 
-    The result is empty if one cluster holds the whole denominator.
+
+def sum_by_store(observations: Sequence[Observation], values: list[float]) -> dict[Hashable, float]:
+    sums: defaultdict[Hashable, float] = defaultdict(float)
+    for observation, value in zip(observations, values, strict=True):
+        sums[observation.store_id] += value
+    return sums
+
+
+def compute_deviations(terms: RatioTerms) -> list[float]:
+    """Returns how far the ratio moves when each term is left out.
+
+    The result is empty if one term holds the whole denominator.
     """
-    clusters: defaultdict[Hashable, Ratio] = defaultdict(Ratio)
-    for key, observation in zip(cluster_keys, observations, strict=True):
-        clusters[key].add_observation(observation, unit)
-    if sum(cluster.denominator > 0 for cluster in clusters.values()) < 2:
-        return {}
-    total = sum_observations(observations, unit)
-    change = total.numerator / total.denominator
-    return {
-        key: (total.numerator - part.numerator) / (total.denominator - part.denominator) - change
-        for key, part in clusters.items()
-    }
+    if len(terms.denominators) - terms.denominators.count(0) < 2:
+        return []
+    numerator_sum, denominator_sum = map(math.fsum, terms)
+    ratio = terms.compute_ratio()
+    return [
+        (numerator_sum - numerator) / (denominator_sum - denominator) - ratio
+        for numerator, denominator in zip(*terms, strict=True)
+    ]
 
 
-def compute_margin(done: dict[Hashable, float], not_done: dict[Hashable, float]) -> float:
-    """Returns the jackknife's 95% margin of error from both groups' deviations by cluster."""
-    degrees_of_freedom = min(len(done), len(not_done)) - 1
+def compute_store_deviations(
+    observations: Sequence[Observation], terms: RatioTerms
+) -> dict[Hashable, float]:
+    numerators, denominators = (sum_by_store(observations, values) for values in terms)
+    deviations = compute_deviations(RatioTerms([*numerators.values()], [*denominators.values()]))
+    return dict(zip(numerators, deviations, strict=False))
+
+
+def compute_margin(deviations: list[float], degrees_of_freedom: int) -> float:
+    """Returns the jackknife's 95% margin of error from the difference's deviations by cluster."""
     if degrees_of_freedom < 1:
         return 0
-    keys = done.keys() | not_done.keys()
-    square_sum = math.fsum((done.get(key, 0) - not_done.get(key, 0)) ** 2 for key in keys)
     quantile = min(value for least, value in T_QUANTILES.items() if least <= degrees_of_freedom)
-    return quantile * math.sqrt(square_sum * (len(keys) - 1) / len(keys))
+    return quantile * math.hypot(*deviations) * math.sqrt(1 - 1 / len(deviations))
 
 
 def estimate_margin(
@@ -91,14 +97,19 @@ def estimate_margin(
 
     A store's missions share its good and bad weeks, and may repeat a product in both groups.
     """
-    mission_indexes = range(len(done) + len(not_done))
+    done_terms, not_done_terms = list_terms(done, unit), list_terms(not_done, unit)
     mission_margin = compute_margin(
-        compute_deviations(done, mission_indexes[: len(done)], unit),
-        compute_deviations(not_done, mission_indexes[len(done) :], unit),
+        compute_deviations(done_terms) + compute_deviations(not_done_terms),
+        min(len(done), len(not_done)) - 1,
     )
+    done_stores = compute_store_deviations(done, done_terms)
+    not_done_stores = compute_store_deviations(not_done, not_done_terms)
     store_margin = compute_margin(
-        compute_deviations(done, (item.store_id for item in done), unit),
-        compute_deviations(not_done, (item.store_id for item in not_done), unit),
+        [
+            done_stores.get(store_id, 0) - not_done_stores.get(store_id, 0)
+            for store_id in done_stores.keys() | not_done_stores.keys()
+        ],
+        min(len(done_stores), len(not_done_stores)) - 1,
     )
     return max(mission_margin, store_margin)
 
@@ -109,11 +120,13 @@ def choose_unit(*groups: Sequence[Observation]) -> ChangeUnit:
 
 
 def compute_change(observations: Sequence[Observation], unit: ChangeUnit) -> SalesChange:
-    total = sum_observations(observations, unit)
+    weights = [item.weight for item in observations]
+    units_before = fmean([item.before for item in observations], weights)
+    units_after = fmean([item.after for item in observations], weights)
     return SalesChange(
-        weekly_units_before=round(fmean(item.before for item in observations), DECIMAL_COUNT),
-        weekly_units_after=round(fmean(item.after for item in observations), DECIMAL_COUNT),
-        change=round(total.numerator / total.denominator, DECIMAL_COUNT),
+        weekly_units_before=round(units_before, DECIMAL_COUNT),
+        weekly_units_after=round(units_after, DECIMAL_COUNT),
+        change=round(list_terms(observations, unit).compute_ratio(), DECIMAL_COUNT),
     )
 
 

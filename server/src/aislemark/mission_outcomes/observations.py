@@ -10,6 +10,7 @@ recover, and reps go on to do those that do not.
 """
 
 import datetime as dt
+import math
 from enum import StrEnum
 from typing import Any
 
@@ -25,11 +26,13 @@ from sqlalchemy import (
     false,
     func,
     select,
+    true,
 )
+from sqlalchemy.dialects.postgresql import array
 
 from aislemark.mission_outcomes.schemas import OutcomeFilter
 from aislemark.missions.listing import select_missions
-from aislemark.missions.models import Mission, MissionStatus, SalesRow
+from aislemark.missions.models import Mission, MissionRule, MissionStatus, SalesRow
 from aislemark.missions.schemas import MissionFilter
 from aislemark.scope import OrganizationScope
 from aislemark.visits.models import Visit, VisitStatus
@@ -41,6 +44,8 @@ DEFAULT_DELAY_DAYS = 7
 # Admits months of 28 to 31 days and retail months of 4 and 5 weeks, but not a skipped file.
 MAXIMUM_LENGTH_RATIO = 1.3
 DAYS_PER_WEEK = 7
+# The least units at risk of each band after the first. Wider bands leave bias within them.
+RISK_BAND_BOUNDS = sorted({math.ceil(1.25**exponent) for exponent in range(64)})
 MISSION_COLUMN_NAMES = ("product_id", "done_date", "unsubmitted_date")
 UNSUBMITTED_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.COMPLETED)
 
@@ -124,37 +129,56 @@ def select_periods(scope: OrganizationScope, cohorts: Subquery) -> CTE:
     )
 
 
-def select_figures(scope: OrganizationScope, periods: CTE) -> CTE:
-    """Gives each mission its units sold in both periods, and their lengths in days."""
+def select_figures(scope: OrganizationScope, periods: CTE) -> Subquery:
+    """Gives each mission its units sold in each period, and the compared lengths in days."""
     columns = (
         func.unnest(column).label(name) if name in MISSION_COLUMN_NAMES else column
         for name, column in periods.c.items()
     )
-    mission = select(*columns).subquery().c
-
-    def select_units(period_end: ColumnElement[dt.date]) -> ColumnElement[int]:
-        return (
-            scope.select(SalesRow, SalesRow.units_sold)
-            .where(
-                SalesRow.store_id == mission.store_id,
-                SalesRow.product_id == mission.product_id,
-                SalesRow.period_end == period_end,
-            )
-            .scalar_subquery()
+    missions = select(*columns).subquery()
+    mission = missions.c
+    period_ends = {
+        "previous_units": mission.previous_end,
+        "before_units": mission.before_end,
+        "after_units": mission.after_end,
+    }
+    units_columns = (
+        func.max(SalesRow.units_sold).filter(SalesRow.period_end == period_end).label(name)
+        for name, period_end in period_ends.items()
+    )
+    # One range scan of the primary key costs less than a lookup for each period.
+    units = (
+        scope.select(SalesRow, *units_columns)
+        .where(
+            SalesRow.store_id == mission.store_id,
+            SalesRow.product_id == mission.product_id,
+            SalesRow.period_end >= func.least(*period_ends.values()),
+            SalesRow.period_end <= func.greatest(*period_ends.values()),
         )
-
+        .lateral()
+    )
     after_days = mission.after_end - mission.cutoff
     # Files state no start date, so the length of a store's first period is unknown.
     before_days = func.coalesce(mission.before_end - mission.previous_end, after_days)
     statement = select(
         *mission,
+        *units.c,
         (mission.raised_period_end - mission.before_end).label("before_age_days"),
-        select_units(mission.before_end).label("before_units"),
-        select_units(mission.after_end).label("after_units"),
         before_days.label("before_days"),
         after_days.label("after_days"),
     )
-    return materialize(statement, "figure")
+    return statement.join_from(missions, units, true()).subquery()
+
+
+def compute_risk_band(figures: Subquery) -> ColumnElement[int]:
+    """Mission.sales_at_risk cannot serve, because later imports update it for open missions."""
+    figure = figures.c
+    units_at_risk = case(
+        (figure.rule == MissionRule.OOS, func.greatest(figure.before_units, figure.previous_units)),
+        (figure.rule == MissionRule.SALES_DROP, figure.previous_units - figure.before_units),
+        else_=figure.before_units,
+    )
+    return func.width_bucket(func.coalesce(units_at_risk, 0), array(RISK_BAND_BOUNDS))
 
 
 def compute_weekly_units(units: ColumnElement[int], days: ColumnElement[int]) -> ColumnElement[Any]:
@@ -165,9 +189,10 @@ def compute_weekly_units(units: ColumnElement[int], days: ColumnElement[int]) ->
 def select_observations(
     scope: OrganizationScope, outcome_filter: OutcomeFilter
 ) -> Select[*tuple[Any, ...]]:
-    """Selects one row for each rule, group and ObservationStatus, with its missions as arrays."""
+    """Selects one row for each rule, group, status and risk band, with its missions as arrays."""
     cohorts = select_cohorts(select_raised_missions(scope, outcome_filter))
-    figure = select_figures(scope, select_periods(scope, cohorts)).c
+    figures = select_figures(scope, select_periods(scope, cohorts))
+    figure = figures.c
     shorter_days = func.least(figure.before_days, figure.after_days)
     longer_days = func.greatest(figure.before_days, figure.after_days)
     is_length_unequal = longer_days > cast(shorter_days, Float) * MAXIMUM_LENGTH_RATIO
@@ -184,6 +209,7 @@ def select_observations(
         select(
             *(figure.rule, figure.store_id, figure.raised_period_end),
             status.label("status"),
+            compute_risk_band(figures).label("risk_band"),
             is_late.label("is_late"),
             and_(figure.done_date.is_not(None), ~is_late).label("is_done"),
             compute_weekly_units(figure.before_units, figure.before_days).label("before"),
@@ -192,7 +218,7 @@ def select_observations(
         .subquery()
         .c
     )
-    keys = (observation.rule, observation.is_done, observation.status)
+    keys = (observation.rule, observation.is_done, observation.status, observation.risk_band)
     is_compared = observation.status == ObservationStatus.COMPARED.value
     return select(
         *keys,

@@ -16,9 +16,12 @@ class OutcomeFilter(ApiModel):
 
 
 class OutcomeCounts(ApiModel):
-    compared_count: int = Field(description="Missions with sales figures for both periods.")
+    compared_count: int = Field(description="Missions that count toward the estimate.")
     waiting_count: int = Field(description="The later period or the visit has not arrived yet.")
     excluded_count: int = Field(description="A figure is missing, or the periods differ in length.")
+    unmatched_count: int = Field(
+        description="The other group has no mission with similar units at risk."
+    )
 
 
 class ChangeUnit(StrEnum):
@@ -33,7 +36,10 @@ class OutcomeVerdict(StrEnum):
 
 
 class SalesChange(ApiModel):
-    """The mean units sold in a week for each mission, and their change in the estimate's unit."""
+    """The mean units sold in a week for each mission, and their change in the estimate's unit.
+
+    The means are weighted, so that both groups have the same mix of units at risk.
+    """
 
     weekly_units_before: float
     weekly_units_after: float
