@@ -5,6 +5,7 @@ import {
   Banner,
   FilterPill,
   HeaderPill,
+  IconButton,
   LatestImportBanner,
   ListRow,
   PageHeader,
@@ -28,6 +29,7 @@ import {
   EMPTY_SELECTION,
   resolveSelection,
 } from '../../domain/missionSelection';
+import { spacing } from '../../theme';
 import { MissionActions } from './components/MissionActions';
 import { MissionList } from './components/MissionList';
 import { NoMissions } from './components/NoMissions';
@@ -79,12 +81,6 @@ export function MissionsScreen({ navigation }) {
 
   const filters = (
     <>
-      <HeaderPill
-        icon={OUTCOMES_ICON}
-        title="Results"
-        label={OUTCOMES_TITLE}
-        onPress={openOutcomes}
-      />
       <FilterPill
         icon="filter-variant"
         title="Type"
@@ -107,11 +103,20 @@ export function MissionsScreen({ navigation }) {
         <PageHeader
           title="Missions"
           right={
-            <HeaderPill
-              icon="file-upload-outline"
-              title="Import sales"
-              onPress={importSales}
-            />
+            <View style={styles.actions}>
+              <HeaderPill
+                icon="file-upload-outline"
+                title="Import"
+                label="Import sales"
+                onPress={importSales}
+              />
+              <IconButton
+                icon={OUTCOMES_ICON}
+                label={OUTCOMES_TITLE}
+                color="onHeader"
+                onPress={openOutcomes}
+              />
+            </View>
           }
           filters={filters}
         />
@@ -192,4 +197,7 @@ export function MissionsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: 10 } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginRight: -spacing.sm },
+  listHeader: { gap: 10 },
+});
