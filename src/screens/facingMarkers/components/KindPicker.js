@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton, SelectSheet, Text, Touchable } from '../../../components';
 import { MarkerSymbol } from '../../../components/photos/MarkerSymbol';
 import { useDocumentSelector } from '../../../components/tasks';
@@ -14,14 +14,10 @@ import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
   radius,
-  sizes,
   spacing,
 } from '../../../theme';
 
 const CHIP_HEIGHT = 56;
-const MAXIMUM_CHIP_WIDTH = 230;
-// The screen's padding, the list button, and a gap on each side of a chip.
-const RESERVED_WIDTH = spacing.lg + sizes.touchTarget + 2 * spacing.sm;
 const TEXT_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
@@ -31,8 +27,6 @@ const getKindKey = kind => String(kind.productId);
 
 function KindChip({ category, kind, isSelected, onSelect }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const maxWidth = Math.min(MAXIMUM_CHIP_WIDTH, width - RESERVED_WIDTH);
   const count = useDocumentSelector(visitDocument =>
     countMarkers(visitDocument, category).getCount(kind.productId),
   );
@@ -42,7 +36,7 @@ function KindChip({ category, kind, isSelected, onSelect }) {
       aria-checked={isSelected}
       aria-label={describeLegendItem({ kind, count })}
       onPress={() => onSelect(kind)}
-      style={[styles.chip, { maxWidth }, isSelected && styles.selectedChip]}
+      style={[styles.chip, isSelected && styles.selectedChip]}
     >
       <MarkerSymbol kind={kind} />
       <View style={styles.texts}>
@@ -147,6 +141,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    maxWidth: 230,
     height: CHIP_HEIGHT,
     marginRight: spacing.sm,
     paddingHorizontal: 10,
