@@ -27,6 +27,7 @@ function createHandle(connection) {
 export function createDatabases(openConnection) {
   const connections = new Map();
   let failurePattern = null;
+  let delay = null;
 
   async function openSerializedConnection(name) {
     const { execute, afterWrite } = await openConnection(name);
@@ -35,7 +36,9 @@ export function createDatabases(openConnection) {
         if (failurePattern?.test(sql)) {
           throw new Error('database or disk is full');
         }
-        return execute(sql, params);
+        return delay?.pattern.test(sql)
+          ? delay.promise.then(() => execute(sql, params))
+          : execute(sql, params);
       },
       afterWrite,
     });
@@ -55,6 +58,18 @@ export function createDatabases(openConnection) {
     },
     stopFailing() {
       failurePattern = null;
+    },
+
+    /** Blocks each statement whose SQL matches `pattern` until `stopDelaying` is called. */
+    delayStatements(pattern) {
+      delay = { pattern };
+      delay.promise = new Promise(resolve => {
+        delay.resolve = resolve;
+      });
+    },
+    stopDelaying() {
+      delay.resolve();
+      delay = null;
     },
   };
 }

@@ -100,6 +100,7 @@ test('check-in and skipping', async ({ stack, openPhone }) => {
   await getButton(page, 'Skip visit').click();
   await openTab(page, 'History');
   await openVisit(page, PLANNED_STORE);
+  await expect(page.getByText('Visit skipped')).toBeHidden();
   await captureScreen(page, 'visit-summary-skipped');
 });
 
@@ -121,6 +122,11 @@ test('history', async ({ stack, openPhone, consoleGuard }) => {
   await openVisit(page, PLANNED_STORE);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'visit-summary-error');
+  await device.stopFailing();
+  await device.delayStatements(/visit_document/);
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'visit-summary-loading');
+  await device.stopDelaying();
   await goBack(page);
   await page.getByRole('searchbox').fill('Airport');
   await captureScreen(page, 'history-no-match');

@@ -27,6 +27,8 @@ function createDeviceDriver(page) {
     removeFile: bindControl('files', 'remove'),
     failStatements: bindControl('databases', 'failStatements'),
     stopFailing: bindControl('databases', 'stopFailing'),
+    delayStatements: bindControl('databases', 'delayStatements'),
+    stopDelaying: bindControl('databases', 'stopDelaying'),
     getHaptics: () =>
       page.evaluate(() => window.device.services.haptics.triggered),
     foregroundApp: () => page.evaluate(() => window.device.foregroundApp()),
