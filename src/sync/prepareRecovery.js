@@ -11,7 +11,7 @@ import { indexBy } from '../domain/collections';
 import { getPhotoPath } from '../domain/filePaths';
 import { isServerBehind } from '../domain/recovery';
 import { isVisitDone } from '../domain/visitStatus';
-import { getExpiryDate } from './visitExpiry';
+import { findExpiryDate } from './visitExpiry';
 
 /** Returns `{ visit, draft, isBehind, isAbsent }` for each visit that this user has worked on. */
 async function compareVisits(
@@ -22,7 +22,7 @@ async function compareVisits(
 ) {
   const serverVisits = indexBy(serverRecords.visits ?? [], 'id');
   const records = await listWorkedVisits(database, userId);
-  const expiryDate = getExpiryDate(syncState);
+  const expiryDate = await findExpiryDate(database, syncState);
   // A pull from the start omits expired visits, so their absence means nothing.
   const isOmitted = ({ id, status, date, updatedAt }) =>
     !serverVisits.has(id) &&

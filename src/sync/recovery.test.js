@@ -258,13 +258,29 @@ test('an expired visit that a pull from the start omits is kept, and not resent'
   await app.run(checkIn(visitId, null));
   await finishVisit(app, visitId);
   app.services.clock.advance(40 * DAY_MS);
-  await app.run(syncNow());
+  app.api.advanceClock(40 * DAY_MS);
+  await planVisit(app);
   restoreBackup();
 
   await app.run(syncNow());
 
   expect(app.api.listRequests(/recover/)).toEqual([]);
   expect(app.select(selectVisit, visitId).status).toBe('synced');
+});
+
+test('fault 27: a phone whose clock is two months ahead resends a lost visit', async () => {
+  const app = await startRepStore();
+  const restoreBackup = app.api.createBackup();
+  const visitId = await planVisit(app);
+  await app.run(checkIn(visitId, null));
+  await finishVisit(app, visitId);
+  app.services.clock.advance(60 * DAY_MS);
+  await app.run(syncNow());
+  restoreBackup();
+
+  await app.run(syncNow());
+
+  expect(getServerVisit(app, visitId).status).toBe('synced');
 });
 
 test('a cursor that the server refuses is replaced by a pull from the start', async () => {

@@ -22,7 +22,7 @@ export function createSyncRunner(context, onStatus) {
     isolatedIds: new Set(),
     storedImageKeys: new Set(),
     missingImageKeys: new Set(),
-    appliedExpiryDate: null,
+    lastExpiryRunDate: null,
   };
   const errorsByStep = new Map();
   const pullListeners = [];

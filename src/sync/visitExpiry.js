@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import {
   deleteExpiredVisits,
   findExpiredPhotos,
@@ -10,27 +11,15 @@ import { getPhotoPath } from '../domain/filePaths';
 
 const RETENTION_DAY_COUNT = 30;
 
-function subtractRetention(time) {
-  return addCalendarDays(toCalendarDate(new Date(time)), -RETENTION_DAY_COUNT);
-}
-
 /**
  * A finished or missed visit expires once its date and its last change are both before the returned date.
- * The days count up to the last pull, which showed that the server still holds the visit.
+ * The days count up to the last pull, which showed that the server still holds the visit. The
+ * server's timestamps limit them, or a phone whose clock is ahead would treat current visits as expired.
  */
-export function getExpiryDate({ pulledAt }) {
-  return subtractRetention(pulledAt);
-}
-
-/**
- * Limits `expiryDate` by the server's clock. A phone whose clock is ahead would otherwise remove
- * current and upcoming visits, which no later pull returns.
- */
-async function limitExpiryDate(database, expiryDate) {
-  const changeTime = await findLatestVisitChangeTime(database);
-  const limit =
-    changeTime === null ? expiryDate : subtractRetention(changeTime);
-  return limit < expiryDate ? limit : expiryDate;
+export async function findExpiryDate(database, { pulledAt }) {
+  const changeTime = (await findLatestVisitChangeTime(database)) ?? pulledAt;
+  const latestDate = toCalendarDate(min([pulledAt, changeTime]));
+  return addCalendarDays(latestDate, -RETENTION_DAY_COUNT);
 }
 
 /**
@@ -40,13 +29,13 @@ async function limitExpiryDate(database, expiryDate) {
 export async function removeNextExpiredData(context, retryState) {
   const { database, commit, files, userId } = context;
   const syncState = await findSyncState(database);
-  const expiryDate = syncState && getExpiryDate(syncState);
-  if (expiryDate === retryState.appliedExpiryDate) {
+  const pullDate = syncState && toCalendarDate(new Date(syncState.pulledAt));
+  if (pullDate === retryState.lastExpiryRunDate) {
     return false;
   }
 
-  const limitedDate = await limitExpiryDate(database, expiryDate);
-  const expired = await findExpiredPhotos(database, limitedDate, userId);
+  const expiryDate = await findExpiryDate(database, syncState);
+  const expired = await findExpiredPhotos(database, expiryDate, userId);
   if (expired) {
     for (const { id } of expired.photos) {
       await files.remove(getPhotoPath(userId, id));
@@ -54,9 +43,9 @@ export async function removeNextExpiredData(context, retryState) {
     await markPhotoFilesRemoved(database, expired.visitId);
   } else {
     await commit(async tx => ({
-      removedVisitIds: await deleteExpiredVisits(tx, limitedDate, userId),
+      removedVisitIds: await deleteExpiredVisits(tx, expiryDate, userId),
     }));
-    retryState.appliedExpiryDate = expiryDate;
+    retryState.lastExpiryRunDate = pullDate;
   }
   return true;
 }
