@@ -148,6 +148,15 @@ async def test_the_next_version_of_a_form_follows_a_recovered_one(supervisor, re
     assert [version["title"] for version in versions] == ["New", "Lost title", "Cooler check"]
 
 
+async def test_a_recovered_form_version_cannot_exhaust_the_version_range(rep, lost_visit):
+    form = build_form_input(id=str(uuid4()), formVersion=2_000_000_000)
+    document = build_document(configSnapshot=build_snapshot(forms=[form]))
+
+    response = await recover_visit(rep, lost_visit, document=document)
+
+    assert response.json()["code"] == "invalid_form_version"
+
+
 async def test_fault_27_a_lost_rejection_reopens_the_visit_with_its_note(rep, lost_rejection):
     await recover_visit(rep, lost_rejection)
 

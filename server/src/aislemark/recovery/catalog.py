@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import insert
 from aislemark.catalog.models import PlanogramItem, PopMaterial, Product, Store, StoreGroup
 from aislemark.catalog.schemas import StoreInput
 from aislemark.database import JsonObject, OrganizationOwned, SyncedEntity
+from aislemark.errors import InvalidInputError
 from aislemark.forms.models import FormDefinition, FormVersion
 from aislemark.missions.models import Mission, MissionStatus
 from aislemark.rows import AnyRow, match_ids
@@ -21,6 +22,8 @@ from aislemark.visits.document import ConfigSnapshot, ListedForm, ListedMission
 from aislemark.visits.models import DONE_STATUSES
 
 PLACEHOLDER_GROUP_NAME = "Recovered checklists"
+# Later edits count up from a recovered version, and must stay within the range of Ordinal.
+MAXIMUM_RECOVERED_FORM_VERSION = 1_000_000
 
 
 async def insert_absent_rows(
@@ -64,6 +67,10 @@ async def recover_checklists(scope: OrganizationScope, snapshot: ConfigSnapshot)
 
 
 async def recover_form(scope: OrganizationScope, form: ListedForm) -> None:
+    if form.form_version > MAXIMUM_RECOVERED_FORM_VERSION:
+        raise InvalidInputError(
+            "invalid_form_version", f"formVersion is above {MAXIMUM_RECOVERED_FORM_VERSION:,}."
+        )
     content = {
         **form.model_dump(mode="json", by_alias=True, include={"title", "fields"}),
         "form_version": form.form_version,
