@@ -160,10 +160,7 @@ function listNotes({ done, notDone, lateCount, estimate }) {
       `“Not done” includes ${formatCount(lateCount, 'mission')} done only after the compared period began.`,
     describeCounts('waitingCount', 'Waiting for later sales or a visit'),
     describeCounts('excludedCount', 'Left out for lack of comparable sales'),
-    describeCounts(
-      'unmatchedCount',
-      'Left out for lack of a similar mission on the other side',
-    ),
+    describeCounts('unmatchedCount', 'No similar mission to compare with'),
   ].filter(Boolean);
 }
 

@@ -91,7 +91,7 @@ test('late, waiting and left-out missions are counted apart', () => {
     '“Not done” includes 1 mission done only after the compared period began.',
     'Waiting for later sales or a visit: 3 done, 41 not done.',
     'Left out for lack of comparable sales: 0 done, 2 not done.',
-    'Left out for lack of a similar mission on the other side: 4 done, 0 not done.',
+    'No similar mission to compare with: 4 done, 0 not done.',
   ]);
 });
 
