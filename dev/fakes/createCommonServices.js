@@ -12,8 +12,8 @@ const DEVICE_DETAILS = {
   model: 'Simulated phone',
   systemName: 'Preview',
   systemVersion: '1',
-  appVersion: '1.0.0',
-  buildNumber: '1',
+  appVersion: '1.1.0',
+  buildNumber: '2',
 };
 
 /** Returns the stand-ins that are identical in the browser and in Jest. */
