@@ -3,6 +3,7 @@ import { RequestError } from '../api/RequestError';
 import {
   deleteQueueItems,
   findNextPhotoItem,
+  listRecordItems,
   recordFailedAttempt,
 } from '../database/queueItems';
 import { getPhotoPath } from '../domain/filePaths';
@@ -17,6 +18,11 @@ async function sendPhoto({ apiClient, files, userId }, { recordId, data }) {
     type: 'image/jpeg',
   });
   await uploadPhoto(apiClient, { id: recordId, visitId: data.visitId, file });
+}
+
+async function isQueued(database, item) {
+  const recordItems = await listRecordItems(database, item.recordId);
+  return recordItems.some(({ id }) => id === item.id);
 }
 
 /**
@@ -35,6 +41,10 @@ export async function uploadNextPhoto(context, { deferredIds }) {
   } catch (error) {
     if (error.kind === 'unauthorized') {
       throw error;
+    }
+    if (!(await isQueued(context.database, item))) {
+      // The user removed the photo, and with it its file, during the upload.
+      return true;
     }
     const state = error.kind === 'refused' ? 'failed' : 'sent';
     const message =

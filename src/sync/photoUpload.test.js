@@ -41,6 +41,21 @@ test('answers are sent before photos', async () => {
   expect(app.api.listRequests(/^POST/)[0].line).toMatch(/submit$/);
 });
 
+test('a photo that is removed as its upload starts delays no other', async () => {
+  const { app, photos } = await takeOfflinePhotos();
+  const { files } = app.services;
+  const { createUploadPart } = files;
+  files.createUploadPart = async (...uploadArguments) => {
+    files.createUploadPart = createUploadPart;
+    await app.store.dispatch(removeVisitPhoto(app.visitId, photos[0].id));
+    return createUploadPart(...uploadArguments);
+  };
+
+  await app.setOnline(true);
+
+  expect(app.api.listPhotoIds()).toEqual([photos[1].id]);
+});
+
 test('a removed photo leaves the queue and the disk', async () => {
   const { app, photos } = await takeOfflinePhotos();
 
