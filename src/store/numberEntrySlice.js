@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 const initialState = {
   // The field that the keypad bar belongs to.
@@ -10,7 +11,10 @@ const initialState = {
 };
 
 function replaceRefusal(state, fieldId, refusal) {
-  state.refusals = state.refusals.filter(other => other.fieldId !== fieldId);
+  const index = state.refusals.findIndex(other => other.fieldId === fieldId);
+  if (index !== -1) {
+    state.refusals.splice(index, 1);
+  }
   for (const other of state.refusals) {
     if (other.related?.fieldId === fieldId) {
       delete other.related;
@@ -30,7 +34,10 @@ export const numberEntrySlice = createSlice({
       state.activeFieldId = fieldId;
     },
     fieldEdited(state, { payload: { fieldId, typing, refusal } }) {
-      state.typing = typing;
+      // An equal but new state would run every mounted selector a second time for this input.
+      if (!shallowEqual(original(state).typing, typing)) {
+        state.typing = typing;
+      }
       replaceRefusal(state, fieldId, refusal);
     },
     typingSettled(state) {

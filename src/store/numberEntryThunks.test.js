@@ -177,3 +177,30 @@ describe('price', () => {
     expect(getError(PRICE)).toMatch(/Enter a price above 0/);
   });
 });
+
+describe('the number of state changes, each of which runs all mounted selectors', () => {
+  async function countStateChanges(thunk) {
+    const states = new Set([app.store.getState()]);
+    const unsubscribe = app.store.subscribe(() =>
+      states.add(app.store.getState()),
+    );
+    await app.dispatch(thunk);
+    unsubscribe();
+    return states.size - 1;
+  }
+
+  test('is one for a stepper tap', async () => {
+    const thunk = stepValue(app.visitId, FACINGS, 1, null);
+
+    expect(await countStateChanges(thunk)).toBe(1);
+  });
+
+  test('is one for a keystroke after the first', async () => {
+    await enterValue(FACINGS, 3);
+    await typeValues(FACINGS, 2);
+
+    expect(await countStateChanges(typeValue(app.visitId, FACINGS, 21))).toBe(
+      1,
+    );
+  });
+});
