@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { listRenderedTexts } from '../../../dev/testing/listRenderedTexts';
 import {
   openCountScreen,
   pressButton,
@@ -15,17 +16,6 @@ const PRODUCTS = Array.from({ length: 350 }, (_, index) =>
     minStock: 12,
   }),
 );
-
-/** Returns the text of each Text that renders during `action`, once per render and without icons. */
-async function listRenderedTexts(action) {
-  const renderSpy = jest.spyOn(Text.prototype, 'render');
-  await action();
-  const texts = renderSpy.mock.contexts.map(({ props }) =>
-    [props.children].flat().join(''),
-  );
-  renderSpy.mockRestore();
-  return texts.filter(text => /\w/.test(text)).sort();
-}
 
 const listTextsOfKeystroke = (label, text) =>
   listRenderedTexts(() =>
@@ -47,7 +37,6 @@ test('a stepper tap on Shelf renders only its row and the totals', async () => {
     'Product 2',
     'Share of shelf',
     'Soft drinks 2/350',
-    'Total facings',
   ]);
 });
 

@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { SelectSheet } from '../overlays/SelectSheet';
 import { MenuPill } from './MenuPill';
 
-/** A header pill that picks one of `options`, or with `allLabel` the value undefined. */
-export function FilterPill({
+function FilterPillContent({
   icon,
   title,
   allLabel,
@@ -33,3 +32,6 @@ export function FilterPill({
     />
   );
 }
+
+/** A header pill that picks one of `options`, or with `allLabel` the value undefined. */
+export const FilterPill = memo(FilterPillContent);

@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { listRenderedTexts } from '../../../dev/testing/listRenderedTexts';
 import { buildGroup, buildStore } from '../../../dev/testing/records';
 import { pressButton } from '../../../dev/testing/renderRoute';
 import { renderSetup } from '../../../dev/testing/renderSetup';
@@ -37,6 +38,16 @@ test('the group filter keeps that group’s stores', async () => {
 
   expect(screen.getByText('1 of 2 stores')).toBeOnTheScreen();
   expect(screen.queryByText(store.name)).toBeNull();
+});
+
+test('a search keystroke renders no filter and no unchanged row', async () => {
+  await renderSetup({ stores: [store] }, 'Stores');
+
+  const texts = await listRenderedTexts(() =>
+    changeField('Search name, code or address', store.name[0]),
+  );
+
+  expect(texts).toEqual(['1 store', 'Stores']);
 });
 
 test('saving keeps a field that changed elsewhere while the form was open', async () => {

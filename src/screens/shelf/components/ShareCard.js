@@ -27,13 +27,9 @@ import { OverrideFlag } from './OverrideFlag';
 const MINIMUM_TEXT_WIDTH = 96;
 const NARROW_WINDOW_WIDTH = 360;
 
-/** A category's live share of shelf, with its total field and that field's error. */
-export function ShareCard({ category }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const { error, previousValue, inputProps } = useNumberField(
-    createTotalField(category),
-  );
+// It selects the share itself, so that a product's count does not render the rest of the card.
+function ShareFigures({ category, isNarrow, hasPreviousTotal }) {
+  const { fontScale } = useWindowDimensions();
   const getShare = useCallback(
     visitDocument => getCategoryShare(visitDocument, category),
     [category],
@@ -50,28 +46,47 @@ export function ShareCard({ category }) {
   const isTotalBlank = totalFacings === null;
 
   return (
+    <>
+      <ProgressRing
+        label="Share of shelf"
+        value={sharePct}
+        size={isNarrow ? 60 : 84}
+        text={isTotalBlank ? '–' : formatPercent(sharePct)}
+      />
+      <View
+        style={[styles.texts, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
+      >
+        <Text variant="rowTitle">Share of shelf</Text>
+        <Text variant="caption">
+          {formatCount(ownFacings, 'own facing')}
+          {isTotalBlank ? '' : ` of ${formatNumber(totalFacings)}`}
+        </Text>
+        {hasPreviousTotal && (
+          <Text variant="caption">
+            {`Last visit ${formatPercent(previousShare.sharePct)}`}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+/** A category's live share of shelf, with its total field and that field's error. */
+export function ShareCard({ category }) {
+  const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const { error, previousValue, inputProps } = useNumberField(
+    createTotalField(category),
+  );
+
+  return (
     <Card style={styles.card}>
       <View style={styles.figures}>
-        <ProgressRing
-          label="Share of shelf"
-          value={sharePct}
-          size={isNarrow ? 60 : 84}
-          text={isTotalBlank ? '–' : formatPercent(sharePct)}
+        <ShareFigures
+          category={category}
+          isNarrow={isNarrow}
+          hasPreviousTotal={previousValue !== null}
         />
-        <View
-          style={[styles.texts, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
-        >
-          <Text variant="rowTitle">Share of shelf</Text>
-          <Text variant="caption">
-            {formatCount(ownFacings, 'own facing')}
-            {isTotalBlank ? '' : ` of ${formatNumber(totalFacings)}`}
-          </Text>
-          {previousValue !== null && (
-            <Text variant="caption">
-              {`Last visit ${formatPercent(previousShare.sharePct)}`}
-            </Text>
-          )}
-        </View>
         <View style={styles.total}>
           <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             Total facings
