@@ -2,7 +2,7 @@ import datetime as dt
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, PlainValidator, model_validator
+from pydantic import AwareDatetime, BeforeValidator, Field, model_validator
 
 from aislemark.database import JsonObject
 from aislemark.schemas import (
@@ -17,7 +17,8 @@ from aislemark.visits.document import ListedMission, VisitDocument
 from aislemark.visits.models import SkipReason, VisitFlag, VisitStatus
 
 # A VisitDocument as the database holds it. It was validated on its way in.
-StoredDocument = Annotated[JsonObject, PlainValidator(dict, json_schema_input_type=VisitDocument)]
+# A PlainValidator would make Pydantic serialize it twice.
+StoredDocument = Annotated[JsonObject, BeforeValidator(dict, json_schema_input_type=VisitDocument)]
 
 
 class VisitScores(ApiModel):
