@@ -1,6 +1,8 @@
 """Sends every route, with the ids of the owner's records, as every kind of caller."""
 
+import json
 import re
+from operator import itemgetter
 
 import pytest
 from fastapi.routing import APIRoute
@@ -41,8 +43,19 @@ async def read_routes(dataset):
     return replies
 
 
+def get_stable_text(response):
+    text = response.text
+    # The order of a pull's records follows the query plan, which autovacuum can change.
+    if response.url.path == "/sync":
+        page = response.json()
+        for records in page["records"].values():
+            records.sort(key=itemgetter("id"))
+        text = json.dumps(page)
+    return VOLATILE_PATTERN.sub("", text)
+
+
 def get_stable_texts(replies):
-    return {key: VOLATILE_PATTERN.sub("", response.text) for key, response in replies.items()}
+    return {key: get_stable_text(response) for key, response in replies.items()}
 
 
 def test_every_route_has_a_rule(app):
