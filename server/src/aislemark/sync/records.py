@@ -5,10 +5,9 @@ from itertools import repeat
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Result, Text, Uuid
+from sqlalchemy import ColumnElement, Result
 
 from aislemark.catalog import models
-from aislemark.catalog.schemas import StoreRecord
 from aislemark.database import SyncedEntity
 from aislemark.forms.models import FormDefinition
 from aislemark.scope import OrganizationScope
@@ -29,11 +28,6 @@ TABLE_NAMES: dict[type[SyncedEntity], str] = {
     User: "users",
     Visit: "visits",
 }
-# The fields of a StoredStore. Pydantic serializes an id several times faster as text.
-STORE_COLUMNS = [
-    column.cast(Text) if isinstance(column.type, Uuid) else column
-    for column in models.Store.__table__.c[*StoreRecord.model_fields]
-]
 
 
 def iterate_dicts(result: Result[*tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
@@ -53,7 +47,6 @@ async def fetch_records(
     """Returns visits, and the records that meet the condition of each other table."""
     records: dict[str, object] = {"visits": visits}
     for model, condition in conditions.items():
-        columns = STORE_COLUMNS if model is models.Store else []
-        result = await scope.connection.execute(scope.select(model, *columns).where(condition))
+        result = await scope.connection.execute(scope.select(model).where(condition))
         records[TABLE_NAMES[model]] = iterate_dicts(result)
     return SyncRecords.model_validate(records)

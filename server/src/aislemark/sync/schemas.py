@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, Field
+from pydantic import AwareDatetime, Field
 
 from aislemark.catalog.schemas import (
     AssortmentItemInput,
@@ -18,7 +18,6 @@ from aislemark.catalog.schemas import (
     StoreInput,
     StoreRecord,
 )
-from aislemark.database import JsonObject
 from aislemark.forms.schemas import FormInput, FormRecord
 from aislemark.organizations.schemas import OrganizationRecord
 from aislemark.schemas import ApiModel, Ordinal
@@ -27,16 +26,12 @@ from aislemark.visits.schemas import LostPhoto, VisitPlan, VisitProgress, VisitR
 
 MAXIMUM_BATCH_SIZE = 200
 
-# A StoreRecord as the database holds it, by alias. It was validated on its way in, and a model
-# for each of thousands of stores would take a third of a first pull.
-StoredStore = Annotated[JsonObject, BeforeValidator(dict, json_schema_input_type=StoreRecord)]
-
 
 class SyncRecords(ApiModel):
     """Records by table, deleted ones included."""
 
     store_groups: list[StoreGroupRecord] = Field(default_factory=list)
-    stores: list[StoredStore] = Field(default_factory=list)
+    stores: list[StoreRecord] = Field(default_factory=list)
     products: list[ProductRecord] = Field(default_factory=list)
     assortment_items: list[AssortmentItemRecord] = Field(default_factory=list)
     planogram_items: list[PlanogramItemRecord] = Field(default_factory=list)
